@@ -1,0 +1,12 @@
+export default {
+  transform: {
+    "\\.[jt]s$": [
+      "babel-jest",
+      {
+        presets: ["@babel/preset-typescript"],
+        plugins: ["@babel/plugin-transform-modules-commonjs"],
+      },
+    ],
+  },
+  transformIgnorePatterns: ["node_modules/(?!cheap-ruler)"],
+};

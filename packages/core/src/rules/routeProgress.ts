@@ -1,0 +1,53 @@
+/** Following a known route, so that an ETA needs the router only after a detour. */
+import { decode, encode } from "@googlemaps/polyline-codec";
+import CheapRuler from "cheap-ruler";
+import type { Point, Route } from "../schemas/place";
+import { roundKm, straightLineKm } from "./geometry";
+
+/** Wider than GPS error between buildings, narrower than a city block. */
+const DETOUR_KM = 0.08;
+
+type Position = [lng: number, lat: number];
+const toPosition = ({ lat, lng }: Point): Position => [lng, lat];
+const toPoint = ([lng, lat]: Position): Point => ({ lat, lng });
+
+export const decodePath = (polyline: string): Point[] =>
+  decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+
+export const encodePath = (path: Point[]): string => encode(path);
+
+export interface RouteProgress {
+  distanceKm: number;
+  etaMin: number;
+  /** The road still ahead, from the nearest point on it. */
+  path: Point[];
+  /** The traveller has left the route, so a new one is due. */
+  detoured: boolean;
+}
+
+/**
+ * What is left of `route`, asked for from `origin`, for a traveller now at `position`.
+ * Standing at the origin is no detour, however far it is from the nearest road.
+ */
+export function progressOn(route: Route, origin: Point, position: Point): RouteProgress {
+  const line = decodePath(route.polyline).map(toPosition);
+  const ruler = new CheapRuler(position.lat);
+  const here = toPosition(position);
+  const nearest = ruler.pointOnLine(line, here);
+  const ahead = [nearest.point, ...line.slice(nearest.index + 1)];
+  const fullKm = ruler.lineDistance(line);
+  const share = fullKm > 0 ? ruler.lineDistance(ahead) / fullKm : 0;
+  return {
+    distanceKm: roundKm(route.distanceKm * share),
+    etaMin: Math.max(1, Math.round(route.durationMin * share)),
+    path: ahead.map(toPoint),
+    detoured:
+      ruler.distance(here, nearest.point) > DETOUR_KM &&
+      straightLineKm(origin, position) > DETOUR_KM,
+  };
+}
+
+/** The point `km` along a path, or its end. */
+export function pointAlong(path: [Point, ...Point[]], km: number): Point {
+  return toPoint(new CheapRuler(path[0].lat).along(path.map(toPosition), km));
+}
