@@ -1,0 +1,62 @@
+import type { Place } from "@ride-cargo/core";
+import { Piscina } from "piscina";
+import type { Places, ProgressListener } from "../types";
+import type { BuildSummary } from "./build/buildStore";
+import type * as tasks from "./placesWorker";
+
+type Task = keyof typeof tasks;
+
+// A bundle has the worker beside it as a second entry point; the sources need a TypeScript loader.
+const WORKER_FILE = import.meta.url.endsWith(".ts") ? "./sourceWorker.mjs" : "./placesWorker.js";
+
+function startWorker() {
+  const pool = new Piscina({
+    filename: new URL(WORKER_FILE, import.meta.url).href,
+    name: "load" satisfies Task,
+    minThreads: 1,
+    maxThreads: 1,
+    // A small young generation keeps the thread's resident memory low.
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  });
+  // Only a failure between calls arrives here. The pool replaces the thread, which loads anew.
+  pool.on("error", (error: Error) => process.emitWarning(error));
+  const run = <Result>(name: Task, input: Parameters<(typeof tasks)[Task]>[0]) =>
+    pool.run(input, { name }) as Promise<Result>;
+  return { pool, run };
+}
+
+/** Builds in a thread of its own, so that all the memory it takes is given back afterwards. */
+export async function buildPlaces(
+  osmFile: string,
+  outDir: string,
+  onProgress: ProgressListener,
+): Promise<{ mainTown: string | null }> {
+  const { pool, run } = startWorker();
+  pool.on("message", onProgress);
+  try {
+    const { mainTown, names, addresses } = await run<BuildSummary>("build", { osmFile, outDir });
+    onProgress(`Indexed ${names} streets and places and ${addresses} addresses`);
+    return { mainTown };
+  } finally {
+    await pool.destroy();
+  }
+}
+
+export async function openPlaces(dir: string): Promise<Places & { close(): Promise<void> }> {
+  const { pool, run } = startWorker();
+  try {
+    await run("load", { dir });
+  } catch (error) {
+    await pool.destroy();
+    throw error;
+  }
+
+  let closing: Promise<void> | undefined;
+  const whileOpen: typeof run = (name, input) =>
+    closing ? Promise.reject(new Error("Place search is closed")) : run(name, input);
+  return {
+    search: (text, near) => whileOpen<Place[]>("search", { dir, text, near }),
+    reverse: (point) => whileOpen<Place>("reverse", { dir, point }),
+    close: () => (closing ??= pool.close()),
+  };
+}

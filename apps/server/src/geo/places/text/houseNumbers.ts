@@ -1,0 +1,30 @@
+import { unique } from "../collections";
+import { isNumber, toWords } from "./words";
+
+const LONGEST_RANGE = 20;
+
+/** Equal for "12a" and "12 A", and for "7к2" and "7 корпус 2". */
+export const houseKey = (words: string[]) =>
+  words.map((word) => word.replace(/^(к)орп(?:ус)?$|^(с)тр(?:оение)?$/, "$1$2")).join(" ");
+
+/** The numbers on one side of the street from the first of "12-16" to the last. */
+function rangeOf(words: string[]) {
+  if (words.length !== 2 || !words.every(isNumber)) return [];
+  const [first = 0, last = 0] = words.map(Number).sort((a, b) => a - b);
+  if (last - first > LONGEST_RANGE || (last - first) % 2) return words;
+  return Array.from({ length: (last - first) / 2 + 1 }, (_, step) => String(first + step * 2));
+}
+
+/** The keys that find a house, the exact one first: "12-16" is also found as 14, and "12a" as 12. */
+export function houseKeys(number: string) {
+  const words = toWords(number);
+  const range = /[-–]/.test(number) ? rangeOf(words) : [];
+  return unique([houseKey(words), ...words.slice(0, 1), ...range]);
+}
+
+/** A tag can list several doors: "46;48", "76, 76a". */
+export const listedNumbers = (tag: string) =>
+  tag
+    .split(/[;,]/)
+    .map((number) => number.trim())
+    .filter((number) => /\d/.test(number));
