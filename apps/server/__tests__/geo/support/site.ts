@@ -1,0 +1,59 @@
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, vi } from "vitest";
+import { openGeo } from "../../../src/geo";
+
+// Most of these tests build a region or two, which takes a while on a busy machine.
+vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
+
+const cleanUps = [];
+afterAll(async () => {
+  for (const cleanUp of cleanUps.reverse()) await cleanUp();
+});
+
+/** An operator's folder, with spaces in its path: a region file and a data folder. */
+export function newSite(content?, fileName = "my region.osm.pbf") {
+  const dir = mkdtempSync(join(tmpdir(), "geo site "));
+  cleanUps.push(() => rmSync(dir, { recursive: true, force: true }));
+  const regionFile = join(dir, fileName);
+  const dataDir = join(dir, "my data");
+  const root = join(dataDir, "region");
+  const save = (bytes) => writeFileSync(regionFile, bytes);
+  if (content) save(content);
+
+  return {
+    dir,
+    regionFile,
+    dataDir,
+    save,
+    builds: () =>
+      readdirSync(root, { withFileTypes: true })
+        .filter((entry) => entry.isDirectory())
+        .map((entry) => join(root, entry.name)),
+
+    async open(options = {}) {
+      const progress = [];
+      const onProgress = (message) => progress.push(message);
+      const geo = await openGeo({ regionFile, dataDir, trafficFactor: 1, onProgress, ...options });
+      let closed;
+      const close = () => (closed ??= geo.close());
+      cleanUps.push(close);
+      return { ...geo, close, progress };
+    },
+
+    /** Opens the region in a process of its own, which dies at the progress message `killAt`. */
+    async openInChild({ trip = [], killAt = null }) {
+      const task = JSON.stringify({ regionFile, dataDir, trip, killAt });
+      const child = fork(join(import.meta.dirname, "child.ts"), [task], {
+        execArgv: ["--import", "tsx"],
+      });
+      let report;
+      child.on("message", (message) => (report = message));
+      const [code, signal] = await once(child, "close");
+      return { code, signal, ...report };
+    },
+  };
+}
