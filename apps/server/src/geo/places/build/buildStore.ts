@@ -3,7 +3,7 @@ import type { ProgressListener } from "../../types";
 import { cutIntoPieces, indexPoints } from "../nearby";
 import { buildWordIndex, type Findable } from "../search/wordIndex";
 import { writeStore } from "../store";
-import { nameKey, spellingsOf } from "../text/words";
+import { postcodeWord, spellingsOf } from "../text/words";
 import { addDetails, labelOf } from "./details";
 import { settlementEntries, streetEntries, venueEntries, type Entry } from "./entries";
 import { collectFeatures } from "./features";
@@ -34,7 +34,7 @@ function* findables(entries: Entry[], localities: Localities): Generator<Findabl
       lat,
       lng,
       names,
-      context: [...words, ...codes.map(nameKey)],
+      context: [...words, ...codes.map(postcodeWord)],
       prominence: PROMINENCE[kind],
     };
   }

@@ -42,7 +42,8 @@ export function streetEntries(ways: Way[], { townOf }: Localities) {
   return clustersOf(ways, streetKey, STREET_GAP_KM, endsOf).map((parts) => {
     const main = representativeOf(parts, ({ awkwardness }) => awkwardness);
     const entry = entryOf("street", main, parts, towns.get(main));
-    entry.lines = parts.map(({ line }) => line);
+    // A pin above a tunnel means what is on the surface.
+    entry.lines = parts.filter(({ isTunnel }) => !isTunnel).map(({ line }) => line);
     return entry;
   });
 }

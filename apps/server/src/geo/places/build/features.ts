@@ -7,7 +7,7 @@ type Named = Point & { name: string; names: string[] };
 type Postal = { city: string | undefined; postcode: string | undefined };
 
 /** Its own position is a point half-way along it. */
-export type Way = Named & { line: Point[]; awkwardness: number };
+export type Way = Named & { line: Point[]; awkwardness: number; isTunnel: boolean };
 export type Address = Point & Postal & { street: string; number: string };
 export type Venue = Named & Postal & { category: string; address: string | undefined };
 export type Settlement = Named & { kind: string; population: number; commonNames: string[] };
@@ -35,7 +35,15 @@ export async function collectFeatures(osmFile: string): Promise<Features> {
     const { lat, lng } = halfWayAlong(line);
     const names = namesOf(tags);
     const [name = ""] = names;
-    found.ways.push({ lat, lng, name, names, line, awkwardness: awkwardnessOf(tags) });
+    found.ways.push({
+      lat,
+      lng,
+      name,
+      names,
+      line,
+      awkwardness: awkwardnessOf(tags),
+      isTunnel: tags.tunnel === "yes",
+    });
   }
 
   function spot(tags: Tags, { lat, lng }: Point) {

@@ -10,20 +10,22 @@ export interface Town {
   commonNames: string[];
 }
 
-/** How far a town of each kind spreads, relative to a village. */
-const SPREAD: Record<string, number> = { city: 4, town: 2, village: 1 };
+/** Stands in for a population that the map doesn't give. */
+const USUAL_POPULATION: Record<string, number> = { city: 200_000, town: 15_000, village: 500 };
 const TOWN_REACH_KM = 30;
 const DISTRICT_REACH_KM = 2;
 const NEIGHBOUR_KM = 0.25;
 /** An `addr:city` that names no town on the map and is rarer than this is taken for a slip. */
 const CREDIBLE_USES = 10;
 
-const spreadOf = ({ kind }: Settlement) => SPREAD[kind] ?? 0;
+const isTown = ({ kind }: Settlement) => kind in USUAL_POPULATION;
+
+/** How far out a town's name is used, relative to other towns. */
+const spreadOf = ({ kind, population }: Settlement) =>
+  (population || (USUAL_POPULATION[kind] ?? 1)) ** 0.3;
 
 export function createLocalities({ settlements, addresses }: Features) {
-  const towns = settlements
-    .filter(spreadOf)
-    .sort((a, b) => spreadOf(b) - spreadOf(a) || b.population - a.population);
+  const towns = settlements.filter(isTown).sort((a, b) => spreadOf(b) - spreadOf(a));
   const byKey = new Map<string, Town>(towns.toReversed().map((town) => [nameKey(town.name), town]));
 
   const byTag = new Map<string | undefined, Town>();
@@ -37,7 +39,7 @@ export function createLocalities({ settlements, addresses }: Features) {
   }
 
   const townsNear = finderOf(towns);
-  const districtsNear = finderOf(settlements.filter((settlement) => !spreadOf(settlement)));
+  const districtsNear = finderOf(settlements.filter((settlement) => !isTown(settlement)));
   const neighboursWithTown = finderOf(addresses.filter(({ city }) => byTag.has(city)));
   const neighboursWithPostcode = finderOf(addresses.filter(({ postcode }) => postcode));
 
@@ -47,13 +49,15 @@ export function createLocalities({ settlements, addresses }: Features) {
     cheapest(
       townsNear(place, 8, TOWN_REACH_KM),
       (town) => straightLineKm(place, town) / spreadOf(town),
-    );
+    ) ??
+    // An extract cut out of a city may not hold the city's own node.
+    byTag.get(neighboursWithTown(place, 1, TOWN_REACH_KM)[0]?.city);
 
   const [mostTagged] = byTag.values();
   return {
     mainTown: (towns[0] ?? mostTagged ?? settlements[0])?.name ?? null,
     centre: towns[0] ? { lat: towns[0].lat, lng: towns[0].lng } : null,
-    isTown: (settlement: Settlement) => spreadOf(settlement) > 0,
+    isTown,
     townOf,
     townTagged: (city: string | undefined) => byTag.get(city),
     districtOf: (point: Point) => districtsNear(point, 1, DISTRICT_REACH_KM)[0],

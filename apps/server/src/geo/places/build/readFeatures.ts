@@ -1,7 +1,5 @@
-import { createReadStream } from "node:fs";
-import { pipeline } from "node:stream/promises";
 import type { Point } from "@ride-cargo/core";
-import { OSMTransform } from "osm-pbf-parser-node";
+import { readOsm } from "../../region/osmReader";
 import { lowerBound } from "../collections";
 import { middleOf } from "./clusters";
 import { addressOf, categoryOf, isStreet, namesOf, type Tags } from "./tags";
@@ -10,7 +8,6 @@ type OsmElement = { id: number; tags?: Tags } & (
   | { type: "node"; lat: number; lon: number }
   | { type: "way"; refs: number[] }
   | { type: "relation"; members: { type: string; ref: number; role: string }[] }
-  | { type?: undefined }
 );
 
 export interface FeatureListener {
@@ -19,10 +16,9 @@ export interface FeatureListener {
   spot(tags: Tags, point: Point): void;
 }
 
-const scan = (file: string, visit: (element: OsmElement) => void) =>
-  pipeline(createReadStream(file), new OSMTransform(), async (blocks) => {
-    for await (const block of blocks as AsyncIterable<OsmElement[]>) block.forEach(visit);
-  });
+async function scan(file: string, visit: (element: OsmElement) => void) {
+  for await (const block of readOsm(file)) (block as OsmElement[]).forEach(visit);
+}
 
 const isNamedStreet = (tags: Tags) => isStreet(tags) && namesOf(tags).length > 0;
 const isSpot = (tags: Tags) => Boolean(addressOf(tags) ?? (tags.name && categoryOf(tags)));

@@ -7,8 +7,8 @@ import { createVocabulary } from "./vocabulary";
 
 const MOST_RESULTS = 8;
 /** Results this far behind the best one are noise. */
-const SCORE_SPREAD = 0.55;
-const LONGEST_NUMBER = 5;
+const SCORE_SPREAD = 0.5;
+const LONGEST_NUMBER = 7;
 
 /** The runs of words that may be the house number, likeliest first: "12 a", then "12". */
 function numberReadings(words: QueryWord[], { inName, explained }: Match) {

@@ -13,11 +13,13 @@ export interface Term extends WordRange {
   quality: number;
   /** Quality times the weight of the text read. */
   gain: number;
+  /** Set for a part of a compound, which counts only in a name and right after the part before. */
+  part?: number;
 }
 
 export interface Query {
   words: QueryWord[];
-  /** Highest gain first. */
+  /** In the order in which they may claim a name's words. */
   terms: Term[];
 }
 
@@ -26,10 +28,10 @@ type Reading = WordRange & { quality: number };
 const QUALITY = {
   exact: 1,
   otherForm: 0.97,
-  lastPrefix: 0.8,
+  lastPrefix: 0.78,
   prefix: 0.72,
-  typo: 0.68,
-  typoInPrefix: 0.55,
+  typo: 0.62,
+  typoInPrefix: 0.52,
 };
 /** Typing a compound apart, or words together, is a little less sure than typing it as written. */
 const RESPACED = 0.96;
@@ -41,6 +43,13 @@ const NUMBER_SHARE = { number: 0.25, suffix: 0.05, postcode: 0.15 };
 
 const rated = (ranges: WordRange[], quality: number) =>
   ranges.map(({ from, to }): Reading => ({ from, to, quality }));
+
+/** Equal gains keep a compound's parts in order when the terms are sorted. */
+const equallySure = (readings: Reading[]) => rated(readings, QUALITY.exact);
+
+/** Whole words go first, or "j lima" would be spent as one misspelling of "lima". */
+const turnOf = ({ quality, part }: Term) =>
+  quality > QUALITY.lastPrefix && part === undefined ? 0 : 1;
 
 export function createQueryReader(vocabulary: Vocabulary) {
   const { exactly, startingWith, corrections, rarityOf } = vocabulary;
@@ -86,21 +95,23 @@ export function createQueryReader(vocabulary: Vocabulary) {
     return [];
   }
 
-  function weightOf({ role, afterComma }: TypedWord, readings: Reading[][]) {
+  function weightOf({ text, role, afterComma }: TypedWord, readings: Reading[][]) {
     if (role !== "word") return NUMBER_SHARE[role] * rarityOf([]);
     const surest = readings.find((group) => group.length > 0);
     // What follows a comma places the name, and may well be a country or state that the map lacks.
     if (afterComma) return surest ? rarityOf(surest) / 2 : 0;
-    return rarityOf(surest ?? []);
+    // Likewise a stray letter or two, such as a floor or a door.
+    return surest ? rarityOf(surest) : rarityOf([]) * Math.min(1, text.length / 5);
   }
 
   return (text: string): Query => {
     const typed = readTypedWords(text);
     const words: QueryWord[] = [];
     const terms: Term[] = [];
-    function add(readings: Reading[], mask: number, weight: number, factor = 1) {
-      for (const { from, to, quality } of readings) {
-        terms.push({ from, to, mask, quality: quality * factor, gain: quality * factor * weight });
+    function add(readings: Reading[], mask: number, weight: number, factor = 1, part?: number) {
+      for (const { from, to, quality: sureness } of readings) {
+        const quality = sureness * factor;
+        terms.push({ from, to, mask, quality, gain: quality * weight, part });
       }
     }
 
@@ -116,7 +127,7 @@ export function createQueryReader(vocabulary: Vocabulary) {
       words.push({ ...word, mask, weight });
       add(readings.flat(), mask, weight);
       parts.forEach((part, offset) =>
-        add(inFull(part), 1 << (bit + offset), weight / bits, RESPACED),
+        add(equallySure(inFull(part)), 1 << (bit + offset), weight / bits, RESPACED, offset),
       );
       bit += bits;
 
@@ -132,6 +143,6 @@ export function createQueryReader(vocabulary: Vocabulary) {
         );
       }
     });
-    return { words, terms: terms.sort((a, b) => b.gain - a.gain) };
+    return { words, terms: terms.sort((a, b) => turnOf(a) - turnOf(b) || b.gain - a.gain) };
   };
 }

@@ -14,11 +14,11 @@ export interface Match {
 
 const CANDIDATES = 60;
 /** For a name that was typed in full. */
-const COMPLETENESS = 0.3;
+const COMPLETENESS = 0.22;
 /** The most that distance can cost: less than a prefix or a typo does. */
 const REMOTENESS = 0.08;
 const HALF_REMOTE_KM = 4;
-const CONTEXT_QUALITY = 0.95;
+const CONTEXT_QUALITY = 0.85;
 /** For finding just a part of what was typed as one word. */
 const FRAGMENT_PENALTY = 0.3;
 /** Less of the typed words explained than this is no match. */
@@ -43,7 +43,7 @@ export function createRanking(index: WordIndex) {
     gains[spelling] = (gains[spelling] ?? 0) + gain;
   }
 
-  function matchNames({ from, to, mask, quality, gain }: Term) {
+  function matchNames({ from, to, mask, quality, gain, part }: Term) {
     for (let word = from; word < to; word++) {
       const cover = quality * rarity(countIn(inNames, word, word + 1), count);
       for (let at = inNames.starts[word] ?? 0; at < (inNames.starts[word + 1] ?? 0); at++) {
@@ -52,6 +52,7 @@ export function createRanking(index: WordIndex) {
         const slot = 1 << (item % SLOTS);
         const taken = slotsTaken[spelling] ?? 0;
         if (taken & slot || (explained[spelling] ?? 0) & mask) continue;
+        if (part && !(taken & (slot >>> 1) && (explained[spelling] ?? 0) & (mask >>> 1))) continue;
         slotsTaken[spelling] = taken | slot;
         covered[spelling] = (covered[spelling] ?? 0) + cover;
         explain(spelling, mask, gain);
@@ -71,7 +72,7 @@ export function createRanking(index: WordIndex) {
     for (const tally of [explained, slotsTaken, gains, covered]) tally.fill(0);
     terms.forEach(matchNames);
     inName.set(explained);
-    terms.forEach(matchContext);
+    terms.filter(({ part }) => part === undefined).forEach(matchContext);
 
     const total = weightOf(words);
     const proper = words.filter(({ role }) => role === "word");

@@ -1,5 +1,5 @@
 import { addTo } from "../collections";
-import { toWords } from "./words";
+import { nameKey, toWords } from "./words";
 
 /** Each line is a short form, then the words that it can stand for. */
 const WHOLE_WORDS = `
@@ -46,4 +46,17 @@ export function otherFormsOf(word: string): string[] {
     .filter(([ending]) => word.length > ending.length + 1 && word.endsWith(ending))
     .flatMap(([ending, others]) => others.map((other) => word.slice(0, -ending.length) + other));
   return [...(wholeWords.get(word) ?? []), ...compounds];
+}
+
+const PARTICLE = /^(d[aeou]s?|del|d|l|la|le|of|the)$/;
+const MOST_KEYS = 50;
+
+/** Keys shared by sloppy copies of a name, such as "R. Firmeza" and "Rua da Firmeza". Its own is first. */
+export function looseKeysOf(name: string) {
+  let spellings = [""];
+  for (const word of toWords(name).filter((word) => !PARTICLE.test(word))) {
+    const forms = [word, ...otherFormsOf(word)];
+    spellings = spellings.flatMap((start) => forms.map((form) => start + form)).slice(0, MOST_KEYS);
+  }
+  return spellings.map(nameKey);
 }

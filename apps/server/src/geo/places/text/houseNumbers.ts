@@ -2,10 +2,14 @@ import { unique } from "../collections";
 import { isNumber, toWords } from "./words";
 
 const LONGEST_RANGE = 20;
+/** Russian numbers go on to name a block or wing: "7 корпус 2", "7 с1". */
+const BLOCK_WORD = /^(к)(?:орп|орпус)?$|^(с)(?:тр|троение)?$/;
+
+export const isBlockWord = (word: string) => BLOCK_WORD.test(word);
 
 /** Equal for "12a" and "12 A", and for "7к2" and "7 корпус 2". */
 export const houseKey = (words: string[]) =>
-  words.map((word) => word.replace(/^(к)орп(?:ус)?$|^(с)тр(?:оение)?$/, "$1$2")).join(" ");
+  words.map((word) => word.replace(BLOCK_WORD, "$1$2")).join(" ");
 
 /** The numbers on one side of the street from the first of "12-16" to the last. */
 function rangeOf(words: string[]) {

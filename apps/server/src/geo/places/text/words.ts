@@ -24,8 +24,13 @@ export const toWords = (text: string): string[] => fold(text).match(WORD) ?? [];
 
 export const isNumber = (word: string) => /^\d/.test(word);
 
-/** Equal for names that differ only in case, accents, spaces and punctuation. */
-export const nameKey = (name: string) => toWords(name).join("");
+/** Equal for names that differ only in case, spaces, punctuation and how accents are written. */
+export const nameKey = (name: string) =>
+  toWords(name)
+    .join("")
+    .replace(/(?<=[aou])e|(?<=a)a/g, "");
+
+export const postcodeWord = (postcode: string) => toWords(postcode).join("");
 
 /** A name's words as written, with its accents spelled out, and in Latin letters. */
 export function spellingsOf(name: string): string[] {
@@ -36,7 +41,7 @@ export function spellingsOf(name: string): string[] {
 }
 
 const POSTCODES = [
-  /\d{4,5}-\d{3,4}/, // Portugal, Brazil, United States
+  /\d{4}-\d{3}|\d{5}-\d{3,4}/, // Portugal, Brazil, United States
   /\d{3} \d{2}(?=,? *(\p{L}{3}|$))/u, // Sweden, Czechia, Greece
   /[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}/, // United Kingdom
   /[a-z]\d[a-z] ?\d[a-z]\d/, // Canada
