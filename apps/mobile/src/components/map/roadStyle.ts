@@ -31,7 +31,7 @@ type RoadLook = (typeof ROADS)[number];
 function roadLayer(road: RoadLook, part: "casing" | "fill"): LineLayerSpecification {
   const stops = ZOOMS.flatMap((zoom, i): [number, ExpressionSpecification] => {
     const width = road.widths[i] ?? 0;
-    // A full casing round a hairline would turn whole districts grey.
+    // A full casing round a very thin road would turn whole districts grey.
     const casing = part === "casing" ? Math.min(CASING_WIDTHS[i] ?? 0, 2 * width) : 0;
     return [zoom, ["case", ["get", "link"], width * LINK_SCALE + casing, width + casing]];
   });
