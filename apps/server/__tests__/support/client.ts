@@ -1,0 +1,62 @@
+import {
+  ENDPOINTS,
+  refusalSchema,
+  toWireRequest,
+  type CallInput,
+  type CallResult,
+  type Endpoint,
+  type EndpointName,
+} from "@ride-cargo/core";
+
+type Input<N extends EndpointName> = keyof CallInput<N> extends never ? [] : [CallInput<N>];
+
+/** A typed client over real HTTP. Every JSON reply is checked against the contract. */
+export function createClient(url: string, token?: string) {
+  const request = (path: string, { headers, ...init }: RequestInit = {}) =>
+    fetch(url + path, {
+      ...init,
+      headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
+    });
+
+  async function read(name: EndpointName, response: Response) {
+    const { response: schema, media }: Endpoint = ENDPOINTS[name];
+    if (!response.ok) return refusalSchema.parse(await response.json());
+    if (media) return new Uint8Array(await response.arrayBuffer());
+    if (!schema) return undefined;
+    const body: unknown = await response.json();
+    schema.parse(body);
+    // As it was sent, so that a field outside the contract doesn't go unseen.
+    return body;
+  }
+
+  /** Any outcome: `code` is the refusal's, or undefined. */
+  async function send<N extends EndpointName>(name: N, ...[input]: Input<N>) {
+    const { method, url: path, headers, body } = toWireRequest(name, (input ?? {}) as CallInput<N>);
+    const response = await request(path, {
+      method,
+      headers: body === undefined ? headers : { ...headers, "content-type": "application/json" },
+      body: JSON.stringify(body),
+    });
+    const content = await read(name, response);
+    const refusal = response.ok ? undefined : refusalSchema.parse(content);
+    const result = (response.ok ? content : undefined) as CallResult<N> | undefined;
+    return { status: response.status, headers: response.headers, result, ...refusal };
+  }
+
+  /** The result, or an error if the call is refused. */
+  async function call<N extends EndpointName>(name: N, ...input: Input<N>) {
+    const { status, code, message, result } = await send(name, ...input);
+    if (code) throw new Error(`${name} was refused with ${status} ${code}: ${message}`);
+    return result as CallResult<N>;
+  }
+
+  function upload(bytes: Uint8Array, field = "file") {
+    const body = new FormData();
+    body.set(field, new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
+    return request(ENDPOINTS.upload.path, { method: "POST", body });
+  }
+
+  return { url, token, request, send, call, upload };
+}
+
+export type Client = ReturnType<typeof createClient>;

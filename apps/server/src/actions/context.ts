@@ -1,0 +1,32 @@
+import type { Geo } from "../geo/types";
+import { createBackground } from "../services/background";
+import type { Clock } from "../services/clock";
+import type { Log } from "../services/log";
+import type { Mailer } from "../services/mail";
+import type { Settings } from "../settings";
+import { createPresenceWriter } from "../storage/presenceWriter";
+import type { Db } from "../storage/tables";
+import { createEtas } from "./etas";
+import { createOpenList } from "./openList";
+
+export interface Parts {
+  settings: Settings;
+  db: Db;
+  geo: Geo;
+  clock: Clock;
+  mailer: Mailer | null;
+  log: Log;
+  /** The data is throw-away. */
+  demo: boolean;
+}
+
+/** What actions work with: the injected parts, and what this process keeps in memory. */
+export const createContext = (parts: Parts) => ({
+  ...parts,
+  background: createBackground(parts.log),
+  etaOf: createEtas(parts.geo, parts.log),
+  openListAt: createOpenList(parts.db),
+  writePresence: createPresenceWriter(parts.db),
+});
+
+export type Context = ReturnType<typeof createContext>;

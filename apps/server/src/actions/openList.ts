@@ -1,0 +1,60 @@
+import { isRouted, type Candidate } from "@ride-cargo/core";
+import { allOpenOrders, listChangesSince } from "../storage/openOrders";
+import type { Db, OrderRow } from "../storage/tables";
+import { anonymousView } from "./orderViews";
+
+export interface Listing extends Candidate {
+  dueAt: number;
+  /** Its customer, and the providers who withdrew. */
+  hiddenFrom: string[];
+  /** The order as JSON, up to where the reader's own distance goes. */
+  jsonHead: string;
+}
+
+function toListing(order: OrderRow): Listing | null {
+  const view = anonymousView(order);
+  if (order.status !== "open" || order.dueAt === null || !isRouted(view)) return null;
+  const { kind, passengers, cargoWeightKg, pickup, offeredPrice, scheduledAt } = view;
+  return {
+    kind,
+    passengers,
+    cargoWeightKg,
+    pickup,
+    offeredPrice,
+    scheduledAt,
+    dueAt: order.dueAt,
+    hiddenFrom: [order.customerId],
+    jsonHead: `${JSON.stringify(view).slice(0, -1)},"pickupDistanceKm":`,
+  };
+}
+
+/**
+ * The open orders, in memory. A reader brings the revision it has just read from the database, and
+ * the list first catches up with it, so it is right whichever process made the change.
+ */
+export function createOpenList(db: Db) {
+  const listings = new Map<string, Listing>();
+  let known = -1;
+  let catchingUp: Promise<void> | null = null;
+
+  async function catchUp(revision: number) {
+    const rows = await (known < 0 ? allOpenOrders(db) : listChangesSince(db, known));
+    for (const order of rows) {
+      const listing = toListing(order);
+      if (listing) listings.set(order.id, listing);
+      else listings.delete(order.id);
+    }
+    for (const { id, withdrawnBy } of rows) {
+      if (withdrawnBy) listings.get(id)?.hiddenFrom.push(withdrawnBy);
+    }
+    known = revision;
+  }
+
+  return async (revision: number): Promise<Iterable<Listing>> => {
+    while (known < revision) {
+      catchingUp ??= catchUp(revision).finally(() => (catchingUp = null));
+      await catchingUp;
+    }
+    return listings.values();
+  };
+}

@@ -1,0 +1,50 @@
+import compress from "@fastify/compress";
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import type { Context } from "./actions/context";
+import { JSON_BODY_KB, RECEIVE_REQUEST_MS } from "./limits";
+import { Refusal } from "./refusal";
+import { serveApi } from "./routes/api";
+import { serveDocs } from "./routes/docs";
+import { acceptJson } from "./routes/http/bodies";
+import { refuseConnection, sendRefusal } from "./routes/http/errors";
+import { addCommonHeaders } from "./routes/http/headers";
+import { serveWeb } from "./routes/web";
+
+export interface AppOptions {
+  /** The folder of the browser build, to serve at `/`. */
+  webDir?: string;
+  tls?: { cert: Buffer; key: Buffer } | null;
+}
+
+/** The whole HTTP interface, built from injected parts and not yet listening. */
+export async function buildApp(
+  context: Context,
+  { webDir, tls = null }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.log.child({}, { level: "warn" });
+  const app = fastify({
+    https: tls,
+    trustProxy: context.settings.trustProxy ?? false,
+    bodyLimit: JSON_BODY_KB * 1024,
+    requestTimeout: RECEIVE_REQUEST_MS,
+    // A request that arrives during shutdown is answered like any other.
+    return503OnClosing: false,
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    frameworkErrors: sendRefusal,
+    clientErrorHandler: refuseConnection,
+  });
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal("not_found"), request, reply));
+  acceptJson(app);
+  await addCommonHeaders(app, context.clock);
+  await app.register(compress, {
+    globalDecompression: false,
+    customTypes: /^text\/|json|javascript|svg|font\/[to]tf|vector-tile/,
+  });
+  await serveDocs(app);
+  await serveApi(app, context);
+  if (webDir) await serveWeb(app, webDir);
+  return app;
+}

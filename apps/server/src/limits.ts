@@ -1,0 +1,40 @@
+/** The server's own limits. Those that the app shares are in core. */
+import { DAY_MS, MINUTE_MS, SECOND_MS, type EndpointName } from "@ride-cargo/core";
+
+export const JSON_BODY_KB = 32;
+export const UPLOAD_MB = 15;
+export const UPLOAD_MEGAPIXELS = 52;
+export const HISTORY_PAGE = 20;
+
+/**
+ * Calls a minute, counted by each process: for an account when the call is signed in, and otherwise
+ * for an address, which a carrier may share among many phones. The calls of a job have no limit.
+ */
+export const RATES: Partial<Record<EndpointName, { user?: number; address?: number }>> = {
+  register: { address: 600 },
+  signIn: { address: 600 },
+  forgotPassword: { address: 60 },
+  resetPassword: { address: 120 },
+  upload: { user: 30, address: 1200 },
+  searchPlaces: { user: 300 },
+  namePoint: { user: 120 },
+  route: { user: 120 },
+  tile: { user: 1200, address: 12_000 },
+  reportPerformance: { user: 20, address: 600 },
+};
+
+/** Counted for an e-mail address in the database, so that they hold across processes. */
+export const ACCOUNT_RATES = {
+  wrongPassword: { max: 10, windowMs: MINUTE_MS },
+  resetMail: { max: 5, windowMs: 15 * MINUTE_MS },
+} as const;
+
+export const RESET_CODE = { validMs: 15 * MINUTE_MS, tries: 5 } as const;
+
+export const KEEP = { unattachedPhotoMs: DAY_MS, closedAccountMs: DAY_MS } as const;
+
+export const SWEEP_EVERY_MS = 5 * SECOND_MS;
+export const RECEIVE_REQUEST_MS = 2 * MINUTE_MS;
+export const DATABASE_WAIT_MS = 5 * SECOND_MS;
+export const SMTP_WAIT_MS = 10 * SECOND_MS;
+export const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;

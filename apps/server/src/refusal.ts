@@ -1,0 +1,32 @@
+import { REFUSALS, type RefusalBody, type RefusalCode } from "@ride-cargo/core";
+
+interface Particulars {
+  message?: string;
+  status?: number;
+  fields?: Record<string, string>;
+  cause?: unknown;
+}
+
+/** A "no" in the contract's terms. Any layer may throw one; the error handler sends it. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly body: RefusalBody;
+
+  constructor(code: RefusalCode, { message, status, fields, cause }: Particulars = {}) {
+    const [usualStatus, usualMessage] = REFUSALS[code];
+    super(message ?? usualMessage, { cause });
+    this.status = status ?? usualStatus;
+    this.body = { code, message: this.message, fields };
+  }
+}
+
+export const invalidField = (field: string, message: string) =>
+  new Refusal("invalid", { message, fields: { [field]: message } });
+
+export const noSuchOrder = () => new Refusal("not_found", { message: "There is no such order" });
+
+export const noVehicle = () =>
+  new Refusal("forbidden", { message: "Add a vehicle in your profile to offer transport" });
+
+export const emailTaken = () =>
+  new Refusal("email_taken", { fields: { email: REFUSALS.email_taken[1] } });

@@ -1,0 +1,86 @@
+/** Turns core's endpoint table into routes. */
+import { ENDPOINTS, type Endpoint, type EndpointName } from "@ride-cargo/core";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Context } from "../actions/context";
+import { identify, type Caller } from "../actions/sessions";
+import { RATES } from "../limits";
+import { Refusal } from "../refusal";
+import { accountHandlers } from "./account";
+import { authHandlers } from "./auth";
+import type { Handlers } from "./handlers";
+import { sendAnswer } from "./http/answers";
+import { acceptUploads, readUpload } from "./http/bodies";
+import { enableRateLimits, rateOf } from "./http/rateLimits";
+import { validate } from "./http/validate";
+import { mapHandlers } from "./map";
+import { monitoringHandlers } from "./monitoring";
+import { orderHandlers } from "./orders";
+import { uploadHandlers } from "./uploads";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+  interface FastifyContextConfig {
+    endpoint?: EndpointName;
+  }
+}
+
+const HANDLERS: Handlers = {
+  ...accountHandlers,
+  ...authHandlers,
+  ...mapHandlers,
+  ...monitoringHandlers,
+  ...orderHandlers,
+  ...uploadHandlers,
+};
+
+const BEARER = /^Bearer +(\S+)$/i;
+
+function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
+  const endpoint: Endpoint = ENDPOINTS[name];
+  // `Handlers` has tied each handler to its own entry's schemas, which are the ones applied below.
+  const handle = HANDLERS[name] as (context: Context, call: object) => Promise<unknown>;
+
+  async function findCaller(request: FastifyRequest) {
+    const token = BEARER.exec(request.headers.authorization ?? "")?.[1];
+    request.caller = token ? await identify(context, token) : null;
+    if (!request.caller && !endpoint.guest) throw new Refusal("unauthorized");
+  }
+
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    config: { endpoint: name, rateLimit: rateOf(name) },
+    // A guest route looks at a token only to count the call against its owner.
+    onRequest: endpoint.guest && !RATES[name]?.user ? [] : [findCaller],
+    ...(endpoint.response || name === "tile" ? {} : { compress: false }),
+    async handler(request, reply) {
+      const answer = await handle(context, {
+        caller: request.caller,
+        params: validate(endpoint.params, request.params),
+        query: validate(endpoint.query, request.query),
+        headers: validate(endpoint.headers, request.headers),
+        body: validate(endpoint.body, request.body),
+        file: endpoint.multipart && (await readUpload(request)),
+      });
+      return sendAnswer(reply, name, endpoint, answer);
+    },
+  });
+}
+
+export async function serveApi(app: FastifyInstance, context: Context) {
+  app.decorateRequest("caller", null);
+  if (context.settings.rateLimits) await enableRateLimits(app, context.clock);
+
+  for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
+    if ("multipart" in ENDPOINTS[name]) {
+      await app.register(async (scope) => {
+        await acceptUploads(scope);
+        addRoute(scope, context, name);
+      });
+    } else {
+      addRoute(app, context, name);
+    }
+  }
+}

@@ -1,0 +1,13 @@
+import { register } from "../actions/register";
+import { mailResetCode, resetPassword } from "../actions/resetPassword";
+import { signOut } from "../actions/sessions";
+import { signIn } from "../actions/signIn";
+import type { Handlers } from "./handlers";
+
+export const authHandlers = {
+  register: (context, { body }) => register(context, body),
+  signIn: (context, { body }) => signIn(context, body),
+  signOut: (context, { caller }) => signOut(context, caller),
+  forgotPassword: (context, { body }) => mailResetCode(context, body.email),
+  resetPassword: (context, { body }) => resetPassword(context, body),
+} satisfies Partial<Handlers>;

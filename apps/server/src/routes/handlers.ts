@@ -1,0 +1,33 @@
+/** What a handler takes and gives, derived from core's endpoint table. */
+import type { CallResult, EndpointName, ENDPOINTS, ParsedCall } from "@ride-cargo/core";
+import type { Context } from "../actions/context";
+import type { Caller } from "../actions/sessions";
+
+/** The result of a write that had already been made. It is sent with 200 in place of 201. */
+export class Repeated<T> {
+  constructor(readonly result: T) {}
+}
+
+/** JSON that clients poll. It is sent with an ETag, or as 304 to a client that has it. */
+export class Polled<T> {
+  /** Ties the text to the type that it holds. */
+  declare readonly holds: T;
+
+  constructor(readonly json: string) {}
+
+  static of<T>(result: T) {
+    return new Polled<T>(JSON.stringify(result));
+  }
+}
+
+type Entry<N extends EndpointName> = (typeof ENDPOINTS)[N];
+
+type Call<N extends EndpointName> = ParsedCall<N> &
+  (Entry<N> extends { guest: true } ? unknown : { caller: Caller }) &
+  (Entry<N> extends { multipart: true } ? { file: Buffer } : unknown);
+
+type Answer<T> = [T] extends [undefined] ? void : T | Repeated<T> | Polled<T>;
+
+export type Handlers = {
+  [N in EndpointName]: (context: Context, call: Call<N>) => Promise<Answer<CallResult<N>>>;
+};

@@ -1,0 +1,31 @@
+import type { Endpoint, EndpointName } from "@ride-cargo/core";
+import type { FastifyReply } from "fastify";
+import { digest } from "../../services/secrets";
+import { Polled, Repeated } from "../handlers";
+
+const CACHING: Partial<Record<EndpointName, string>> = {
+  tile: "public, max-age=3600",
+  photo: "private, max-age=86400",
+};
+
+function sendPolled(reply: FastifyReply, json: string) {
+  const body = Buffer.from(json);
+  const tag = `"${digest(body).slice(0, 22)}"`;
+  // Weak, because the bytes differ with compression.
+  void reply.header("etag", `W/${tag}`);
+  if (reply.request.headers["if-none-match"]?.includes(tag)) return reply.code(304).send();
+  return reply.type("application/json; charset=utf-8").send(body);
+}
+
+export function sendAnswer(
+  reply: FastifyReply,
+  name: EndpointName,
+  { status, media }: Endpoint,
+  answer: unknown,
+) {
+  void reply.header("cache-control", CACHING[name] ?? "no-store");
+  if (answer instanceof Polled) return sendPolled(reply, answer.json);
+  if (answer instanceof Repeated) return reply.code(200).send(answer.result);
+  if (media) void reply.type(media).header("x-content-type-options", "nosniff");
+  return reply.code(status).send(answer);
+}

@@ -1,0 +1,24 @@
+import cors from "@fastify/cors";
+import type { FastifyInstance } from "fastify";
+import type { Clock } from "../../services/clock";
+
+const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+const ONE_YEAR = "max-age=31536000";
+
+/** The few headers that every reply carries. */
+export async function addCommonHeaders(app: FastifyInstance, clock: Clock) {
+  app.addHook("onRequest", (request, reply, done) => {
+    // The app corrects the phone's clock by this.
+    void reply.header("date", new Date(clock.now()).toUTCString());
+    // Fastify believes X-Forwarded-Proto only from a trusted proxy.
+    if (request.protocol === "https") void reply.header("strict-transport-security", ONE_YEAR);
+    done();
+  });
+  // For Expo's development server. The browser build is served from the API's own origin.
+  await app.register(cors, {
+    origin: LOOPBACK_ORIGIN,
+    methods: ["GET", "POST", "PUT", "PATCH"],
+    exposedHeaders: ["Date", "ETag"],
+    maxAge: 600,
+  });
+}

@@ -1,0 +1,54 @@
+import rateLimit, { normalizeIP } from "@fastify/rate-limit";
+import { MINUTE_MS, type EndpointName } from "@ride-cargo/core";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
+import { RATES } from "../../limits";
+import { Refusal } from "../../refusal";
+import type { Clock } from "../../services/clock";
+
+const MAX_COUNTERS = 20_000;
+
+/** The plugin's own store reads the system's clock. */
+const storeOn = (clock: Clock) =>
+  class Store {
+    private readonly windows = new LRUCache<string, { current: number; endsAt: number }>({
+      max: MAX_COUNTERS,
+    });
+
+    incr(key: string, done: (error: null, result: { current: number; ttl: number }) => void) {
+      const now = clock.now();
+      let window = this.windows.get(key);
+      if (!window || window.endsAt <= now) {
+        window = { current: 0, endsAt: now + MINUTE_MS };
+        this.windows.set(key, window);
+      }
+      done(null, { current: ++window.current, ttl: window.endsAt - now });
+    }
+
+    child() {
+      return new Store();
+    }
+  };
+
+export const enableRateLimits = (app: FastifyInstance, clock: Clock) =>
+  app.register(rateLimit, {
+    global: false,
+    store: storeOn(clock),
+    errorResponseBuilder: () => new Refusal("rate_limited"),
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
+  });
+
+/** A route's setting for the plugin, whose hook runs after the route's own has found the caller. */
+export function rateOf(name: EndpointName) {
+  const rate = RATES[name];
+  if (!rate) return false;
+  const userOf = (request: FastifyRequest) => (rate.user ? request.caller?.id : undefined);
+  return {
+    keyGenerator: (request: FastifyRequest) => userOf(request) ?? normalizeIP(request.ip),
+    max: (request: FastifyRequest) => (userOf(request) ? rate.user : rate.address) ?? 0,
+  };
+}

@@ -1,0 +1,11 @@
+import { findRoute } from "../actions/findRoute";
+import type { Handlers } from "./handlers";
+
+export const mapHandlers = {
+  region: async ({ geo, settings, demo }) => ({ ...geo.area, currency: settings.currency, demo }),
+  tile: ({ geo }, { params }) => geo.tile(params),
+  searchPlaces: async ({ geo }, { query: { q, lat, lng } }) =>
+    q ? geo.search(q, lat === undefined || lng === undefined ? null : { lat, lng }) : [],
+  namePoint: ({ geo }, { query }) => geo.reverse(query),
+  route: (context, { query }) => findRoute(context, query.from, query.to),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,35 @@
+import { LIMITS } from "@ride-cargo/core";
+import sharp from "sharp";
+import { UPLOAD_MEGAPIXELS } from "../limits";
+import { invalidField, Refusal } from "../refusal";
+
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+// No photo is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
+function damaged(): never {
+  throw invalidField("file", "That photo is damaged. Choose another");
+}
+
+/** Upright, small enough, and without the metadata that says where it was taken. */
+export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
+  // Checked here so that no decoder of another format ever sees an upload.
+  if (!upload.subarray(0, JPEG_START.length).equals(JPEG_START)) {
+    throw invalidField("file", "The photo must be a JPEG");
+  }
+  // Some cameras' files raise harmless warnings, which by default would fail.
+  const image = sharp(upload, { failOn: "error", limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(damaged);
+  if (width * height > UPLOAD_MEGAPIXELS * 1e6) {
+    throw new Refusal("too_large", {
+      message: `A photo can have at most ${UPLOAD_MEGAPIXELS} megapixels`,
+    });
+  }
+  return image
+    .autoOrient()
+    .resize(LIMITS.photoPixels, LIMITS.photoPixels, { fit: "inside", withoutEnlargement: true })
+    .jpeg()
+    .toBuffer()
+    .catch(damaged);
+}

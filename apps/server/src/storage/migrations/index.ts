@@ -1,0 +1,16 @@
+import { Migrator, type Migration } from "kysely";
+import type { Db } from "../tables";
+import { createAccounts } from "./001-accounts";
+import { createOrders } from "./002-orders";
+import type { ColumnTypes } from "./columns";
+
+/** Safe to run from several processes at once: Kysely takes a lock. */
+export async function migrate(db: Db, types: ColumnTypes) {
+  const migrations: Record<string, Migration> = {
+    "001-accounts": { up: (target) => createAccounts(target, types) },
+    "002-orders": { up: (target) => createOrders(target, types) },
+  };
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

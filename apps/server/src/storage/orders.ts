@@ -1,0 +1,108 @@
+import { ACTIVE_STATUSES, JOB_STATUSES, type OrderStatus, type Place } from "@ride-cargo/core";
+import { sql } from "kysely";
+import type { Db, OrderRow, Tables } from "./tables";
+
+export interface Stops {
+  pickup: Place;
+  dropoff: Place;
+}
+
+/** Null once the customer's data is erased. */
+export const stopsOf = ({ stops }: OrderRow) => (stops ? (JSON.parse(stops) as Stops) : null);
+
+/** The row stays locked until the commit, so revisions become visible in their order. */
+async function nextListRevision(trx: Db) {
+  const { revision } = await trx
+    .updateTable("openList")
+    .set((eb) => ({ revision: eb("revision", "+", 1) }))
+    .returning("revision")
+    .executeTakeFirstOrThrow();
+  return revision;
+}
+
+export async function insertOrder(trx: Db, order: Omit<Tables["orders"], "listRevision">) {
+  const listRevision = await nextListRevision(trx);
+  await trx
+    .insertInto("orders")
+    .values({ ...order, listRevision })
+    .execute();
+}
+
+export const findOrder = (db: Db, id: string) =>
+  db.selectFrom("orders").selectAll().where("id", "=", id).executeTakeFirst();
+
+/** As `lockAccount`, for an order. */
+export const lockOrder = (trx: Db, id: string) =>
+  trx
+    .updateTable("orders")
+    .set((eb) => ({ kind: eb.ref("kind") }))
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
+
+export type OrderChange = Partial<OrderRow> & { status: OrderStatus };
+
+/** Every change of status is this one update, conditional on the status that was read. */
+export async function updateOrder(trx: Db, order: OrderRow, change: OrderChange) {
+  const changesList = order.status === "open" || change.status === "open";
+  const listRevision = changesList ? await nextListRevision(trx) : undefined;
+  return trx
+    .updateTable("orders")
+    .set({ ...change, listRevision })
+    .where("id", "=", order.id)
+    .where("status", "=", order.status)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export const findOrderByKey = (db: Db, customerId: string, key: string) =>
+  db
+    .selectFrom("orders")
+    .select(["id", "requestHash"])
+    .where("customerId", "=", customerId)
+    .where("idempotencyKey", "=", key)
+    .executeTakeFirst();
+
+// Written into the statement, where the planner can match them with a partial index.
+const statusIn = (statuses: readonly OrderStatus[]) =>
+  sql<boolean>`status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
+
+/** The user's active order and active job. */
+export async function findEngagements(db: Db, userId: string) {
+  const orders = db.selectFrom("orders").select(["id", "customerId", "dueAt"]);
+  const rows = await orders
+    .where("customerId", "=", userId)
+    .where(statusIn(ACTIVE_STATUSES))
+    .unionAll(orders.where("providerId", "=", userId).where(statusIn(JOB_STATUSES)))
+    .execute();
+  return {
+    order: rows.find((row) => row.customerId === userId),
+    job: rows.find((row) => row.customerId !== userId),
+  };
+}
+
+export const overdueOrders = (db: Db, now: number) =>
+  db.selectFrom("orders").select("id").where("dueAt", "<=", now).execute();
+
+export const findNewestOrder = (db: Db, customerId: string) =>
+  db
+    .selectFrom("orders")
+    .leftJoin("ratings", "ratings.orderId", "orders.id")
+    .select(["orders.id", "status", "stars"])
+    .where("customerId", "=", customerId)
+    .orderBy("orders.createdAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
+
+export const sumTakings = (db: Db, providerId: string, since: number, currency: string) =>
+  db
+    .selectFrom("orders")
+    .select([
+      sql<number>`count(*)`.as("jobs"),
+      sql<number>`coalesce(sum("offeredCents"), 0)`.as("cents"),
+    ])
+    .where("providerId", "=", providerId)
+    .where("status", "=", sql.lit("completed"))
+    .where("updatedAt", ">=", since)
+    .where("currency", "=", currency)
+    .executeTakeFirstOrThrow();

@@ -1,0 +1,24 @@
+import { preparedLookup } from "./prepared";
+import type { Db, SessionRow } from "./tables";
+
+export const insertSession = (db: Db, session: SessionRow) =>
+  db.insertInto("sessions").values(session).execute();
+
+/** Read on every call, never cached, so that signing out holds at once in every process. */
+export const findSession = preparedLookup((db, tokenHash) =>
+  db
+    .selectFrom("sessions")
+    .leftJoin("vehicles", "vehicles.ownerId", "sessions.userId")
+    .select(["userId", "seats", "capacityKg"])
+    .where("tokenHash", "=", tokenHash),
+);
+
+export const deleteSession = (db: Db, tokenHash: string) =>
+  db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
+
+export const deleteSessionsOf = (db: Db, userId: string, keptTokenHash = "") =>
+  db
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where("tokenHash", "!=", keptTokenHash)
+    .execute();

@@ -1,0 +1,77 @@
+import Sqlite from "better-sqlite3";
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from "kysely";
+import { LRUCache } from "lru-cache";
+import { DATABASE_WAIT_MS } from "../limits";
+import { Refusal } from "../refusal";
+import { migrate } from "./migrations";
+import type { Db, Tables } from "./tables";
+
+export const SQLITE_FILE = "ride-cargo.sqlite";
+
+const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|READONLY|CANTOPEN|NOMEM)/;
+
+function reportingOutages<T>(work: () => T): T {
+  try {
+    return work();
+  } catch (cause) {
+    const outage = cause instanceof Sqlite.SqliteError && OUTAGE.test(cause.code);
+    throw outage ? new Refusal("unavailable", { cause }) : cause;
+  }
+}
+
+/** Kysely would prepare each statement anew on every call. */
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    memoMethod(text) {
+      const statement = connection.prepare(text);
+      return {
+        reader: statement.reader,
+        all: (values) => reportingOutages(() => statement.all(values)),
+        run: (values) => reportingOutages(() => statement.run(values)),
+        iterate: (values) => statement.iterate(values),
+      };
+    },
+  });
+  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
+}
+
+/** Takes the write lock up front, where waiting for it is possible. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+}
+
+/** SQLite can roll a migration back, so a crash in one leaves no half-made schema. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export async function openSqlite(file: string): Promise<Db> {
+  const connection = new Sqlite(file, { timeout: DATABASE_WAIT_MS });
+  connection.pragma("journal_mode = WAL");
+  connection.pragma("synchronous = FULL");
+  // Otherwise erased data would linger in the file's free pages.
+  connection.pragma("secure_delete = ON");
+  const config = { database: withStatementCache(connection) };
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+  const db = new Kysely<Tables>({ dialect });
+  await migrate(db, { bytes: "blob", sortableText: sql`text` });
+  return db;
+}

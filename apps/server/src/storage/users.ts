@@ -1,0 +1,50 @@
+import type { NotNull } from "kysely";
+import { emailTaken, Refusal } from "../refusal";
+import type { Db, UserRow } from "./tables";
+
+type Filled = "email" | "passwordHash" | "phone" | "photoUrl";
+
+/** A user whose account is not closed. */
+export type Account = UserRow & Record<Filled, string>;
+
+const openAccounts = (db: Db) =>
+  db
+    .selectFrom("users")
+    .selectAll()
+    .where("deletionRequestedAt", "is", null)
+    .$narrowType<Record<Filled, NotNull>>();
+
+const signedOut = () => new Refusal("unauthorized");
+
+export const findAccountByEmail = (db: Db, email: string) =>
+  openAccounts(db).where("email", "=", email).executeTakeFirst();
+
+export const getAccount = (db: Db, id: string) =>
+  openAccounts(db).where("id", "=", id).executeTakeFirstOrThrow(signedOut);
+
+/**
+ * Makes the account's other transactions wait for this one, in every process. An update that
+ * changes nothing is the row lock that both databases understand.
+ */
+export const lockAccount = (trx: Db, id: string) =>
+  trx
+    .updateTable("users")
+    .set((eb) => ({ mode: eb.ref("mode") }))
+    .where("id", "=", id)
+    .where("deletionRequestedAt", "is", null)
+    .returningAll()
+    .$narrowType<Record<Filled, NotNull>>()
+    .executeTakeFirstOrThrow(signedOut);
+
+const UNIQUE_VIOLATIONS: unknown[] = ["SQLITE_CONSTRAINT_UNIQUE", "23505"];
+
+function explainClash(error: unknown): never {
+  const clash = error instanceof Error && "code" in error && UNIQUE_VIOLATIONS.includes(error.code);
+  throw clash ? emailTaken() : error;
+}
+
+export const insertUser = (db: Db, user: UserRow) =>
+  db.insertInto("users").values(user).execute().catch(explainClash);
+
+export const updateUser = (db: Db, id: string, change: Partial<UserRow>) =>
+  db.updateTable("users").set(change).where("id", "=", id).execute().catch(explainClash);
