@@ -1,9 +1,11 @@
 import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
-import importPlugin from "eslint-plugin-import";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import ts from "typescript-eslint";
+
+// ESLint refuses two copies of one plugin, and Expo's configuration brings its own.
+const importPlugin = expo.find(({ plugins }) => plugins?.import).plugins.import;
 
 const APP = "apps/mobile/src";
 const SERVER = "apps/server/src";

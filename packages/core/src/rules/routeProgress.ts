@@ -1,5 +1,5 @@
 /** Following a known route, so that an ETA needs the router only after a detour. */
-import { decode, encode } from "@googlemaps/polyline-codec";
+import codec from "@mapbox/polyline";
 import CheapRuler from "cheap-ruler";
 import type { Point, Route } from "../schemas/place";
 import { roundKm, straightLineKm } from "./geometry";
@@ -12,9 +12,10 @@ const toPosition = ({ lat, lng }: Point): Position => [lng, lat];
 const toPoint = ([lng, lat]: Position): Point => ({ lat, lng });
 
 export const decodePath = (polyline: string): Point[] =>
-  decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+  codec.decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 
-export const encodePath = (path: Point[]): string => encode(path);
+export const encodePath = (path: Point[]): string =>
+  codec.encode(path.map(({ lat, lng }) => [lat, lng]));
 
 export interface RouteProgress {
   distanceKm: number;

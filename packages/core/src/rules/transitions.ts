@@ -27,7 +27,8 @@ export const ACTIVE_STATUSES = ["open", ...JOB_STATUSES] as const;
 export const isJob = (status: OrderStatus): status is JobStatus =>
   JOB_STATUSES.some((candidate) => candidate === status);
 
-export const isActive = (status: OrderStatus) => status === "open" || isJob(status);
+export const isActive = (status: OrderStatus): status is "open" | JobStatus =>
+  status === "open" || isJob(status);
 
 export const canMove = (actor: Actor, from: OrderStatus, to: OrderStatus) =>
   TRANSITIONS[actor][from]?.includes(to) ?? false;
