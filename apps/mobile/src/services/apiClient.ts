@@ -1,0 +1,97 @@
+/** The only door to the server: typed calls over axios that resolve to a result or a failure. */
+import {
+  refusalSchema,
+  RHYTHM,
+  toWireRequest,
+  type CallInput,
+  type CallResult,
+  type EndpointName,
+  type RefusalCode,
+  type WireRequest,
+} from "@ride-cargo/core";
+import axios, { isAxiosError, type AxiosResponse } from "axios";
+
+export interface CallFailure {
+  /** Null when no answer came. */
+  httpStatus: number | null;
+  code: RefusalCode | "unreachable";
+  message: string;
+  fields: Record<string, string>;
+}
+
+export type CallOutcome<T> = ({ data: T } | { failure: CallFailure }) & {
+  elapsedMs: number;
+  /** The server's clock as it answered, to the second. */
+  serverDate: number | null;
+};
+
+export interface ApiClient {
+  call<N extends EndpointName>(
+    name: N,
+    input: CallInput<N> & { form?: FormData },
+    token: string | null,
+  ): Promise<CallOutcome<CallResult<N>>>;
+}
+
+export const UNREACHABLE: CallFailure = {
+  httpStatus: null,
+  code: "unreachable",
+  message: "Can't reach the server. Check your connection and try again",
+  fields: {},
+};
+
+/** The call may or may not have taken effect, and the same call may work later. */
+export const isPassing = ({ httpStatus }: CallFailure) =>
+  httpStatus === null || httpStatus >= 500 || httpStatus === 429 || httpStatus === 408;
+
+function readFailure({ status, data }: AxiosResponse<unknown>): CallFailure {
+  const refusal = refusalSchema.safeParse(data);
+  // Anything else came from a proxy or a Wi-Fi sign-in page, and says nothing about the call.
+  if (!refusal.success) return UNREACHABLE;
+  return { httpStatus: status, ...refusal.data, fields: refusal.data.fields ?? {} };
+}
+
+const isWebPage = ({ headers }: AxiosResponse) => String(headers["content-type"]).includes("html");
+
+export function createApiClient(baseURL: string): ApiClient {
+  const http = axios.create({ baseURL, timeout: RHYTHM.requestTimeoutMs, validateStatus: null });
+  // One answer an endpoint is enough for polling, and keeps private data out of the disk cache.
+  const lastAnswers = new Map<EndpointName, { etag: string; data: unknown }>();
+
+  async function send({ method, url, headers, body }: WireRequest) {
+    try {
+      return await http.request<unknown>({ method, url, headers, data: body });
+    } catch (error) {
+      if (isAxiosError(error)) return null;
+      throw error;
+    }
+  }
+
+  return {
+    async call<N extends EndpointName>(
+      name: N,
+      input: CallInput<N> & { form?: FormData },
+      token: string | null,
+    ) {
+      const request = toWireRequest(name, input);
+      const known = lastAnswers.get(name);
+      if (token) request.headers.Authorization = `Bearer ${token}`;
+      if (known) request.headers["If-None-Match"] = known.etag;
+      if (input.form) request.headers["Content-Type"] = "multipart/form-data";
+
+      const startedAt = Date.now();
+      const response = await send({ ...request, body: input.form ?? request.body });
+      const elapsedMs = Date.now() - startedAt;
+      if (!response || isWebPage(response))
+        return { failure: UNREACHABLE, elapsedMs, serverDate: null };
+
+      const timing = { elapsedMs, serverDate: Date.parse(String(response.headers.date)) || null };
+      if (response.status === 304 && known) return { data: known.data as CallResult<N>, ...timing };
+      if (response.status >= 300) return { failure: readFailure(response), ...timing };
+
+      const etag: unknown = response.headers.etag;
+      if (typeof etag === "string") lastAnswers.set(name, { etag, data: response.data });
+      return { data: response.data as CallResult<N>, ...timing };
+    },
+  };
+}

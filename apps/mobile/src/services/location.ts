@@ -1,0 +1,45 @@
+import { SECOND_MS, type Point } from "@ride-cargo/core";
+import * as Location from "expo-location";
+import { FRESH_FIX, watchPosition } from "./positionSource";
+import type { LocationAccess, LocationService } from "./types";
+
+/** Shorter than the presence interval, so that requests never pile up. */
+const FIX_TIME_LIMIT_MS = 9 * SECOND_MS;
+
+const toAccess = ({ status }: Location.LocationPermissionResponse): LocationAccess =>
+  status === Location.PermissionStatus.GRANTED
+    ? "granted"
+    : status === Location.PermissionStatus.DENIED
+      ? "denied"
+      : "unasked";
+
+const toPoint = ({ coords }: Location.LocationObject): Point => ({
+  // Five decimals are about a metre, and drop the jitter below it.
+  lat: Number(coords.latitude.toFixed(5)),
+  lng: Number(coords.longitude.toFixed(5)),
+});
+
+const access = async () => toAccess(await Location.getForegroundPermissionsAsync());
+
+async function findPosition(): ReturnType<LocationService["locate"]> {
+  // Checked first: Android would otherwise raise its own prompt, every ten seconds.
+  if (!(await Location.hasServicesEnabledAsync())) return { problem: "switched_off" };
+  if ((await access()) !== "granted") return { problem: "denied" };
+  return Location.getCurrentPositionAsync(FRESH_FIX).then(
+    (position) => ({ point: toPoint(position) }),
+    () => ({ problem: "no_signal" }),
+  );
+}
+
+export const location: LocationService = {
+  access,
+  ask: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
+  locate: () =>
+    new Promise((resolve, reject) => {
+      const timer = setTimeout(() => resolve({ problem: "no_signal" }), FIX_TIME_LIMIT_MS);
+      findPosition()
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    }),
+  watch: (onPoint) => watchPosition((position) => onPoint(toPoint(position))),
+};

@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createApiClient } from "./apiClient";
+import { device } from "./device";
+import { location } from "./location";
+import { photos } from "./photos";
+import { createLocalPush } from "./push";
+import type { Services } from "./types";
+
+export const createPhoneServices = (apiUrl: string): Services => ({
+  client: createApiClient(apiUrl),
+  disk: AsyncStorage,
+  location,
+  photos,
+  push: createLocalPush(device.newId),
+  device,
+});

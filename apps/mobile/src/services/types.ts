@@ -1,0 +1,46 @@
+/** What the state layer needs from the phone. Free of React Native, so the store runs anywhere. */
+import type { Point } from "@ride-cargo/core";
+import type { ApiClient } from "./apiClient";
+import type { LocalPushService } from "./push";
+import type { KeyValueStore } from "./savedData";
+
+type Stop = () => void;
+
+export type LocationAccess = "unasked" | "granted" | "denied";
+export type LocationProblem = "denied" | "switched_off" | "no_signal";
+
+export interface LocationService {
+  access(): Promise<LocationAccess>;
+  ask(): Promise<LocationAccess>;
+  /** Always settles, within a time limit. */
+  locate(): Promise<{ point: Point } | { problem: LocationProblem }>;
+  watch(onPoint: (point: Point) => void): Stop;
+}
+
+export type PhotoSource = "camera" | "gallery";
+
+export interface PhotoService {
+  /** A square JPEG on this device; `uri` is null if the user backed out. */
+  pick(source: PhotoSource): Promise<{ uri: string | null } | { denied: true }>;
+  /** The photo that was being taken when Android ended the app. */
+  recover(): Promise<string | null>;
+  toUploadForm(uri: string): Promise<FormData>;
+}
+
+export interface DeviceService {
+  platform: "ios" | "android" | "web" | "macos" | "windows";
+  newId(): string;
+  onNetworkChange(listener: (connected: boolean) => void): Stop;
+  onForegroundChange(listener: (inFront: boolean) => void): Stop;
+  buzz(): void;
+  keepAwake(): Stop;
+}
+
+export interface Services {
+  client: ApiClient;
+  disk: KeyValueStore;
+  location: LocationService;
+  photos: PhotoService;
+  push: LocalPushService;
+  device: DeviceService;
+}

@@ -1,0 +1,64 @@
+import { isAvailable, RHYTHM, type OpenOrder } from "@ride-cargo/core";
+import { fare, kindAndLoad } from "../../wording/orders";
+import { distance } from "../../wording/quantities";
+import { api, UNTRACKED } from "../api";
+import type { RootState } from "../reducer";
+import { selectLooking, serverTime } from "../selectors";
+import { boardCleared, listed, refreshFailed } from "../slices/board";
+import { canPoll, every, type Rhythm } from "./rhythm";
+
+const choiceOf = ({ duty }: RootState) => `${duty.kind}:${duty.sort}`;
+
+/** The position that the server matches on, if it is still fresh enough to be matched. */
+function matchedPoint(state: RootState) {
+  const { reported } = state.position;
+  if (!reported) return null;
+  return isAvailable(
+    { online: true, ...reported.point, recordedAt: reported.at },
+    serverTime(state),
+  )
+    ? reported.point
+    : null;
+}
+
+const newOrdersMessage = (first: OpenOrder, count: number) => ({
+  topic: "new-order",
+  title: count === 1 ? "New order" : `${count} new orders`,
+  body: `${kindAndLoad(first)} · ${fare(first)} · ${distance(first.pickupDistanceKm)} away`,
+  lasting: false,
+});
+
+const refreshBoard: Rhythm = {
+  when: (state) =>
+    canPoll(state) && selectLooking(state) && matchedPoint(state) !== null && choiceOf(state),
+  start: every(RHYTHM.pollMs, async (dispatch, getState, { push }) => {
+    const asked = getState();
+    const point = matchedPoint(asked);
+    if (!point) return;
+    const { kind, sort } = asked.duty;
+    const query = { ...point, sort, kind: kind === "all" ? undefined : kind };
+    const askedAt = performance.now();
+    const { data: orders } = await dispatch(
+      api.endpoints.openOrders.initiate({ query }, UNTRACKED),
+    );
+
+    const { listing, seenIds } = getState().board;
+    const choice = choiceOf(asked);
+    const overtaken = choice !== choiceOf(getState()) || askedAt < (listing?.askedAt ?? 0);
+    if (overtaken || !selectLooking(getState())) return;
+    if (!orders) return dispatch(refreshFailed());
+    dispatch(listed({ orders, choice, askedAt }));
+
+    // The first answer, and the first under a new filter, hold nothing that just arrived.
+    const arrivals =
+      listing?.choice === choice ? orders.filter(({ id }) => !seenIds.includes(id)) : [];
+    if (arrivals[0]) push.deliver(newOrdersMessage(arrivals[0], arrivals.length));
+  }),
+};
+
+const clearBoardAfterwards: Rhythm = {
+  when: selectLooking,
+  start: (dispatch) => () => dispatch(boardCleared()),
+};
+
+export const boardRhythms = [refreshBoard, clearBoardAfterwards];

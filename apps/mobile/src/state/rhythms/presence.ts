@@ -1,0 +1,72 @@
+import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { api, UNTRACKED } from "../api";
+import { checkAccess, locate, takeFix } from "../commands/position";
+import { isPassing, toFailure } from "../failures";
+import type { RootState } from "../reducer";
+import { selectSharing, selectSignedIn, serverTime } from "../selectors";
+import { positionErased } from "../slices/duty";
+import { fixReported } from "../slices/position";
+import { canCall, canPoll, every, type Rhythm } from "./rhythm";
+
+/** A watcher falls silent when parked; past this age the phone is asked outright. */
+const FRESH_FIX_MS = 5 * SECOND_MS;
+
+const sharingInFront = (state: RootState) => selectSharing(state) && state.connection.inFront;
+
+const findMe: Rhythm = {
+  when: (state) =>
+    selectSignedIn(state) &&
+    state.connection.inFront &&
+    `${state.position.access === "granted"}:${state.phone.simulatedPoint !== null}`,
+  start: every(30 * SECOND_MS, async (dispatch, getState) => {
+    if ((await dispatch(checkAccess())) && !selectSharing(getState())) await dispatch(locate());
+  }),
+};
+
+const watchPosition: Rhythm = {
+  when: (state) =>
+    sharingInFront(state) &&
+    state.position.access === "granted" &&
+    !state.phone.simulatedPoint &&
+    // A watch opened while location was off never starts, so it is opened again afterwards.
+    state.position.problem !== "switched_off",
+  start: (dispatch, _, { location }) => location.watch((point) => dispatch(takeFix(point))),
+};
+
+const stayAwake: Rhythm = {
+  when: sharingInFront,
+  start: (_, __, { device }) => device.keepAwake(),
+};
+
+const sendPosition: Rhythm = {
+  when: (state) => canPoll(state) && selectSharing(state),
+  start: every(RHYTHM.presenceMs, async (dispatch, getState) => {
+    const held = getState().position.fix;
+    const fresh = held && Math.abs(serverTime(getState()) - held.at) < FRESH_FIX_MS;
+    const fix = fresh ? held : await dispatch(locate());
+    if (!fix || !selectSharing(getState())) return;
+    const body = {
+      online: true as const,
+      ...fix.point,
+      recordedAt: new Date(fix.at).toISOString(),
+    };
+    const { error } = await dispatch(api.endpoints.reportPresence.initiate({ body }, UNTRACKED));
+    if (!error && selectSharing(getState())) dispatch(fixReported(fix));
+  }),
+};
+
+const erasePosition: Rhythm = {
+  when: (state) => canCall(state) && state.duty.positionGiven && !selectSharing(state),
+  start: every(RHYTHM.pollMs, async (dispatch, getState) => {
+    dispatch(fixReported(null));
+    const body = {
+      online: false as const,
+      recordedAt: new Date(serverTime(getState())).toISOString(),
+    };
+    const { error } = await dispatch(api.endpoints.reportPresence.initiate({ body }, UNTRACKED));
+    const settled = !error || !isPassing(toFailure(error));
+    if (settled && !selectSharing(getState())) dispatch(positionErased());
+  }),
+};
+
+export const presenceRhythms = [findMe, watchPosition, stayAwake, sendPosition, erasePosition];

@@ -1,0 +1,60 @@
+import { RHYTHM, roleSchema, type Role } from "@ride-cargo/core";
+import { api, UNTRACKED } from "../api";
+import { isPassing, toFailure } from "../failures";
+import type { RootState } from "../reducer";
+import { selectActiveOrder, selectJob } from "../selectors";
+import { noticeRaised } from "../slices/notices";
+import { stepRefused, tripVanished } from "../slices/trips";
+import type { AppThunk } from "../store";
+import { canCall, canPoll, every, type Rhythm } from "./rhythm";
+
+/** The active trip in this role, or else one that the account has and this phone hasn't seen. */
+function idToFollow(state: RootState, role: Role) {
+  const { me } = state.session;
+  const active = role === "provider" ? selectJob(state) : selectActiveOrder(state);
+  const named = role === "provider" ? me?.activeJobId : (me?.activeOrderId ?? me?.unratedOrderId);
+  return active?.id ?? (named === state.trips.latest[role]?.id ? null : named);
+}
+
+const poll =
+  (role: Role): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const id = idToFollow(getState(), role);
+    if (!id) return;
+    const { error } = await dispatch(
+      api.endpoints.pollOrder.initiate({ params: { id } }, UNTRACKED),
+    );
+    const status = error && toFailure(error).httpStatus;
+    if (status === 404 || status === 410) dispatch(tripVanished({ role, id }));
+  };
+
+const follow = (role: Role): Rhythm => ({
+  when: (state) => canPoll(state) && idToFollow(state, role),
+  start: every(RHYTHM.pollMs, poll(role)),
+});
+
+/** Goes on in the background: a driver may tap a step and switch straight to their navigation app. */
+const deliverStep = (role: Role): Rhythm => ({
+  when: (state) => canCall(state) && state.trips.pending[role]?.status,
+  start: every(RHYTHM.pollMs, async (dispatch, getState, { save }) => {
+    const step = getState().trips.pending[role];
+    if (!step) return;
+    await save(getState());
+    const { orderId: id, ...body } = step;
+    const { error } = await dispatch(
+      api.endpoints.changeStatus.initiate({ params: { id }, body }, UNTRACKED),
+    );
+    const failure = error && toFailure(error);
+    if (!failure || isPassing(failure) || failure.code === "unauthorized") return;
+
+    // The order has moved on. If it has ended, or got there anyway, that news says it all.
+    await dispatch(poll(role));
+    if (getState().trips.pending[role] !== step) return;
+    dispatch(stepRefused(role));
+    const title =
+      step.status === "cancelled" ? "It couldn't be cancelled" : "That step didn't go through";
+    dispatch(noticeRaised({ topic: `refused-${id}`, title, body: failure.message, lasting: true }));
+  }),
+});
+
+export const tripRhythms = roleSchema.options.flatMap((role) => [follow(role), deliverStep(role)]);

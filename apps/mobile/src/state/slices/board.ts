@@ -1,0 +1,49 @@
+/** The open orders on the provider's list and map. */
+import type { OpenOrder } from "@ride-cargo/core";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { keepUnchanged } from "../keepUnchanged";
+
+/** Enough that an order which slips off the end of the list and back isn't new again. */
+const REMEMBERED_IDS = 500;
+
+export interface Listing {
+  orders: OpenOrder[];
+  /** The filter and sort that it answers. */
+  choice: string;
+  askedAt: number;
+}
+
+export interface BoardState {
+  listing: Listing | null;
+  seenIds: string[];
+  /** The list stays as it was. */
+  refreshFailed: boolean;
+}
+
+const initialState: BoardState = { listing: null, seenIds: [], refreshFailed: false };
+
+export const board = createSlice({
+  name: "board",
+  initialState,
+  reducers: {
+    listed(state, { payload }: PayloadAction<Listing>) {
+      const held = current(state).listing?.orders;
+      const heldById = new Map(held?.map((order) => [order.id, order]));
+      const orders = payload.orders.map((order) => keepUnchanged(heldById.get(order.id), order));
+      const unchanged =
+        held?.length === orders.length && orders.every((order, i) => order === held[i]);
+      state.listing = { ...payload, orders: unchanged ? held : orders };
+      state.seenIds = [...new Set([...orders.map(({ id }) => id), ...state.seenIds])].slice(
+        0,
+        REMEMBERED_IDS,
+      );
+      state.refreshFailed = false;
+    },
+    refreshFailed(state) {
+      state.refreshFailed = true;
+    },
+    boardCleared: () => initialState,
+  },
+});
+
+export const { listed, refreshFailed, boardCleared } = board.actions;

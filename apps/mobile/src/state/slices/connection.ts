@@ -1,0 +1,51 @@
+/** Whether the server can be reached, and what its clock says. Its answers outrank netinfo. */
+import { SECOND_MS } from "@ride-cargo/core";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export interface ConnectionState {
+  /** One lost call is only "doubtful"; a failed health check makes it "offline". */
+  link: "online" | "doubtful" | "offline";
+  inFront: boolean;
+  /** Added to the phone's clock, it gives the server's. */
+  clockSkewMs: number;
+}
+
+interface Answer {
+  serverDate: number | null;
+  receivedAt: number;
+  elapsedMs: number;
+}
+
+const initialState: ConnectionState = { link: "online", inFront: true, clockSkewMs: 0 };
+
+export const connection = createSlice({
+  name: "connection",
+  initialState,
+  reducers: {
+    serverAnswered(
+      state,
+      { payload: { serverDate, receivedAt, elapsedMs } }: PayloadAction<Answer>,
+    ) {
+      state.link = "online";
+      if (serverDate === null) return;
+      // The header is cut to the second and took up to `elapsedMs` to arrive: correct no more than is certain.
+      const least = serverDate - receivedAt;
+      state.clockSkewMs = Math.min(
+        Math.max(state.clockSkewMs, least),
+        least + SECOND_MS + elapsedMs,
+      );
+    },
+    callWentUnanswered(state) {
+      if (state.link === "online") state.link = "doubtful";
+    },
+    connectionLost(state) {
+      state.link = "offline";
+    },
+    foregroundChanged(state, { payload }: PayloadAction<boolean>) {
+      state.inFront = payload;
+    },
+  },
+});
+
+export const { serverAnswered, callWentUnanswered, connectionLost, foregroundChanged } =
+  connection.actions;

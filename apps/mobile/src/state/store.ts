@@ -1,0 +1,34 @@
+import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+import { createSavedData } from "../services/savedData";
+import type { Services } from "../services/types";
+import { api } from "./api";
+import { createSaver, loadState, type SavedState } from "./persistence";
+import { createReactions } from "./reactions";
+import { reducer, type RootState } from "./reducer";
+
+export interface Tools extends Services {
+  /** Resolves once this state is on disk. */
+  save(state: RootState): Promise<void>;
+}
+
+export type AppThunk<T = void> = ThunkAction<T, RootState, Tools, UnknownAction>;
+
+/** The store, holding whatever was saved. Nothing runs by itself until `startRhythms`. */
+export async function openStore(services: Services) {
+  const saved = createSavedData<SavedState>(services.disk);
+  const tools: Tools = { ...services, save: createSaver(saved) };
+  const store = configureStore({
+    reducer,
+    preloadedState: await loadState(saved),
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: tools } })
+        .prepend(createReactions(services))
+        .concat(api.middleware),
+    // The default waits for a frame, and there are none in the background.
+    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
+  });
+  store.subscribe(() => void tools.save(store.getState()));
+  return store;
+}
+
+export type AppStore = Awaited<ReturnType<typeof openStore>>;
