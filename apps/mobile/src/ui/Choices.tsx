@@ -1,0 +1,35 @@
+import clsx from "clsx";
+import { Pressable, View } from "react-native";
+import { Txt } from "./Txt";
+
+interface Props {
+  label: string;
+  options: readonly string[];
+  value: string | null;
+  onChange(value: string): void;
+}
+
+/** One of several sentences, as a column. */
+export function Choices({ label, options, value, onChange }: Props) {
+  return (
+    <View role="radiogroup" aria-label={label} className="gap-2">
+      {options.map((option) => (
+        <Pressable
+          key={option}
+          role="radio"
+          aria-label={option}
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          className={clsx(
+            "min-h-12 justify-center rounded-xl border px-3.5 py-2 active:opacity-70",
+            option === value ? "border-coal bg-coal" : "border-line",
+          )}
+        >
+          <Txt look="strong" color={option === value ? "paper" : "coal"}>
+            {option}
+          </Txt>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { Platform, View } from "react-native";
+import { colors } from "../theme";
+import { Button } from "./Button";
+import type { DateTimeProps } from "./dateTimeProps";
+import { CalendarClockIcon } from "./icons";
+
+export function DateTimeInput({ label, value, shown, earliest, latest, onChange }: DateTimeProps) {
+  const range = { value: new Date(value), minimumDate: earliest, maximumDate: latest };
+  const choose = (_event: unknown, date: Date) => onChange(date.toISOString());
+
+  if (Platform.OS === "ios") {
+    return (
+      <View className="min-h-11 items-start justify-center">
+        <DateTimePicker
+          {...range}
+          mode="datetime"
+          display="compact"
+          themeVariant="light"
+          accentColor={colors.action}
+          aria-label={label}
+          onValueChange={choose}
+        />
+      </View>
+    );
+  }
+
+  // Android has no combined picker. Its dialogs are opened by hand, so a re-render can't reset them.
+  const open = () =>
+    DateTimePickerAndroid.open({
+      ...range,
+      mode: "date",
+      onValueChange: (_event, day) =>
+        DateTimePickerAndroid.open({ value: day, mode: "time", onValueChange: choose }),
+    });
+  return <Button kind="outline" icon={CalendarClockIcon} label={shown} onPress={open} />;
+}

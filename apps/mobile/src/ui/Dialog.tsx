@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, View } from "react-native";
+import { Button } from "./Button";
+import { Txt } from "./Txt";
+
+interface Props {
+  title: string;
+  text?: string;
+  closeLabel: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Shown while mounted. The backdrop ignores taps, so the second half of a double tap does nothing. */
+export function Dialog({ title, text, closeLabel, onClose, children }: Props) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 items-center justify-center bg-night/60 px-5 py-14">
+        <ScrollView
+          className="w-full max-w-[400px] grow-0 rounded-3xl bg-paper"
+          contentContainerClassName="gap-3 p-5 pb-3"
+        >
+          <Txt look="section" role="heading">
+            {title}
+          </Txt>
+          {text && (
+            <Txt color="stone" className="mb-1">
+              {text}
+            </Txt>
+          )}
+          {children}
+          <Button kind="quiet" label={closeLabel} onPress={onClose} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ArrowLeftIcon } from "./icons";
+import { RoundButton } from "./RoundButton";
+import { Txt } from "./Txt";
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Left out by a tab's own page, which has the tab bar under it. */
+  onBack?(): void;
+  /** Pinned under the content, in thumb's reach. */
+  footer?: ReactNode;
+  /** For content that scrolls or fills by itself. */
+  fixed?: boolean;
+  children: ReactNode;
+  testID: string;
+}
+
+export function Page({ title, subtitle, onBack, footer, fixed, children, testID }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      testID={testID}
+      className="flex-1 bg-paper"
+      style={{ paddingTop: insets.top, paddingBottom: onBack ? insets.bottom : 0 }}
+    >
+      <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
+        {onBack && <RoundButton label="Go back" icon={ArrowLeftIcon} onPress={onBack} />}
+        <Txt look="title" role="heading" maxFontSizeMultiplier={1.4} className="flex-1">
+          {title}
+        </Txt>
+      </View>
+      {fixed ? (
+        <View className="flex-1">{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-4 px-4 pb-6 pt-2"
+        >
+          {subtitle && <Txt color="stone">{subtitle}</Txt>}
+          {children}
+        </ScrollView>
+      )}
+      {footer && <Footer>{footer}</Footer>}
+    </View>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }) {
+  return <View className="gap-2 border-t border-line bg-paper px-4 py-3">{children}</View>;
+}

@@ -1,0 +1,29 @@
+import { Pressable, View } from "react-native";
+import { Glyph } from "./Glyph";
+import { StarIcon } from "./icons";
+
+const STARS = [1, 2, 3, 4, 5];
+
+export function StarPicker({ value, onChange }: { value: number; onChange(stars: number): void }) {
+  return (
+    <View role="radiogroup" aria-label="Stars" className="flex-row justify-center gap-1">
+      {STARS.map((stars) => (
+        <Pressable
+          key={stars}
+          role="radio"
+          aria-label={stars === 1 ? "1 star" : `${stars} stars`}
+          aria-checked={stars === value}
+          onPress={() => onChange(stars)}
+          className="size-[52px] items-center justify-center active:opacity-60"
+        >
+          <Glyph
+            icon={StarIcon}
+            size={36}
+            color={stars <= value ? "star" : "stone"}
+            filled={stars <= value}
+          />
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from "react-native";
+import { MinusIcon, PlusIcon } from "./icons";
+import { RoundButton } from "./RoundButton";
+import { Txt } from "./Txt";
+
+interface Props {
+  label: string;
+  help?: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+export function Stepper({ label, help, value, min, max, onChange }: Props) {
+  const noun = label.toLowerCase();
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl border border-line py-2 pl-3.5 pr-2">
+      <View className="flex-1">
+        <Txt look="strong">{label}</Txt>
+        {help && (
+          <Txt look="caption" color="stone">
+            {help}
+          </Txt>
+        )}
+      </View>
+      <RoundButton
+        label={`Fewer ${noun}`}
+        icon={MinusIcon}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Txt
+        look="section"
+        aria-live="polite"
+        className="min-w-7 text-center"
+        testID={`${noun}-count`}
+      >
+        {value}
+      </Txt>
+      <RoundButton
+        label={`More ${noun}`}
+        icon={PlusIcon}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import clsx from "clsx";
+import { Text, type TextProps } from "react-native";
+import { colors, type ColorName } from "../theme";
+
+const LOOKS = {
+  hero: "font-bold text-hero tracking-[-1px]",
+  title: "font-bold text-title tracking-[-0.5px]",
+  price: "font-bold text-price tracking-[-0.3px]",
+  section: "font-bold text-section tracking-[-0.3px]",
+  lead: "font-semibold text-lead",
+  strong: "font-semibold text-body",
+  body: "font-regular text-body",
+  label: "font-semibold text-caption",
+  caption: "font-regular text-caption",
+  credit: "font-regular text-overline",
+  overline: "font-bold text-overline uppercase tracking-[1.2px]",
+} as const;
+
+interface Props extends Omit<TextProps, "style"> {
+  look?: keyof typeof LOOKS;
+  color?: ColorName;
+}
+
+/** All text goes through here, because text without a font class isn't Inter. */
+export function Txt({ look = "body", color = "coal", className, ...props }: Props) {
+  return (
+    <Text className={clsx(LOOKS[look], className)} style={{ color: colors[color] }} {...props} />
+  );
+}
