@@ -1,0 +1,40 @@
+import type { Order } from "@ride-cargo/core";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Card, Rule } from "../ui/Card";
+import { Fact } from "../ui/Fact";
+import { Txt } from "../ui/Txt";
+import { fare, kindAndLoad, tripLength } from "../wording/orders";
+import { pickupTime } from "../wording/times";
+import { ZoomablePhoto } from "./Photo";
+import { Stops } from "./Stops";
+
+export function Remark({ label, text }: { label: string; text: string | null | undefined }) {
+  if (!text) return null;
+  return (
+    <View>
+      <Txt color="stone">{label}</Txt>
+      <Txt>{text}</Txt>
+    </View>
+  );
+}
+
+/** Everything that was ordered. `children` are further facts, shown first. */
+export function OrderFacts({ order, children }: { order: Order; children?: ReactNode }) {
+  return (
+    <Card testID="order-facts">
+      <Stops pickup={order.pickup} dropoff={order.dropoff} />
+      <Rule />
+      {children}
+      <Fact label="Trip" value={tripLength(order)} />
+      <Fact label="Load" value={kindAndLoad(order)} />
+      <Fact label="When" value={pickupTime(order.scheduledAt)} testID="pickup-time" />
+      <Fact label="Price" value={fare(order)} testID="order-price" />
+      <Remark label="Cargo" text={order.cargoDescription} />
+      <Remark label="Comment" text={order.comment} />
+      {order.cargoPhotoUrl && (
+        <ZoomablePhoto photo={order.cargoPhotoUrl} label="Cargo photo" size={84} />
+      )}
+    </Card>
+  );
+}

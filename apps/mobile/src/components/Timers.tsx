@@ -1,0 +1,26 @@
+/** Figures that change by the second, kept small so that nothing around them re-renders. */
+import { SECOND_MS } from "@ride-cargo/core";
+import { useNow } from "../state/hooks";
+import { Fact } from "../ui/Fact";
+import { Tile } from "../ui/Tile";
+import { stopwatch } from "../wording/times";
+
+export function WaitingTile({ since }: { since: string }) {
+  return (
+    <Tile
+      label="Waiting"
+      value={stopwatch(useNow(SECOND_MS) - Date.parse(since))}
+      testID="waiting-timer"
+    />
+  );
+}
+
+export function TimeLeft({ until }: { until: string }) {
+  return (
+    <Fact
+      label="Expires in"
+      value={stopwatch(Date.parse(until) - useNow(SECOND_MS))}
+      testID="time-left"
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { isStale, SECOND_MS, type Order } from "@ride-cargo/core";
+import { View } from "react-native";
+import { useNow } from "../../state/hooks";
+import { Txt } from "../../ui/Txt";
+import { minutes } from "../../wording/quantities";
+import { ago, stopwatch } from "../../wording/times";
+
+/** Judged by the phone's clock too, so that an ETA also goes stale while no poll gets through. */
+function figuresOf({ status, arrivedAt, tracking }: Order, now: number) {
+  const seenAt = tracking && Date.parse(tracking.updatedAt);
+  const stale = seenAt !== null && (tracking?.stale || isStale(seenAt, now));
+  const etaMin = stale ? null : tracking?.etaMin;
+  return [
+    status === "arrived" &&
+      arrivedAt && {
+        id: "waiting-timer",
+        label: "Waiting",
+        value: stopwatch(now - Date.parse(arrivedAt)),
+      },
+    stale && { id: "last-seen", label: "Last seen", value: ago(now - seenAt) },
+    typeof etaMin === "number" && { id: "eta", label: "ETA", value: minutes(etaMin) },
+  ].filter((figure) => typeof figure === "object" && figure !== null);
+}
+
+/** How long until the driver is there, how long they have waited, or how old their position is. */
+export function Arrival({ order }: { order: Order }) {
+  return figuresOf(order, useNow(SECOND_MS)).map(({ id, label, value }) => (
+    <View key={id} testID={id} className="items-end">
+      <Txt look="overline" color={id === "last-seen" ? "cautionDeep" : "stone"}>
+        {label}
+      </Txt>
+      <Txt look={id === "last-seen" ? "lead" : "price"}>{value}</Txt>
+    </View>
+  ));
+}

@@ -1,0 +1,106 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { Pressable, View } from "react-native";
+import type { PhotoSource } from "../../services/types";
+import { pickPhoto, recoverPhoto } from "../../state/commands/photos";
+import { useAppDispatch, useTask } from "../../state/hooks";
+import type { FormName } from "../../state/slices/drafts";
+import { Banner } from "../../ui/Banner";
+import { Glyph } from "../../ui/Glyph";
+import { CameraIcon, ImagePlusIcon, XIcon, type Icon } from "../../ui/icons";
+import { Labelled } from "../../ui/Labelled";
+import { RoundButton } from "../../ui/RoundButton";
+import { Txt } from "../../ui/Txt";
+import { Photo } from "../Photo";
+import { useSettingsAction } from "../useSettingsAction";
+import type { FieldOf } from "./FormText";
+
+const DENIED = {
+  camera: "Camera access is denied. Allow it in settings, or use the gallery.",
+  gallery: "Photo access is denied. Allow it in settings, or use the camera.",
+} as const;
+
+interface Props<Typed extends FieldValues, Parsed> extends FieldOf<Typed, Parsed> {
+  draft: FormName;
+  label: string;
+  removable?: boolean;
+}
+
+export function FormPhoto<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  draft,
+  label,
+  removable,
+}: Props<Typed, Parsed>) {
+  const dispatch = useAppDispatch();
+  const settings = useSettingsAction();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const photo: string = value;
+  const [denied, setDenied] = useState<PhotoSource | null>(null);
+
+  const { run, busy, failure } = useTask(async (source: PhotoSource | null) => {
+    const picked = source
+      ? await dispatch(pickPhoto(draft, source))
+      : { uri: await dispatch(recoverPhoto(draft)) };
+    setDenied("denied" in picked ? source : null);
+    if ("uri" in picked && picked.uri) onChange(picked.uri);
+  });
+
+  const recover = useEffectEvent(() => run(null));
+  useEffect(() => recover(), []);
+
+  const error = failure
+    ? "That file couldn't be read as a photo. Choose another"
+    : fieldState.error?.message;
+  return (
+    <Labelled label={label} error={error}>
+      <View className="flex-row flex-wrap items-center gap-2">
+        {photo ? <Photo photo={photo} label={label} size={84} /> : null}
+        <AddTile icon={CameraIcon} label="Camera" disabled={busy} onPress={() => run("camera")} />
+        <AddTile
+          icon={ImagePlusIcon}
+          label="Gallery"
+          disabled={busy}
+          onPress={() => run("gallery")}
+        />
+        {removable && photo ? (
+          <RoundButton label="Remove the photo" icon={XIcon} onPress={() => onChange("")} />
+        ) : null}
+      </View>
+      {denied && (
+        <Banner tint="caution" text={DENIED[denied]} action={settings} testID="photo-denied" />
+      )}
+    </Labelled>
+  );
+}
+
+function AddTile({
+  icon,
+  label,
+  disabled,
+  onPress,
+}: {
+  icon: Icon;
+  label: string;
+  disabled: boolean;
+  onPress(): void;
+}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      className="min-h-[84px] min-w-[84px] items-center justify-center gap-1 rounded-xl border border-dashed border-stone p-1 active:bg-mist"
+    >
+      <Glyph icon={icon} size={22} color="stone" />
+      <Txt look="label" color="stone">
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}

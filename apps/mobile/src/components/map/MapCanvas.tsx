@@ -1,0 +1,98 @@
+/** The phone's map: Google's, through react-native-maps. */
+import type { Point } from "@ride-cargo/core";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
+import { buildSettings } from "../../services/buildSettings";
+import { useSteady } from "../../ui/useSteady";
+import {
+  FRAME_MARGIN,
+  LINE_WIDTH,
+  type CanvasProps,
+  type LineProps,
+  type MarkerProps,
+} from "./canvasProps";
+import { NoMap } from "./NoMap";
+
+const toCoordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
+
+const EDGE_PADDING = {
+  top: FRAME_MARGIN,
+  right: FRAME_MARGIN,
+  bottom: FRAME_MARGIN,
+  left: FRAME_MARGIN,
+};
+
+export function MapCanvas(props: CanvasProps) {
+  // Google's map crashes the app when it mounts without a key.
+  const [hasKey] = useState(() => buildSettings().hasMapsKey[Platform.OS]);
+  if (hasKey) return <GoogleMap {...props} />;
+  const setting = `GOOGLE_MAPS_${Platform.OS.toUpperCase()}_KEY`;
+  return <NoMap covered={props.covered} reason={`This build was made without ${setting}.`} />;
+}
+
+function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasProps) {
+  const map = useRef<MapView>(null);
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    if (!ready || !frame) return;
+    const corners = [
+      { latitude: frame.south, longitude: frame.west },
+      { latitude: frame.north, longitude: frame.east },
+    ];
+    map.current?.fitToCoordinates(corners, { edgePadding: EDGE_PADDING, animated: true });
+  }, [ready, frame, covered]);
+
+  return (
+    <MapView
+      ref={map}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={{
+        latitude: (start.south + start.north) / 2,
+        longitude: (start.west + start.east) / 2,
+        latitudeDelta: start.north - start.south,
+        longitudeDelta: start.east - start.west,
+      }}
+      // Also keeps Google's logo clear of the sheet. Android has no map to pad before it is ready.
+      mapPadding={ready ? { ...covered, left: 0, right: 0 } : undefined}
+      userInterfaceStyle="light"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onPanDrag={onPan}
+      onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
+        if (isGesture) onPan();
+        onSettle?.({ lat: latitude, lng: longitude });
+      }}
+    >
+      {children}
+    </MapView>
+  );
+}
+
+export function MapMarker({ point, label, layer, onPress, testID, children }: MarkerProps) {
+  // A marker is a snapshot of its view; taking one every frame would drain the battery.
+  const drawn = useSteady(true, 500, false);
+  return (
+    <Marker
+      coordinate={toCoordinate(point)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      zIndex={layer}
+      tracksViewChanges={!drawn}
+      onPress={onPress}
+      accessibilityLabel={label}
+      testID={testID}
+    >
+      <View collapsable={false}>{children}</View>
+    </Marker>
+  );
+}
+
+export function MapLine({ path, color }: LineProps) {
+  const coordinates = useMemo(() => path.map(toCoordinate), [path]);
+  return <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={LINE_WIDTH} />;
+}

@@ -1,0 +1,176 @@
+/** The browser's map: MapLibre, drawing roads from our own server. */
+import type { Bounds } from "@ride-cargo/core";
+import type * as MapLibre from "maplibre-gl";
+import "maplibre-gl/dist/maplibre-gl.css";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+} from "react";
+import { createPortal } from "react-dom";
+import { reportFault } from "../../services/faults";
+import { serverAddress } from "../../services/serverAddress";
+import {
+  FRAME_MARGIN,
+  LINE_WIDTH,
+  type CanvasProps,
+  type Covered,
+  type LineProps,
+  type MarkerProps,
+} from "./canvasProps";
+import { NoMap } from "./NoMap";
+import { roadStyle } from "./roadStyle";
+
+interface Loaded {
+  library: typeof MapLibre;
+  map: MapLibre.Map;
+}
+
+const MapContext = createContext<Loaded | null>(null);
+
+const corners = ({ west, south, east, north }: Bounds): MapLibre.LngLatBoundsLike => [
+  west,
+  south,
+  east,
+  north,
+];
+
+function fit(map: MapLibre.Map, frame: Bounds, covered: Covered, duration: number) {
+  const room = map.getContainer().clientHeight - covered.top - covered.bottom;
+  // A screen under another has no height, and a raised sheet may leave no room.
+  if (room <= 0) return;
+  const margin = Math.min(FRAME_MARGIN, room / 4);
+  const padding = {
+    top: covered.top + margin,
+    bottom: covered.bottom + margin,
+    left: FRAME_MARGIN,
+    right: FRAME_MARGIN,
+  };
+  map.fitBounds(corners(frame), { padding, duration, linear: true });
+}
+
+export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: CanvasProps) {
+  const container = useRef<HTMLDivElement>(null);
+  const [loaded, setLoaded] = useState<Loaded | null>(null);
+  const [failed, setFailed] = useState(false);
+
+  const reframe = useEffectEvent((map: MapLibre.Map) => frame && fit(map, frame, covered, 0));
+  const moved = useEffectEvent(
+    (event: { originalEvent?: unknown }) => event.originalEvent && onPan(),
+  );
+  const settled = useEffectEvent((map: MapLibre.Map) => onSettle?.({ ...map.getCenter().wrap() }));
+
+  const create = useEffectEvent((library: typeof MapLibre, element: HTMLElement) => {
+    const map = new library.Map({
+      container: element,
+      style: roadStyle(`${serverAddress()}/tiles/{z}/{x}/{y}`),
+      bounds: corners(start),
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      maxZoom: 18,
+    });
+    map.touchZoomRotate.disableRotation();
+    reframe(map);
+    map.on("style.load", () => setLoaded({ library, map }));
+    map.on("resize", () => reframe(map));
+    map.on("movestart", moved);
+    map.on("moveend", () => settled(map));
+    map.on("error", ({ error }) => reportFault(error));
+    return map;
+  });
+
+  useEffect(() => {
+    let map: MapLibre.Map | undefined;
+    // Loaded apart, as it is a third of the app and the first screen needn't wait for it.
+    import("maplibre-gl")
+      .then((library) => {
+        if (container.current) map = create(library, container.current);
+      })
+      .catch((error: unknown) => {
+        reportFault(error);
+        setFailed(true);
+      });
+    // After the markers and lines have taken themselves off it.
+    return () => queueMicrotask(() => map?.remove());
+  }, []);
+
+  useEffect(() => {
+    if (loaded && frame) fit(loaded.map, frame, covered, 500);
+  }, [loaded, frame, covered]);
+
+  if (failed)
+    return <NoMap covered={covered} reason="It needs a connection and a browser with WebGL." />;
+  return (
+    <div ref={container} data-testid="map" style={{ position: "absolute", inset: 0, zIndex: 0 }}>
+      {loaded && <MapContext value={loaded}>{children}</MapContext>}
+    </div>
+  );
+}
+
+function useLoadedMap(): Loaded {
+  const loaded = useContext(MapContext);
+  if (!loaded) throw new Error("Markers and lines belong inside a MapCanvas");
+  return loaded;
+}
+
+export function MapMarker({ point, label, layer, onPress, testID, children }: MarkerProps) {
+  const { library, map } = useLoadedMap();
+  const [marker] = useState(() => {
+    const element = document.createElement("div");
+    element.style.zIndex = String(layer);
+    if (!onPress) element.style.pointerEvents = "none";
+    return new library.Marker({ element, subpixelPositioning: true }).setLngLat(point);
+  });
+
+  useEffect(() => {
+    // MapLibre calls every marker a button named "Map marker"; the content has the real role.
+    const element = marker.addTo(map).getElement();
+    element.removeAttribute("role");
+    element.removeAttribute("aria-label");
+    return () => void marker.remove();
+  }, [marker, map]);
+  useEffect(() => void marker.setLngLat(point), [marker, point]);
+
+  const Shell = onPress ? "button" : "div";
+  return createPortal(
+    <Shell
+      role={onPress ? undefined : "img"}
+      aria-label={label}
+      data-testid={testID}
+      onClick={onPress}
+      style={{ display: "flex" }}
+    >
+      {children}
+    </Shell>,
+    marker.getElement(),
+  );
+}
+
+export function MapLine({ path, color }: LineProps) {
+  const { map } = useLoadedMap();
+  const id = useId();
+
+  useEffect(() => {
+    map.addSource(id, { type: "geojson", data: { type: "FeatureCollection", features: [] } });
+    map.addLayer({
+      id,
+      source: id,
+      type: "line",
+      layout: { "line-cap": "round", "line-join": "round" },
+      paint: { "line-color": color, "line-width": LINE_WIDTH },
+    });
+    return () => void map.removeLayer(id).removeSource(id);
+  }, [map, id, color]);
+
+  useEffect(() => {
+    const coordinates = path.map(({ lat, lng }) => [lng, lat]);
+    void map.getSource<MapLibre.GeoJSONSource>(id)?.setData({ type: "LineString", coordinates });
+  }, [map, id, color, path]);
+
+  return null;
+}

@@ -1,0 +1,11 @@
+import { View } from "react-native";
+import { TripMap, type TripMapProps } from "./TripMap";
+
+/** A map set into a page. */
+export function MapPreview({ height, ...map }: TripMapProps & { height: number }) {
+  return (
+    <View className="overflow-hidden rounded-xl border border-line" style={{ height }}>
+      <TripMap {...map} />
+    </View>
+  );
+}

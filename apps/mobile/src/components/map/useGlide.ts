@@ -1,0 +1,37 @@
+import { RHYTHM, straightLineKm, type Point } from "@ride-cargo/core";
+import { useEffect, useRef, useState } from "react";
+
+const FRAME_MS = 50;
+/** Further than anyone drives between two fixes. */
+const JUMP_KM = 2;
+
+/** Slides towards `target` over the time since the previous one, so that steady fixes look like driving. */
+export function useGlide({ lat, lng }: Point): Point {
+  const [shown, setShown] = useState({ lat, lng });
+  const last = useRef({ point: shown, targetAt: 0 });
+
+  useEffect(() => {
+    const from = last.current.point;
+    const startedAt = Date.now();
+    const durationMs =
+      straightLineKm(from, { lat, lng }) > JUMP_KM
+        ? 0
+        : Math.min(startedAt - last.current.targetAt, RHYTHM.pollMs);
+    last.current.targetAt = startedAt;
+    if (from.lat === lat && from.lng === lng) return;
+
+    const timer = setInterval(() => {
+      const share = Math.min(1, (Date.now() - startedAt + 1) / Math.max(durationMs, 1));
+      const point =
+        share === 1
+          ? { lat, lng }
+          : { lat: from.lat + (lat - from.lat) * share, lng: from.lng + (lng - from.lng) * share };
+      last.current.point = point;
+      setShown(point);
+      if (share === 1) clearInterval(timer);
+    }, FRAME_MS);
+    return () => clearInterval(timer);
+  }, [lat, lng]);
+
+  return shown;
+}

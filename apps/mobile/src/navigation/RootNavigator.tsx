@@ -1,0 +1,61 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { EditProfile } from "../screens/EditProfile";
+import { ForgotPassword } from "../screens/ForgotPassword";
+import { NewPassword } from "../screens/NewPassword";
+import { OrderDetails } from "../screens/OrderDetails";
+import { OrderOffer } from "../screens/OrderOffer";
+import { OrderRecord } from "../screens/OrderRecord";
+import { PermissionExplainer } from "../screens/PermissionExplainer";
+import { PinPlace } from "../screens/PinPlace";
+import { PlaceSearch } from "../screens/PlaceSearch";
+import { RegistrationChoice } from "../screens/RegistrationChoice";
+import { SignIn } from "../screens/SignIn";
+import { UserData } from "../screens/UserData";
+import { VehicleData } from "../screens/VehicleData";
+import { Welcome } from "../screens/Welcome";
+import { useAppSelector } from "../state/hooks";
+import { selectSignedIn } from "../state/selectors";
+import { colors } from "../theme";
+import type { StackRoutes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
+
+export function RootNavigator({ onReady }: { onReady(): void }) {
+  const signedIn = useAppSelector(selectSignedIn);
+  const expired = useAppSelector(({ session }) => session.token === null && session.me !== null);
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onReady={onReady}>
+      <Stack.Navigator
+        initialRouteName={signedIn ? "Tabs" : expired ? "SignIn" : "Welcome"}
+        screenOptions={{ headerShown: false }}
+      >
+        {signedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="PlaceSearch" component={PlaceSearch} />
+            <Stack.Screen name="PinPlace" component={PinPlace} />
+            <Stack.Screen name="OrderDetails" component={OrderDetails} />
+            <Stack.Screen name="OrderOffer" component={OrderOffer} />
+            <Stack.Screen name="OrderRecord" component={OrderRecord} />
+            <Stack.Screen name="EditProfile" component={EditProfile} />
+            <Stack.Screen name="VehicleData" component={VehicleData} />
+            <Stack.Screen name="PermissionExplainer" component={PermissionExplainer} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={Welcome} />
+            <Stack.Screen name="RegistrationChoice" component={RegistrationChoice} />
+            <Stack.Screen name="UserData" component={UserData} />
+            <Stack.Screen name="SignIn" component={SignIn} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
+            <Stack.Screen name="NewPassword" component={NewPassword} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { useEffect, useRef } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { History } from "../screens/History";
+import { Profile } from "../screens/Profile";
+import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { selectActiveOrder, selectJob } from "../state/selectors";
+import { vehicleWantedSet } from "../state/slices/session";
+import { colors, fonts } from "../theme";
+import { Glyph } from "../ui/Glyph";
+import { HistoryIcon, HouseIcon, UserIcon, type Icon } from "../ui/icons";
+import { HomeTab } from "./HomeTab";
+import type { ScreenProps, TabRoutes } from "./routes";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const withIcon = (icon: Icon): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => <Glyph icon={icon} size={24} color={focused ? "action" : "stone"} />,
+});
+
+/** Brings the user to Home when an order or job begins, however the app learnt of it. */
+function useOpenOnStart(id: string | undefined, { navigation }: ScreenProps<"Tabs">) {
+  const known = useRef(id);
+  useEffect(() => {
+    if (id && id !== known.current) navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    known.current = id;
+  }, [id, navigation]);
+}
+
+export function Tabs(props: ScreenProps<"Tabs">) {
+  const { navigation } = props;
+  const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
+  useOpenOnStart(
+    useAppSelector((state) => selectJob(state)?.id),
+    props,
+  );
+  useOpenOnStart(
+    useAppSelector((state) => selectActiveOrder(state)?.id),
+    props,
+  );
+
+  const vehicleWanted = useAppSelector((state) => state.session.vehicleWanted);
+  useEffect(() => {
+    if (!vehicleWanted) return;
+    navigation.navigate("VehicleData");
+    dispatch(vehicleWantedSet(false));
+  }, [vehicleWanted, navigation, dispatch]);
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: "below-icon",
+        tabBarActiveTintColor: colors.action,
+        tabBarInactiveTintColor: colors.stone,
+        tabBarLabelStyle: {
+          fontFamily: fonts.semibold,
+          fontWeight: "normal",
+          fontSize: 11,
+          lineHeight: 16,
+        },
+        tabBarStyle: { height: 58 + bottom, borderTopColor: colors.line },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeTab} options={withIcon(HouseIcon)} />
+      <Tab.Screen name="History" component={History} options={withIcon(HistoryIcon)} />
+      <Tab.Screen name="Profile" component={Profile} options={withIcon(UserIcon)} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import type { OpenOrder, Order, Place, Role } from "@ride-cargo/core";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { TripEnd } from "../state/slices/drafts";
+
+export type TabRoutes = { Home: undefined; History: undefined; Profile: undefined };
+
+export type StackRoutes = {
+  Welcome: undefined;
+  RegistrationChoice: undefined;
+  UserData: { withVehicle: boolean };
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+  NewPassword: { email: string };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PlaceSearch: { end: TripEnd };
+  PinPlace: { end: TripEnd };
+  OrderDetails: { pickup: Place; dropoff: Place };
+  OrderOffer: { offer: OpenOrder };
+  OrderRecord: { order: Order; side: Role };
+  EditProfile: undefined;
+  VehicleData: undefined;
+  PermissionExplainer: { thenGoOnline: boolean };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

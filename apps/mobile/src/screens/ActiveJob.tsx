@@ -1,0 +1,72 @@
+/** The job, one step at a time: the road ahead, the next address and one large button. */
+import { canCancel } from "@ride-cargo/core";
+import { ScrollView, View } from "react-native";
+import { CallButton } from "../components/CallButton";
+import { Hint } from "../components/Hint";
+import { LocationBanner } from "../components/LocationBanner";
+import { OrderFacts } from "../components/OrderFacts";
+import { PartyRow } from "../components/PartyRow";
+import { CancelJob } from "../components/provider/CancelJob";
+import { JobFigures } from "../components/provider/JobFigures";
+import { JobMap } from "../components/provider/JobMap";
+import { NavigateButton } from "../components/provider/NavigateButton";
+import { StepButton } from "../components/provider/StepButton";
+import type { Job } from "../state/selectors";
+import { floating } from "../theme";
+import { Footer } from "../ui/Page";
+import { Txt } from "../ui/Txt";
+import { fare, kindAndLoad } from "../wording/orders";
+
+const PHASES = {
+  accepted: "To the pickup",
+  arrived: "At the pickup",
+  in_progress: "To the drop-off",
+} as const;
+
+export function ActiveJob({ job }: { job: Job }) {
+  const { status, customer } = job;
+  const stop = status === "in_progress" ? job.dropoff : job.pickup;
+
+  return (
+    <View testID="active-job-screen" className="flex-1 bg-paper">
+      <View className="h-[45%]">
+        <JobMap job={job} />
+      </View>
+      <View style={floating} className="-mt-5 flex-1 rounded-t-3xl bg-paper pt-4">
+        <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <Txt look="overline" color="stone" testID="job-phase">
+                {PHASES[status]}
+              </Txt>
+              <Txt look="section" role="heading" numberOfLines={3}>
+                {stop.label}
+              </Txt>
+            </View>
+            <View className="items-end">
+              <Txt look="overline" color="stone">
+                Collect
+              </Txt>
+              <Txt look="section" testID="job-fare">
+                {fare(job)}
+              </Txt>
+            </View>
+          </View>
+          <LocationBanner situation="job" />
+          <JobFigures job={job} />
+          <View className="flex-row flex-wrap gap-3">
+            <NavigateButton to={stop} className="min-w-32 grow" />
+            {customer?.phone && <CallButton phone={customer.phone} className="min-w-32 grow" />}
+          </View>
+          {customer && <PartyRow party={customer} detail={kindAndLoad(job)} />}
+          <OrderFacts order={job} />
+          {canCancel("provider", status) && <CancelJob job={job} />}
+        </ScrollView>
+        <Footer>
+          <Hint id={`job-${status}`} />
+          <StepButton job={job} />
+        </Footer>
+      </View>
+    </View>
+  );
+}

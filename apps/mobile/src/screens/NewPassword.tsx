@@ -1,0 +1,35 @@
+/** Takes the mailed code and the new password. */
+import { passwordResetSchema } from "@ride-cargo/core";
+import { FormText } from "../components/form/FormText";
+import { SubmitButton } from "../components/form/SubmitButton";
+import { useDraftForm } from "../components/form/useDraftForm";
+import type { ScreenProps } from "../navigation/routes";
+import { resetPassword } from "../state/commands/account";
+import { useAppDispatch } from "../state/hooks";
+import { Page } from "../ui/Page";
+
+export function NewPassword({ navigation, route }: ScreenProps<"NewPassword">) {
+  const { email } = route.params;
+  const dispatch = useAppDispatch();
+  const form = useDraftForm({
+    schema: passwordResetSchema,
+    defaults: { email, code: "", password: "" },
+    async send(reset) {
+      await dispatch(resetPassword(reset));
+      navigation.popTo("SignIn");
+    },
+  });
+
+  return (
+    <Page
+      testID="new-password-screen"
+      title="New password"
+      subtitle={`If ${email} has an account, a code is on its way. It works for 15 minutes; go back to ask for another.`}
+      onBack={navigation.goBack}
+      footer={<SubmitButton form={form} label="Set password" />}
+    >
+      <FormText control={form.control} name="code" kind="code" label="Code" />
+      <FormText control={form.control} name="password" kind="newPassword" label="New password" />
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+/** The customer's order, live: its status in plain words, the driver, and where they are. */
+import { canCancel, isActive, legTarget, type RoutedOrder } from "@ride-cargo/core";
+import { View } from "react-native";
+import { Arrival } from "../components/customer/Arrival";
+import { CancelOrder } from "../components/customer/CancelOrder";
+import { DriverCard } from "../components/customer/DriverCard";
+import { JobReminder } from "../components/customer/JobReminder";
+import { Hint } from "../components/Hint";
+import { MapWithSheet } from "../components/map/MapWithSheet";
+import { ModeSwitch } from "../components/ModeSwitch";
+import { OrderFacts } from "../components/OrderFacts";
+import { StatusBadge } from "../components/StatusBadge";
+import { TimeLeft } from "../components/Timers";
+import { useAppDispatch } from "../state/hooks";
+import { orderClosed } from "../state/slices/trips";
+import { useRoute } from "../state/useRoute";
+import { Button } from "../ui/Button";
+import { Txt } from "../ui/Txt";
+import { customerNews } from "../wording/statusNews";
+
+export function OrderTracking({ order }: { order: RoutedOrder }) {
+  const dispatch = useAppDispatch();
+  const { status, pickup, dropoff, provider, tracking } = order;
+  const { path } = useRoute(pickup, dropoff);
+  const { title, body } = customerNews(order);
+
+  return (
+    <MapWithSheet
+      testID="order-tracking-screen"
+      map={{
+        subject: status,
+        focus: tracking
+          ? [tracking, order[legTarget(status) ?? "pickup"]]
+          : [pickup, dropoff, ...(path ?? [])],
+        pickup,
+        dropoff,
+        path,
+        moving: tracking,
+        movingLabel: "Your driver",
+      }}
+      above={<ModeSwitch overMap />}
+      head={
+        <View className="gap-1">
+          <View className="flex-row items-start gap-2">
+            <Txt look="section" role="heading" className="flex-1">
+              {title}
+            </Txt>
+            <StatusBadge status={status} />
+          </View>
+          <Txt look="caption" color="stone">
+            {body}
+          </Txt>
+        </View>
+      }
+    >
+      <JobReminder />
+      {!isActive(status) && (
+        <Button label="Back to Home" onPress={() => dispatch(orderClosed(order.id))} />
+      )}
+      {provider && <DriverCard provider={provider} aside={<Arrival order={order} />} />}
+      {isActive(status) && <Hint id={`track-${status}`} />}
+      {canCancel("customer", status) && <CancelOrder hasDriver={provider !== null} />}
+      <OrderFacts order={order}>
+        {status === "open" && order.expiresAt && <TimeLeft until={order.expiresAt} />}
+      </OrderFacts>
+    </MapWithSheet>
+  );
+}

@@ -1,0 +1,86 @@
+/** The account: its details, its vehicle and mode, signing out and deletion. */
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+import { DeletionDialog, SignOutDialog } from "../components/AccountDialogs";
+import { RatingLine } from "../components/customer/DriverCard";
+import { ModeSwitch } from "../components/ModeSwitch";
+import { Avatar } from "../components/Photo";
+import { api, REFETCH } from "../state/api";
+import { simulatePosition } from "../state/commands/position";
+import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { selectMe, selectRegion } from "../state/selectors";
+import { Card } from "../ui/Card";
+import { CarIcon, FlaskConicalIcon, LogOutIcon, TrashIcon, UserIcon } from "../ui/icons";
+import { LinkRow, RowGroup } from "../ui/LinkRow";
+import { Page } from "../ui/Page";
+import { Txt } from "../ui/Txt";
+import { vehicleName } from "../wording/orders";
+
+export function Profile() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const me = useAppSelector(selectMe);
+  const demo = useAppSelector((state) => selectRegion(state)?.demo);
+  const simulating = useAppSelector((state) => state.phone.simulatedPoint !== null);
+  const [dialog, setDialog] = useState<"signOut" | "deletion" | null>(null);
+  useFocusEffect(
+    useCallback(() => void dispatch(api.endpoints.me.initiate({}, REFETCH)), [dispatch]),
+  );
+  if (!me) return null;
+
+  const { vehicle } = me;
+  return (
+    <Page testID="profile-screen" title="Profile">
+      <Card className="flex-row items-center">
+        <Avatar photo={me.photoUrl} name={me.name} size={64} />
+        <View className="flex-1">
+          <Txt look="section">{me.name}</Txt>
+          <Txt look="caption" color="stone">
+            {me.email}
+          </Txt>
+          <Txt look="caption" color="stone">
+            {me.phone}
+          </Txt>
+          {vehicle && <RatingLine of={me} />}
+        </View>
+      </Card>
+      <ModeSwitch />
+      <RowGroup>
+        <LinkRow
+          icon={UserIcon}
+          label="Edit your details"
+          onPress={() => navigation.navigate("EditProfile")}
+        />
+        <LinkRow
+          icon={CarIcon}
+          label={vehicle ? "Edit your vehicle" : "Add a vehicle"}
+          detail={vehicle ? `${vehicleName(vehicle)} · ${vehicle.status}` : "To drive for others"}
+          onPress={() => navigation.navigate("VehicleData")}
+        />
+        {demo && (
+          <LinkRow
+            icon={FlaskConicalIcon}
+            label={simulating ? "Use my real position" : "Simulate my position"}
+            detail="Demo only"
+            onPress={() => dispatch(simulatePosition(!simulating))}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <LinkRow icon={LogOutIcon} label="Sign out" onPress={() => setDialog("signOut")} />
+        <LinkRow
+          destructive
+          icon={TrashIcon}
+          label="Delete my data"
+          onPress={() => setDialog("deletion")}
+        />
+      </RowGroup>
+      <Txt look="caption" color="stone" className="text-center">
+        Roads and places © OpenStreetMap contributors, ODbL
+      </Txt>
+      {dialog === "signOut" && <SignOutDialog onClose={() => setDialog(null)} />}
+      {dialog === "deletion" && <DeletionDialog onClose={() => setDialog(null)} />}
+    </Page>
+  );
+}

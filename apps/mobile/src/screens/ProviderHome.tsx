@@ -1,0 +1,93 @@
+/** Provider mode between jobs: the online switch, and the same open orders as pins and as a list. */
+import type { OpenOrder } from "@ride-cargo/core";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+import { Hint } from "../components/Hint";
+import { LocationBanner } from "../components/LocationBanner";
+import { HALF, MapWithSheet, PEEK } from "../components/map/MapWithSheet";
+import { ModeSwitch } from "../components/ModeSwitch";
+import { DutyCapsule } from "../components/provider/DutyCapsule";
+import { DutySwitch } from "../components/provider/DutySwitch";
+import { ListingControls } from "../components/provider/ListingControls";
+import { NoOrders } from "../components/provider/NoOrders";
+import { OpenOrderCard } from "../components/provider/OpenOrderCard";
+import { useAppSelector } from "../state/hooks";
+import { selectPointInRegion } from "../state/selectors";
+import { useHeldUnderFinger } from "../ui/useHeldUnderFinger";
+
+/** More would zoom the map out until the nearest pins cover each other. */
+const PINS_KEPT_IN_VIEW = 5;
+// The list would otherwise scroll to keep its first row in place, hiding a new order above it.
+const FROM_THE_TOP = { disabled: true };
+
+export function ProviderHome() {
+  const navigation = useNavigation();
+  const online = useAppSelector((state) => state.duty.online);
+  const filtered = useAppSelector((state) => state.duty.kind !== "all");
+  const me = useAppSelector(selectPointInRegion);
+  const {
+    shown: orders,
+    touch,
+    scroll,
+  } = useHeldUnderFinger(useAppSelector((state) => state.board.listing?.orders));
+
+  // A filter can be the reason for an empty list, so its controls stay in reach.
+  const worthShowing = online && (Boolean(orders?.length) || filtered);
+  const [sheet, setSheet] = useState({ rest: worthShowing ? HALF : PEEK, worthShowing });
+  if (sheet.worthShowing !== worthShowing) {
+    setSheet({
+      worthShowing,
+      rest: worthShowing ? Math.max(sheet.rest, HALF) : online ? sheet.rest : PEEK,
+    });
+  }
+
+  const open = useCallback(
+    (offer: OpenOrder) => navigation.navigate("OrderOffer", { offer }),
+    [navigation],
+  );
+  const renderCard: ListRenderItem<OpenOrder> = useCallback(
+    ({ item }) => <OpenOrderCard order={item} onPress={open} />,
+    [open],
+  );
+
+  return (
+    <MapWithSheet
+      testID="provider-home-screen"
+      map={{
+        focus: [me, ...(orders ?? []).slice(0, PINS_KEPT_IN_VIEW).map(({ pickup }) => pickup)],
+        moving: me,
+        offers: orders,
+        onOffer: open,
+      }}
+      above={
+        <>
+          <ModeSwitch overMap />
+          <DutyCapsule online={online} />
+        </>
+      }
+      head={
+        <View className="gap-3">
+          <DutySwitch count={orders?.length} />
+          <LocationBanner situation={online ? "online" : "offline"} />
+          <Hint id={online ? "pick-order" : "go-online"} />
+        </View>
+      }
+      list={{ rest: sheet.rest, onRest: (rest) => setSheet((held) => ({ ...held, rest })) }}
+    >
+      {online && <ListingControls />}
+      <View className="flex-1" {...touch}>
+        <FlashList
+          {...scroll}
+          testID="open-orders"
+          data={orders}
+          keyExtractor={({ id }) => id}
+          renderItem={renderCard}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
+        />
+      </View>
+    </MapWithSheet>
+  );
+}

@@ -1,0 +1,101 @@
+/** Adds or edits the account's one vehicle, which is what makes it a provider's. */
+import { LIMITS, vehicleTypeSchema, type Vehicle } from "@ride-cargo/core";
+import { Controller } from "react-hook-form";
+import { FormPhoto } from "../components/form/FormPhoto";
+import { FormText } from "../components/form/FormText";
+import { vehicleForm } from "../components/form/schemas";
+import { SubmitButton } from "../components/form/SubmitButton";
+import { useDraftForm } from "../components/form/useDraftForm";
+import { Hint } from "../components/Hint";
+import type { ScreenProps } from "../navigation/routes";
+import { submitVehicle } from "../state/commands/account";
+import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { selectJob, selectMe } from "../state/selectors";
+import { formCleared } from "../state/slices/drafts";
+import { Banner } from "../ui/Banner";
+import { Labelled } from "../ui/Labelled";
+import { Page } from "../ui/Page";
+import { Segments } from "../ui/Segments";
+import { Stepper } from "../ui/Stepper";
+import { VEHICLE_NAMES } from "../wording/orders";
+
+const TYPES = vehicleTypeSchema.options.map((value) => ({ value, label: VEHICLE_NAMES[value] }));
+
+const valuesOf = (vehicle: Vehicle | null | undefined) => ({
+  type: vehicle?.type ?? "car",
+  make: vehicle?.make ?? "",
+  model: vehicle?.model ?? "",
+  plate: vehicle?.plate ?? "",
+  colour: vehicle?.colour ?? "",
+  seats: vehicle?.seats ?? 4,
+  capacityKg: String(vehicle?.capacityKg ?? 200),
+  photoUrl: vehicle?.photoUrl ?? "",
+});
+
+export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
+  const dispatch = useAppDispatch();
+  const vehicle = useAppSelector((state) => selectMe(state)?.vehicle);
+  const onJob = useAppSelector((state) => selectJob(state) !== null);
+  const form = useDraftForm({
+    draft: "vehicle",
+    schema: vehicleForm,
+    defaults: valuesOf(vehicle),
+    async send(details) {
+      await dispatch(submitVehicle(details));
+      dispatch(formCleared("vehicle"));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <Page
+      testID="vehicle-data-screen"
+      title="Your vehicle"
+      subtitle="Customers see it once you accept their order."
+      onBack={navigation.goBack}
+      footer={<SubmitButton form={form} label="Save vehicle" disabled={onJob} />}
+    >
+      {onJob ? (
+        <Banner tint="caution" text="The vehicle can't be changed during a job." />
+      ) : (
+        <Hint id="vehicle-data" />
+      )}
+      <Labelled label="Type">
+        <Controller
+          control={control}
+          name="type"
+          render={({ field }) => (
+            <Segments label="Type" segments={TYPES} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Labelled>
+      <FormText control={control} name="make" kind="word" label="Make" />
+      <FormText control={control} name="model" kind="word" label="Model" />
+      <FormPhoto control={control} name="photoUrl" draft="vehicle" label="Vehicle photo" />
+      <FormText control={control} name="plate" kind="plate" label="Plate (optional)" />
+      <FormText control={control} name="colour" kind="word" label="Colour (optional)" />
+      <Controller
+        control={control}
+        name="seats"
+        render={({ field }) => (
+          <Stepper
+            label="Seats"
+            help="Not counting yours"
+            min={1}
+            max={LIMITS.seats}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormText
+        control={control}
+        name="capacityKg"
+        kind="whole"
+        label="Cargo capacity (kg)"
+        help="0 if you carry passengers only"
+      />
+    </Page>
+  );
+}

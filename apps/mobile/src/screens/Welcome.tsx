@@ -1,0 +1,47 @@
+/** The first screen of a fresh install. */
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { WelcomeArt } from "../components/WelcomeArt";
+import type { ScreenProps } from "../navigation/routes";
+import { BrandMark } from "../ui/BrandMark";
+import { Button } from "../ui/Button";
+import { Txt } from "../ui/Txt";
+
+export function Welcome({ navigation }: ScreenProps<"Welcome">) {
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  return (
+    <ScrollView
+      testID="welcome-screen"
+      className="bg-night"
+      contentContainerClassName="grow"
+      bounces={false}
+    >
+      {focused && insets.top > 0 && <StatusBar style="light" />}
+      <View className="min-h-32 flex-1">
+        <View className="absolute inset-0">
+          <WelcomeArt />
+        </View>
+      </View>
+      <View className="gap-3 px-6" style={{ paddingBottom: insets.bottom + 24 }}>
+        <View className="flex-row items-center gap-3">
+          <BrandMark size={48} />
+          <Txt look="section" color="paper">
+            Ride Cargo
+          </Txt>
+        </View>
+        <Txt look="hero" color="paper" role="heading" maxFontSizeMultiplier={1.3} className="mt-2">
+          {"Get a ride.\nMove anything."}
+        </Txt>
+        <Txt color="silver" className="mb-4">
+          Order a ride or a delivery in a few taps and follow it live, or drive for others. One
+          account does both.
+        </Txt>
+        <Button label="Register" onPress={() => navigation.navigate("RegistrationChoice")} />
+        <Button kind="onDark" label="Sign in" onPress={() => navigation.navigate("SignIn")} />
+      </View>
+    </ScrollView>
+  );
+}
