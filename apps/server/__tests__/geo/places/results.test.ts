@@ -45,6 +45,7 @@ way(corners, { building: "yes", "addr:street": "Kirchweg", "addr:housenumber": "
 for (let shop = 0; shop < 12; shop++) node([shop, -5], { shop: "supermarket", name: "Spar" });
 node([2, 2], { tourism: "hotel", name: `Grand, ${"🏨 Hotel ".repeat(40)}` });
 node([2, 3], { amenity: "bar", name: "<b>Al</b> & 'Co'" });
+node([2, 4], { highway: "bus_stop", name: "Q" });
 street("Planweg", [0, 4], { highway: "proposed" });
 
 const { labels, places, mainTown } = await openMap(map);
@@ -126,8 +127,9 @@ describe("what is listed", () => {
     expect(label).toMatch(/^Grand 🏨 Hotel [^,]+…, Weston$/u);
   });
 
-  it("leaves out roads that aren't built", async () => {
+  it("leaves out roads that aren't built, and platform letters", async () => {
     expect(await labels("planweg")).toEqual([]);
+    expect(await labels("q")).toEqual([]);
   });
 });
 

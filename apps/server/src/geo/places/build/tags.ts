@@ -15,9 +15,13 @@ const VENUE_KEYS = `aeroway amenity shop tourism leisure office craft healthcare
   public_transport man_made natural landuse junction place building`.split(/\s+/);
 const LANDMARK = /^(aerodrome|station|halt|hospital|ferry_terminal|bus_station|mall|stadium)$/;
 
+/** A stop's platforms are often named just "A" or "2", which finds nobody their stop. */
+const isPlatformLetter = ({ name = "", highway, railway, public_transport }: Tags) =>
+  /^[A-Z]?\d{0,2}$/.test(name) && Boolean(public_transport ?? railway ?? highway === "bus_stop");
+
 /** The name on the sign, then every other one that people may type. Empty for unnamed things. */
 export function namesOf(tags: Tags): string[] {
-  if (!tags.name || !nameKey(tags.name)) return [];
+  if (!tags.name || !nameKey(tags.name) || isPlatformLetter(tags)) return [];
   const others = Object.keys(tags).filter((key) => OTHER_NAME.test(key));
   return unique([tags.name, ...others.flatMap((key) => tags[key]?.split(";") ?? [])]);
 }
