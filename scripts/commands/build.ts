@@ -1,0 +1,5 @@
+import { buildWeb } from "../build/app";
+import { buildServer } from "../build/server";
+
+await buildServer();
+await buildWeb();

@@ -1,0 +1,25 @@
+import { createRequire } from "node:module";
+import { join } from "node:path";
+import { MOBILE } from "./paths";
+import { runNode } from "./processes";
+
+export const EXPO = createRequire(join(MOBILE, "package.json")).resolve("expo/bin/cli");
+
+/** Expo's tools ask nothing of Expo's servers, and tell them nothing. */
+export const OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+/** A release bundle that holds none of this shell's phone settings. */
+export const exportApp = (platform: "web" | "ios" | "android", outDir: string, ...more: string[]) =>
+  runNode([EXPO, "export", "--platform", platform, "--output-dir", outDir, ...more], {
+    cwd: MOBILE,
+    // Not to standard output, where `npm pack` prints its result.
+    stdio: ["ignore", 2, 2],
+    env: {
+      ...OFFLINE,
+      NODE_ENV: "production",
+      EXPO_NO_DOTENV: "1",
+      API_URL: "",
+      GOOGLE_MAPS_IOS_KEY: "",
+      GOOGLE_MAPS_ANDROID_KEY: "",
+    },
+  });
