@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import "./global.css";
+import "./src/services/validationMode";
 import { App } from "./src/App";
 
 registerRootComponent(App);

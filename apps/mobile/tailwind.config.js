@@ -1,7 +1,7 @@
 const { colors, fonts, textSizes } = require("./src/theme");
 
 module.exports = {
-  content: ["./src/**/*.tsx"],
+  content: ["./src/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
   // The app has one theme; "media" would make NativeWind throw when Expo pins it to light.
   darkMode: "class",

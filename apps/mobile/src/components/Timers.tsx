@@ -1,7 +1,6 @@
 /** Figures that change by the second, kept small so that nothing around them re-renders. */
 import { SECOND_MS } from "@ride-cargo/core";
 import { useNow } from "../state/hooks";
-import { Fact } from "../ui/Fact";
 import { Tile } from "../ui/Tile";
 import { stopwatch } from "../wording/times";
 
@@ -15,9 +14,9 @@ export function WaitingTile({ since }: { since: string }) {
   );
 }
 
-export function TimeLeft({ until }: { until: string }) {
+export function TimeLeftTile({ until }: { until: string }) {
   return (
-    <Fact
+    <Tile
       label="Expires in"
       value={stopwatch(Date.parse(until) - useNow(SECOND_MS))}
       testID="time-left"

@@ -33,7 +33,7 @@ export function ActiveJob({ job }: { job: Job }) {
         <JobMap job={job} />
       </View>
       <View style={floating} className="-mt-5 flex-1 rounded-t-3xl bg-paper pt-4">
-        <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
+        <ScrollView key={status} contentContainerClassName="gap-3 px-4 pb-4">
           <View className="flex-row gap-3">
             <View className="flex-1">
               <Txt look="overline" color="stone" testID="job-phase">

@@ -34,6 +34,7 @@ export function Home() {
 
   return (
     <MapWithSheet
+      fitted
       testID="home-screen"
       map={{
         subject: `${chosenPickup?.label}:${dropoff?.label}`,

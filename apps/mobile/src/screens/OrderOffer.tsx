@@ -5,7 +5,7 @@ import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
 import { OrderFacts } from "../components/OrderFacts";
-import { TimeLeft } from "../components/Timers";
+import { TimeLeftTile } from "../components/Timers";
 import type { ScreenProps } from "../navigation/routes";
 import { useAppSelector } from "../state/hooks";
 import { selectOffline, selectPoint } from "../state/selectors";
@@ -58,7 +58,7 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
       }
     >
       <MapPreview
-        height={220}
+        height={200}
         focus={[me, pickup, dropoff, ...(approach.path ?? []), ...(trip.path ?? [])]}
         moving={me}
         pickup={pickup}
@@ -68,8 +68,9 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
       />
       <View className="flex-row gap-3">
         <Tile label="You earn" value={fare(offer)} />
-        <Tile label="Per km" value={farePerKm(offer) ?? "–"} />
+        {!gone && expiresAt && <TimeLeftTile until={expiresAt} />}
       </View>
+      {!gone && <Hint id="order-offer" />}
       <OrderFacts order={offer}>
         <Fact
           label="To the pickup"
@@ -80,9 +81,8 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
           }
           testID="to-pickup"
         />
-        {!gone && expiresAt && <TimeLeft until={expiresAt} />}
+        <Fact label="Rate" value={farePerKm(offer)} />
       </OrderFacts>
-      {!gone && <Hint id="order-offer" />}
     </Page>
   );
 }

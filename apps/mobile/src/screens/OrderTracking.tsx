@@ -10,12 +10,14 @@ import { MapWithSheet } from "../components/map/MapWithSheet";
 import { ModeSwitch } from "../components/ModeSwitch";
 import { OrderFacts } from "../components/OrderFacts";
 import { StatusBadge } from "../components/StatusBadge";
-import { TimeLeft } from "../components/Timers";
+import { TimeLeftTile } from "../components/Timers";
 import { useAppDispatch } from "../state/hooks";
 import { orderClosed } from "../state/slices/trips";
 import { useRoute } from "../state/useRoute";
 import { Button } from "../ui/Button";
+import { Tile } from "../ui/Tile";
 import { Txt } from "../ui/Txt";
+import { fare } from "../wording/orders";
 import { customerNews } from "../wording/statusNews";
 
 export function OrderTracking({ order }: { order: RoutedOrder }) {
@@ -57,12 +59,16 @@ export function OrderTracking({ order }: { order: RoutedOrder }) {
       {!isActive(status) && (
         <Button label="Back to Home" onPress={() => dispatch(orderClosed(order.id))} />
       )}
+      {status === "open" && order.expiresAt && (
+        <View className="flex-row gap-3">
+          <Tile label="Your price" value={fare(order)} />
+          <TimeLeftTile until={order.expiresAt} />
+        </View>
+      )}
       {provider && <DriverCard provider={provider} aside={<Arrival order={order} />} />}
       {isActive(status) && <Hint id={`track-${status}`} />}
       {canCancel("customer", status) && <CancelOrder hasDriver={provider !== null} />}
-      <OrderFacts order={order}>
-        {status === "open" && order.expiresAt && <TimeLeft until={order.expiresAt} />}
-      </OrderFacts>
+      <OrderFacts order={order} />
     </MapWithSheet>
   );
 }

@@ -71,7 +71,7 @@ export function ProviderHome() {
         <View className="gap-3">
           <DutySwitch count={orders?.length} />
           <LocationBanner situation={online ? "online" : "offline"} />
-          <Hint id={online ? "pick-order" : "go-online"} />
+          <Hint id={!online ? "go-online" : orders?.length ? "pick-order" : "await-orders"} />
         </View>
       }
       list={{ rest: sheet.rest, onRest: (rest) => setSheet((held) => ({ ...held, rest })) }}

@@ -1,102 +1,82 @@
 /** A sheet over a map. Its head drags it; its body scrolls at whichever height it rests. */
-import BottomSheet from "@gorhom/bottom-sheet";
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { colors, floating } from "../theme";
+import { floating } from "../theme";
 
 interface Props {
   head: ReactNode;
   /** The heights of the body at which the sheet rests, rising from 0. */
   rests: number[];
+  /** Changed only through `onRest`, by the user: never by a change of size. */
   rest: number;
   onRest(index: number): void;
-  headHeight: number;
   onHeadHeight(height: number): void;
   children: ReactNode;
 }
 
-const SURFACE = {
-  ...floating,
-  backgroundColor: colors.paper,
-  borderTopLeftRadius: 24,
-  borderTopRightRadius: 24,
-};
+const SETTLE = { duration: 200 };
+/** A flick counts as if it had gone on for this long. */
+const FLICK_SECONDS = 0.15;
 
-// The library takes a component and would remount a new one on every render.
-const HeadContext = createContext<ReactNode>(null);
-const Head = () => useContext(HeadContext);
+export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Props) {
+  const resting = rests[rest] ?? 0;
+  const tallest = Math.max(...rests);
+  const height = useSharedValue(resting);
+  const [dragging, setDragging] = useState(false);
 
-export function Sheet({ head, rests, rest, onRest, headHeight, onHeadHeight, children }: Props) {
-  const sheet = useRef<BottomSheet>(null);
-  const [firstRest] = useState(rest);
-  const snapPoints = useMemo(() => rests.map((body) => headHeight + body), [rests, headHeight]);
-  useEffect(() => sheet.current?.snapToIndex(rest), [rest, snapPoints]);
+  useEffect(() => {
+    if (!dragging) height.set(withTiming(resting, SETTLE));
+  }, [height, resting, dragging]);
 
-  // While dragged upwards, the body already has the height of the next rest.
-  const position = useSharedValue(rest);
-  const [reach, setReach] = useState(rest);
-  useAnimatedReaction(
-    () => Math.ceil(position.value - 0.02),
-    (next, previous) => {
-      if (next !== previous) scheduleOnRN(setReach, next);
-    },
-    [position],
-  );
+  function release(aim: number) {
+    const gaps = rests.map((candidate) => Math.abs(candidate - aim));
+    onRest(gaps.indexOf(Math.min(...gaps)));
+    setDragging(false);
+  }
 
+  const drag = Gesture.Pan()
+    .activeOffsetY([-8, 8])
+    .onStart(() => scheduleOnRN(setDragging, true))
+    .onChange(({ changeY }) => height.set(clamp(height.get() - changeY, 0, tallest)))
+    .onEnd(({ velocityY }) => scheduleOnRN(release, height.get() - velocityY * FLICK_SECONDS));
+
+  const opening = useAnimatedStyle(() => ({ height: height.get(), overflow: "hidden" }));
   const atTop = rest === rests.length - 1;
-  const fullHead = (
-    <View
-      className="px-4 pb-3 pt-6"
-      onLayout={({ nativeEvent }) => onHeadHeight(nativeEvent.layout.height)}
-    >
-      {head}
-      <Pressable
-        role="button"
-        aria-label={atTop ? "Lower the panel" : "Raise the panel"}
-        onPress={() => onRest(atTop ? 0 : rest + 1)}
-        className="absolute top-0 h-11 w-20 items-center self-center pt-2 active:opacity-60"
-      >
-        <View className="h-1 w-10 rounded-full bg-silver" />
-      </Pressable>
-    </View>
-  );
+  const lowered = rest === 0 && !dragging;
 
   return (
-    <HeadContext value={fullHead}>
-      <BottomSheet
-        ref={sheet}
-        index={firstRest}
-        snapPoints={snapPoints}
-        animatedIndex={position}
-        onChange={(index) => index >= 0 && onRest(index)}
-        animateOnMount={false}
-        enableDynamicSizing={false}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        handleComponent={Head}
-        backgroundComponent={null}
-        style={SURFACE}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
+    <View style={floating} className="absolute inset-x-0 bottom-0 rounded-t-3xl bg-paper">
+      <GestureDetector gesture={drag}>
         <View
-          style={{ height: rests[Math.max(rest, reach)] }}
-          className={Math.max(rest, reach) === 0 ? "hidden" : "overflow-hidden"}
+          collapsable={false}
+          className="px-4 pb-3 pt-6"
+          onLayout={({ nativeEvent }) => onHeadHeight(nativeEvent.layout.height)}
         >
+          <Pressable
+            role="button"
+            aria-label={atTop ? "Lower the panel" : "Raise the panel"}
+            onPress={() => onRest(atTop ? 0 : rest + 1)}
+            className="absolute top-0 z-10 h-11 w-20 items-center self-center pt-2 active:opacity-60"
+          >
+            <View className="h-1 w-10 rounded-full bg-silver" />
+          </Pressable>
+          {head}
+        </View>
+      </GestureDetector>
+      <Animated.View style={opening}>
+        {/* Hidden when lowered, so that screen readers and the Tab key skip it. */}
+        <View style={{ height: dragging ? tallest : resting, display: lowered ? "none" : "flex" }}>
           {children}
         </View>
-      </BottomSheet>
-    </HeadContext>
+      </Animated.View>
+    </View>
   );
 }

@@ -12,7 +12,7 @@ export { default as ClockIcon } from "lucide-react-native/icons/clock";
 export { default as EyeIcon } from "lucide-react-native/icons/eye";
 export { default as EyeOffIcon } from "lucide-react-native/icons/eye-off";
 export { default as FlaskConicalIcon } from "lucide-react-native/icons/flask-conical";
-export { default as HistoryIcon } from "lucide-react-native/icons/clock-fading";
+export { default as HistoryIcon } from "lucide-react-native/icons/rotate-ccw-clock";
 export { default as HouseIcon } from "lucide-react-native/icons/house";
 export { default as ImagePlusIcon } from "lucide-react-native/icons/image-plus";
 export { default as InfoIcon } from "lucide-react-native/icons/info";

@@ -17,6 +17,7 @@ export const HINTS = {
   "track-in_progress": "Follow the trip on the map. You can rate it at the end.",
   "rate-trip": "Your stars count towards the driver's average.",
   "go-online": "Go online to see orders within 15 km that fit your vehicle.",
+  "await-orders": "Keep the app open. The phone buzzes when an order comes in.",
   "pick-order": "Tap an order or its pin to see the details.",
   "order-offer": "The first driver to accept gets the job.",
   "job-accepted": "Drive to the pickup, then tap Arrived.",

@@ -3,13 +3,14 @@ import { useController, type FieldValues } from "react-hook-form";
 import { Pressable, View } from "react-native";
 import type { PhotoSource } from "../../services/types";
 import { pickPhoto, recoverPhoto } from "../../state/commands/photos";
-import { useAppDispatch, useTask } from "../../state/hooks";
+import { useAppDispatch, useAppSelector, useTask } from "../../state/hooks";
 import type { FormName } from "../../state/slices/drafts";
 import { Banner } from "../../ui/Banner";
 import { Glyph } from "../../ui/Glyph";
 import { CameraIcon, ImagePlusIcon, XIcon, type Icon } from "../../ui/icons";
 import { Labelled } from "../../ui/Labelled";
 import { RoundButton } from "../../ui/RoundButton";
+import { Spinner } from "../../ui/Spinner";
 import { Txt } from "../../ui/Txt";
 import { Photo } from "../Photo";
 import { useSettingsAction } from "../useSettingsAction";
@@ -45,12 +46,15 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
   const { run, busy, failure } = useTask(async (source: PhotoSource | null) => {
     const picked = source
       ? await dispatch(pickPhoto(draft, source))
-      : { uri: await dispatch(recoverPhoto(draft)) };
+      : { uri: await dispatch(recoverPhoto()) };
     setDenied("denied" in picked ? source : null);
     if ("uri" in picked && picked.uri) onChange(picked.uri);
   });
 
-  const recover = useEffectEvent(() => run(null));
+  const interrupted = useAppSelector((state) => state.drafts.awaitingPhoto === draft);
+  const recover = useEffectEvent(() => {
+    if (interrupted) run(null);
+  });
   useEffect(() => recover(), []);
 
   const error = failure
@@ -59,7 +63,13 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
   return (
     <Labelled label={label} error={error}>
       <View className="flex-row flex-wrap items-center gap-2">
-        {photo ? <Photo photo={photo} label={label} size={84} /> : null}
+        {busy ? (
+          <View className="size-[84px] justify-center rounded-xl bg-mist">
+            <Spinner label="Preparing the photo" />
+          </View>
+        ) : photo ? (
+          <Photo photo={photo} label={label} size={84} />
+        ) : null}
         <AddTile icon={CameraIcon} label="Camera" disabled={busy} onPress={() => run("camera")} />
         <AddTile
           icon={ImagePlusIcon}

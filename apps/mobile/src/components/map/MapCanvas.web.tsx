@@ -40,7 +40,8 @@ const corners = ({ west, south, east, north }: Bounds): MapLibre.LngLatBoundsLik
 ];
 
 function fit(map: MapLibre.Map, frame: Bounds, covered: Covered, duration: number) {
-  const room = map.getContainer().clientHeight - covered.top - covered.bottom;
+  // The canvas trails a resized container by a frame, and is fitted again when it catches up.
+  const room = map.getCanvas().clientHeight - covered.top - covered.bottom;
   // A screen under another has no height, and a raised sheet may leave no room.
   if (room <= 0) return;
   const margin = Math.min(FRAME_MARGIN, room / 4);

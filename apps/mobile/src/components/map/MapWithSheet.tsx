@@ -16,26 +16,27 @@ interface Props {
   above: ReactNode;
   head: ReactNode;
   children: ReactNode;
-  /** For a list, which rests at peek, half or full. Other content rests at its own height. */
+  /** Rests at its content's height, for a form that must show whole. Otherwise at half or full. */
+  fitted?: boolean;
+  /** For content that scrolls by itself and decides when the sheet rises. */
   list?: { rest: number; onRest(rest: number): void };
   testID: string;
 }
 
-export function MapWithSheet({ map, above, head, children, list, testID }: Props) {
+export function MapWithSheet({ map, above, head, children, fitted, list, testID }: Props) {
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const [top, setTop] = useState(0);
   const [headHeight, setHeadHeight] = useState(72);
   const [contentHeight, setContentHeight] = useState(240);
-  const [ownRest, setOwnRest] = useState(1);
+  const [ownRest, setOwnRest] = useState(HALF);
   const { rest, onRest } = list ?? { rest: ownRest, onRest: setOwnRest };
-  const isList = list !== undefined;
 
   const rests = useMemo(() => {
     const full = Math.max(height - top - headHeight, 2);
-    if (isList) return [0, Math.min(Math.max(height * 0.58 - headHeight, 180), full - 1), full];
+    if (!fitted) return [0, Math.min(Math.max(height * 0.58 - headHeight, 180), full - 1), full];
     return [0, Math.min(contentHeight, Math.max(full - LEAST_MAP_HEIGHT, full / 2))];
-  }, [height, top, headHeight, contentHeight, isList]);
+  }, [height, top, headHeight, contentHeight, fitted]);
 
   const bottom = headHeight + (rests[Math.min(rest, HALF)] ?? 0);
   const covered = useMemo(() => ({ top, bottom }), [top, bottom]);
@@ -61,10 +62,9 @@ export function MapWithSheet({ map, above, head, children, list, testID }: Props
           rests={rests}
           rest={rest}
           onRest={onRest}
-          headHeight={headHeight}
           onHeadHeight={(measured) => measured && setHeadHeight(measured)}
         >
-          {isList ? (
+          {list ? (
             children
           ) : (
             <ScrollView

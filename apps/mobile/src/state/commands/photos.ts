@@ -33,11 +33,10 @@ export const pickPhoto =
     }
   };
 
-/** The photo that this form was waiting for when the app was ended, if there is one. */
+/** The photo that was being picked when the app was ended, if the phone kept it. */
 export const recoverPhoto =
-  (form: FormName): AppThunk<Promise<string | null>> =>
-  async (dispatch, getState, { photos }) => {
-    if (getState().drafts.awaitingPhoto !== form) return null;
+  (): AppThunk<Promise<string | null>> =>
+  (dispatch, _, { photos }) => {
     dispatch(awaitingPhotoSet(null));
     return photos.recover();
   };
