@@ -7,7 +7,7 @@ import { serveApi } from "./routes/api";
 import { serveDocs } from "./routes/docs";
 import { acceptJson } from "./routes/http/bodies";
 import { refuseConnection, sendRefusal } from "./routes/http/errors";
-import { addCommonHeaders } from "./routes/http/headers";
+import { addCommonHeaders, stampReply } from "./routes/http/headers";
 import { serveWeb } from "./routes/web";
 
 export interface AppOptions {
@@ -32,7 +32,11 @@ export async function buildApp(
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
-    frameworkErrors: sendRefusal,
+    // Raised by the router, before any hook has run.
+    frameworkErrors(error, request, reply) {
+      stampReply(request, reply, context.clock);
+      sendRefusal(error, request, reply);
+    },
     clientErrorHandler: refuseConnection,
   });
   app.setErrorHandler(sendRefusal);

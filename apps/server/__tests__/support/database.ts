@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import pg from "pg";
 
+/** The server's address in the test project that runs on PostgreSQL, and otherwise undefined. */
+export const POSTGRES = process.env.POSTGRES_UNDER_TEST;
+
 async function administer(adminUrl: string, statement: string) {
   const client = new pg.Client(adminUrl);
   await client.connect();

@@ -1,6 +1,7 @@
 import { mkdir, rename, writeFile } from "node:fs/promises";
 import { hostname } from "node:os";
 import { join } from "node:path";
+import { unescape } from "node:querystring";
 import { createTransport } from "nodemailer";
 import { SMTP_WAIT_MS } from "../limits";
 import type { Settings } from "../settings";
@@ -49,7 +50,7 @@ function outboxMailer(folder: string, from: string, clock: Clock): Mailer {
 
 /** Most mail servers let an account send only as itself. */
 function defaultSender(smtpUrl: string | null) {
-  const login = smtpUrl ? decodeURIComponent(new URL(smtpUrl).username) : "";
+  const login = smtpUrl ? unescape(new URL(smtpUrl).username) : "";
   return `Ride Cargo <${login.includes("@") ? login : `no-reply@${hostname()}`}>`;
 }
 

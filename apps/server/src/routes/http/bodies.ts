@@ -26,22 +26,22 @@ export async function acceptUploads(scope: FastifyInstance) {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser("*", (_request, _stream, done) => done(null));
   await scope.register(multipart, {
+    // The plugin's own check misses a file that is only just too large.
+    throwFileSizeLimit: false,
     limits: { fileSize: UPLOAD_MB * 2 ** 20, files: 1, fields: 10, fieldSize: 1024 },
   });
 }
 
-const noFile = () => invalidField("file", "Send one photo, as the multipart field named file");
+function refuseForm(): never {
+  throw invalidField("file", "Send one photo, as the multipart field named file");
+}
 
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    const bytes = await part?.toBuffer();
-    if (bytes && part?.fieldname === "file") return bytes;
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal("too_large", { message: `A photo can be at most ${UPLOAD_MB} MB` });
-    }
-    // Anything else is the parser's way of saying that the form is malformed.
+  const part = await request.file().catch(refuseForm);
+  if (!part) refuseForm();
+  const bytes = await part.toBuffer().catch(refuseForm);
+  if (part.file.truncated) {
+    throw new Refusal("too_large", { message: `A photo can be at most ${UPLOAD_MB} MB` });
   }
-  throw noFile();
+  return part.fieldname === "file" ? bytes : refuseForm();
 }

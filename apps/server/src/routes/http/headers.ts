@@ -1,17 +1,21 @@
 import cors from "@fastify/cors";
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { Clock } from "../../services/clock";
 
 const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const ONE_YEAR = "max-age=31536000";
 
 /** The few headers that every reply carries. */
+export function stampReply(request: FastifyRequest, reply: FastifyReply, clock: Clock) {
+  // The app corrects the phone's clock by this.
+  void reply.header("date", new Date(clock.now()).toUTCString());
+  // Fastify believes X-Forwarded-Proto only from a trusted proxy.
+  if (request.protocol === "https") void reply.header("strict-transport-security", ONE_YEAR);
+}
+
 export async function addCommonHeaders(app: FastifyInstance, clock: Clock) {
   app.addHook("onRequest", (request, reply, done) => {
-    // The app corrects the phone's clock by this.
-    void reply.header("date", new Date(clock.now()).toUTCString());
-    // Fastify believes X-Forwarded-Proto only from a trusted proxy.
-    if (request.protocol === "https") void reply.header("strict-transport-security", ONE_YEAR);
+    stampReply(request, reply, clock);
     done();
   });
   // For Expo's development server. The browser build is served from the API's own origin.

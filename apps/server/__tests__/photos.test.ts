@@ -1,0 +1,139 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ride-cargo/core";
+import sharp from "sharp";
+import { describe, expect, test } from "vitest";
+import { UPLOAD_MB } from "../src/limits";
+import * as make from "./support/makers";
+import { TINY_JPEG } from "./support/photo";
+import { useStandIn } from "./support/useStandIn";
+
+const server = useStandIn();
+const picture = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: "#d62828" } });
+const statusOf = async (url) => (await server.guest.request(url)).status;
+const refusalOf = async (response) => ({ status: response.status, ...(await response.json()) });
+
+async function asServed(bytes) {
+  const { url } = await (await server.guest.upload(bytes)).json();
+  await make.makeCustomer(server, { photoUrl: url });
+  const response = await server.guest.request(url);
+  expect(response.headers.get("content-type")).toBe("image/jpeg");
+  return sharp(await response.arrayBuffer()).metadata();
+}
+
+describe("uploading", () => {
+  test("a 12-megapixel phone photo is turned upright, shrunk and stripped", async () => {
+    const photo = picture(4032, 3024)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "57/1 42/1 32/1" } });
+    const served = await asServed(await photo.jpeg().toBuffer());
+    expect(served).toMatchObject({ format: "jpeg", width: 768, height: 1024 });
+    expect([served.exif, served.orientation]).toEqual([undefined, undefined]);
+  });
+
+  test("a small photo is not enlarged", async () => {
+    expect(await asServed(TINY_JPEG)).toMatchObject({ width: 8, height: 8 });
+  });
+
+  test("what is not a whole JPEG is refused", async () => {
+    const jpeg = await picture(800, 800).jpeg().toBuffer();
+    const files = [await picture(8, 8).png().toBuffer(), Buffer.alloc(0), jpeg.subarray(0, 2000)];
+    for (const bytes of files) {
+      const refusal = await refusalOf(await server.guest.upload(bytes));
+      expect(refusal).toMatchObject({ status: 400, fields: { file: refusal.message } });
+    }
+  });
+
+  test("a request without the file field is told what to send", async () => {
+    const post = (type, body) =>
+      server.guest.request("/uploads", { method: "POST", headers: { "content-type": type }, body });
+    const responses = [
+      await server.guest.upload(TINY_JPEG, "photo"),
+      await server.guest.request("/uploads", { method: "POST" }),
+      await post("application/json", "{}"),
+      await post("multipart/form-data", "no boundary"),
+      await post(
+        "multipart/form-data; boundary=b",
+        '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\ncut off',
+      ),
+    ];
+    for (const response of responses) {
+      expect((await refusalOf(response)).message).toContain("field named file");
+    }
+  });
+
+  test("too many bytes or pixels are refused by name", async () => {
+    for (const excess of [1, 10e6]) {
+      const heavy = await server.guest.upload(Buffer.alloc(UPLOAD_MB * 2 ** 20 + excess));
+      expect(await refusalOf(heavy)).toMatchObject({
+        status: 413,
+        message: "A photo can be at most 15 MB",
+      });
+    }
+    // The frame header holds height and width, and is all that is read before the refusal.
+    const vast = Buffer.from(TINY_JPEG);
+    vast.writeUInt32BE(0x4000_4000, vast.indexOf(Buffer.from([0xff, 0xc0])) + 5);
+    expect(await refusalOf(await server.guest.upload(vast))).toMatchObject({
+      status: 413,
+      message: "A photo can have at most 52 megapixels",
+    });
+  });
+});
+
+describe("attaching", () => {
+  test("a photo is served only once attached", async () => {
+    const photoUrl = await make.uploadPhoto(server);
+    expect(await statusOf(photoUrl)).toBe(404);
+    await server.advance(DAY_MS - HOUR_MS);
+    await make.makeCustomer(server, { photoUrl });
+    await server.advance(2 * DAY_MS);
+    expect(await statusOf(photoUrl)).toBe(200);
+  });
+
+  test("an unattached photo is purged after a day", async () => {
+    const body = await make.registration(server);
+    await server.advance(DAY_MS);
+    expect(await server.db.selectFrom("photos").select("url").execute()).toEqual([]);
+    expect((await server.guest.send("register", { body })).fields).toHaveProperty("photoUrl");
+    expect(await server.db.selectFrom("users").select("id").execute()).toEqual([]);
+  });
+
+  test("no field takes another's photo, or an address elsewhere", async () => {
+    const [owner, other] = [await make.makeCustomer(server), await make.makeCustomer(server)];
+    for (const photoUrl of [owner.user.photoUrl, "https://example.com/a.jpg"]) {
+      const cargo = { ...make.RIDE, kind: "cargo", cargoWeightKg: 5, cargoPhotoUrl: photoUrl };
+      const replies = [
+        await other.send("register", { body: await make.registration(server, { photoUrl }) }),
+        await other.send("changeMe", { body: { photoUrl } }),
+        await other.send("submitVehicle", {
+          body: await make.vehicleDetails(server, { photoUrl }),
+        }),
+        await other.send("placeOrder", { headers: {}, body: cargo }),
+      ];
+      expect(replies.map(({ fields }) => Object.keys(fields).join())).toEqual([
+        ...Array(3).fill("photoUrl"),
+        "cargoPhotoUrl",
+      ]);
+    }
+  });
+
+  test("a replaced photo is purged, unless its owner shows it elsewhere", async () => {
+    const customer = await make.makeCustomer(server);
+    const first = customer.user.photoUrl;
+    const [second, third] = [await make.uploadPhoto(server), await make.uploadPhoto(server)];
+    await make.makeOrder(customer, { kind: "cargo", cargoWeightKg: 5, cargoPhotoUrl: second });
+    for (const photoUrl of [second, third, third]) {
+      await customer.call("changeMe", { body: { photoUrl } });
+    }
+    await server.advance(0);
+    expect(await Promise.all([first, second, third].map(statusOf))).toEqual([404, 200, 200]);
+  });
+
+  test("a cargo photo can be used again after its order expired", async () => {
+    const customer = await make.makeCustomer(server);
+    const cargoPhotoUrl = await make.uploadPhoto(server);
+    const cargo = { kind: "cargo", cargoWeightKg: 5, cargoPhotoUrl };
+    await make.makeOrder(customer, cargo);
+    await server.advance(10 * MINUTE_MS);
+    expect(await make.makeOrder(customer, cargo)).toMatchObject({ status: "open", cargoPhotoUrl });
+  });
+});

@@ -1,0 +1,67 @@
+/** The server as operators run it, with files, a real clock and mail. Cleaned up after the test. */
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { onTestFinished } from "vitest";
+import { startServer, type ServerOptions } from "../../src/server";
+import { createLog } from "../../src/services/log";
+import { readSettings } from "../../src/settings";
+import { createClient } from "./client";
+import { createPostgresDatabase, POSTGRES } from "./database";
+import { straightGeo } from "./straightGeo";
+
+export async function scratchFolder() {
+  const folder = await mkdtemp(join(tmpdir(), "ride-cargo-"));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  return folder;
+}
+
+/** Settings for a free port and empty data, on the project's database. */
+export async function freshEnv(): Promise<Record<string, string>> {
+  const env = { PORT: "0", DATA_DIR: await scratchFolder() };
+  if (!POSTGRES) return env;
+  const database = await createPostgresDatabase(POSTGRES);
+  onTestFinished(database.drop);
+  return { ...env, DATABASE_URL: database.url };
+}
+
+/** In this process. */
+export async function startReal(env: Record<string, string>, options: ServerOptions = {}) {
+  const logged: string[] = [];
+  const log = createLog({ write: (line) => logged.push(line) });
+  const server = await startServer(readSettings(env), { geo: straightGeo(), log, ...options });
+  onTestFinished(server.close);
+  return { ...server, logged, guest: createClient(server.url) };
+}
+
+/** In a process of its own. `script` is relative to this folder. */
+export function spawnProcess(env: Record<string, string>, script = "serveStraight.ts") {
+  const path = fileURLToPath(new URL(script, import.meta.url));
+  const child = spawn(process.execPath, ["--import", "tsx", path], {
+    env: { PATH: process.env.PATH, ...env },
+  });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
+  const exited = once(child, "close").then(([code]) => code as number | null);
+  onTestFinished(async () => {
+    child.kill("SIGKILL");
+    await exited;
+  });
+  return { child, exited, output: () => output };
+}
+
+/** As `spawnProcess`, once it has printed its address. */
+export async function spawnServer(...args: Parameters<typeof spawnProcess>) {
+  const running = spawnProcess(...args);
+  const url = await new Promise<string>((resolve, reject) => {
+    running.child.stdout.on("data", () => {
+      const address = /^Ride Cargo is at (\S+)\n/m.exec(running.output())?.[1];
+      if (address) resolve(address);
+    });
+    void running.exited.then(() => reject(new Error(running.output())));
+  });
+  return { ...running, url, guest: createClient(url) };
+}

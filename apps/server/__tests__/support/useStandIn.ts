@@ -1,0 +1,25 @@
+import { afterEach, beforeEach, expect } from "vitest";
+import { createClient, type Client } from "./client";
+import { POSTGRES } from "./database";
+import { startStandIn, type StandIn, type StandInOptions } from "./standIn";
+
+/** A fresh stand-in for each test, on the project's database. No test may make it log a fault. */
+export function useStandIn(options?: StandInOptions) {
+  const server = {} as StandIn & { guest: Client };
+  beforeEach(async () => {
+    const standIn = await startStandIn({ postgres: POSTGRES, ...options });
+    Object.assign(server, standIn, { guest: createClient(standIn.url) });
+  });
+  afterEach(async () => {
+    await server.close();
+    expect(server.logged.filter((line) => line.includes('"status":500'))).toEqual([]);
+  });
+  return server;
+}
+
+/** A time `ms` from now on the stand-in's clock. */
+export const timeIn = ({ clock }: StandIn, ms: number) => new Date(clock.now() + ms).toISOString();
+
+/** The status and code of each reply, sorted, for calls made at once. */
+export const outcomes = (replies: { status: number; code?: string }[]) =>
+  replies.map(({ status, code }) => (code ? `${status} ${code}` : `${status}`)).sort();

@@ -1,0 +1,126 @@
+import { DAY_MS, HOUR_MS, SECOND_MS } from "@ride-cargo/core";
+import { describe, expect, test, vi } from "vitest";
+import { makeCustomer, makeJob, makeProvider } from "./support/makers";
+import { PLACES } from "./support/places";
+import { timeIn, useStandIn } from "./support/useStandIn";
+
+const server = useStandIn();
+const trackingOf = async ({ customer, id }) => (await customer.read(id)).tracking;
+const stored = () => server.db.selectFrom("presence").selectAll().executeTakeFirst();
+const switchOff = (provider, more = {}) =>
+  provider.call("reportPresence", { body: { online: false, ...more } });
+const ERASED = { online: 0, lat: null, lng: null, geohash: null };
+
+describe("presence", () => {
+  test("needs a vehicle, and is stored with its geohash before the reply", async () => {
+    const body = { online: true, ...PLACES.station };
+    expect((await (await makeCustomer(server)).send("reportPresence", { body })).status).toBe(403);
+    await makeProvider(server, { at: { lat: 57.64911, lng: 10.40744 } });
+    expect(await stored()).toMatchObject({ online: 1, lat: 57.64911, geohash: "u4pruydqq" });
+  });
+
+  test("An older fix arrives after a newer one", async () => {
+    const job = await makeJob(server);
+    await server.advance(20 * SECOND_MS);
+    const [older, newer] = [timeIn(server, -10 * SECOND_MS), timeIn(server, 0)];
+    const late = () => job.provider.reportAt(PLACES.farm, older);
+    await Promise.all([late(), job.provider.reportAt(PLACES.market, newer), late()]);
+    await late();
+    expect(await trackingOf(job)).toMatchObject({ lat: PLACES.market.lat, updatedAt: newer });
+  });
+
+  test("a time in the future counts as now, so it can't freeze the marker", async () => {
+    const job = await makeJob(server);
+    await job.provider.reportAt(PLACES.farm, timeIn(server, DAY_MS));
+    await job.provider.reportAt(PLACES.market);
+    expect((await trackingOf(job)).lat).toBe(PLACES.market.lat);
+  });
+
+  test("going offline erases the position, and a late report doesn't undo it", async () => {
+    const provider = await makeProvider(server);
+    await server.advance(20 * SECOND_MS);
+    await switchOff(provider, PLACES.market);
+    await provider.reportAt(PLACES.harbour, timeIn(server, -15 * SECOND_MS));
+    expect(await stored()).toMatchObject(ERASED);
+  });
+
+  test("a late offline report doesn't undo going online", async () => {
+    const provider = await makeProvider(server);
+    await switchOff(provider, { recordedAt: timeIn(server, -HOUR_MS) });
+    expect(await stored()).toMatchObject({ online: 1, lat: PLACES.harbour.lat });
+  });
+
+  test("signing out erases the position", async () => {
+    await (await makeProvider(server)).call("signOut");
+    expect(await stored()).toMatchObject(ERASED);
+  });
+
+  test("going offline during a job keeps sharing until it ends", async () => {
+    const job = await makeJob(server, "in_progress");
+    const before = await trackingOf(job);
+    await switchOff(job.provider);
+    await server.advance(0);
+    expect(await trackingOf(job)).toEqual(before);
+    await switchOff(job.provider, PLACES.market);
+    expect((await trackingOf(job)).lat).toBe(PLACES.market.lat);
+    await job.provider.step(job.id, "completed");
+    await server.advance(0);
+    expect(await stored()).toMatchObject(ERASED);
+  });
+});
+
+describe("tracking", () => {
+  test("Presence stops for 60 s", async () => {
+    const job = await makeJob(server);
+    const before = await trackingOf(job);
+    await server.advance(60 * SECOND_MS);
+    expect(await job.customer.read(job.id)).toMatchObject({
+      status: "accepted",
+      tracking: { ...before, stale: true, etaMin: null },
+    });
+  });
+
+  test("a scheduled job is tracked from an hour before pickup, or from arrival", async () => {
+    const scheduled = { scheduledAt: timeIn(server, 3 * HOUR_MS) };
+    const job = await makeJob(server, "accepted", scheduled);
+    expect(await trackingOf(job)).toBeNull();
+    expect(await trackingOf(await makeJob(server, "arrived", scheduled))).not.toBeNull();
+    await server.advance(2 * HOUR_MS);
+    expect(await trackingOf(job)).not.toBeNull();
+  });
+
+  test("the ETA is to the pickup, then none, then to the drop-off", async () => {
+    const job = await makeJob(server);
+    const etas = [(await trackingOf(job)).etaMin];
+    await job.provider.reportAt(PLACES.station);
+    for (const step of ["arrived", "in_progress"]) {
+      await job.provider.step(job.id, step);
+      etas.push((await trackingOf(job)).etaMin);
+    }
+    expect(etas).toEqual([6, null, 21]);
+  });
+
+  test("the router is asked again only after a detour, and once for many polls", async () => {
+    const job = await makeJob(server);
+    const poll = async (position) => {
+      const before = server.geo.routerCalls;
+      await job.provider.reportAt(position);
+      const polls = await Promise.all([1, 2, 3, 4].map(() => trackingOf(job)));
+      return { etaMin: polls[3].etaMin, routed: server.geo.routerCalls - before };
+    };
+    const halfway = { ...PLACES.harbour, lng: (PLACES.harbour.lng + PLACES.station.lng) / 2 };
+    expect(await poll(halfway)).toEqual({ etaMin: 3, routed: 0 });
+    expect(await poll(PLACES.market)).toEqual({ etaMin: 2, routed: 1 });
+    expect(await poll(PLACES.island)).toEqual({ etaMin: null, routed: 1 });
+    expect(await poll(PLACES.island)).toEqual({ etaMin: null, routed: 0 });
+    expect(await poll(PLACES.harbour)).toEqual({ etaMin: 6, routed: 1 });
+  });
+
+  test("a failing router costs the ETA and nothing else", async () => {
+    const job = await makeJob(server);
+    vi.spyOn(server.geo, "route").mockRejectedValue(new Error("Out of order"));
+    await job.provider.reportAt(PLACES.market);
+    expect(await trackingOf(job)).toMatchObject({ lat: PLACES.market.lat, etaMin: null });
+    expect(server.logged.join()).toContain("Routing for an ETA failed");
+  });
+});
