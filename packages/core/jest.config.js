@@ -1,4 +1,5 @@
 export default {
+  testMatch: ["**/*.test.ts"],
   transform: {
     "\\.[jt]s$": [
       "babel-jest",

@@ -1,18 +1,16 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { parsePhoneNumberFromString, type PhoneNumber } from "libphonenumber-js/min";
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { plain } from "./plain";
 import { text } from "./text";
-
-// Contact apps wrap copied text in invisible direction marks.
-const withoutInvisibles = (value: string) =>
-  value
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .trim();
 
 export const emailField = z
   .string("Enter your e-mail address")
-  .overwrite((value) => withoutInvisibles(value).toLowerCase())
+  .overwrite((value) =>
+    plain(value)
+      .toLowerCase()
+      .replace(/^mailto:/, ""),
+  )
   .max(254, "An e-mail address holds at most 254 characters")
   .pipe(z.email("Enter an e-mail address like name@example.com"));
 
@@ -31,27 +29,32 @@ export const newPasswordField = z
 
 export const nameField = text("Name", 2, 60);
 
+const readPhone = (number: string) => parsePhoneNumberFromString(number, { extract: false });
+
+// Length only: the library's tables of assigned ranges age, and would refuse new numbers. Each
+// reading drops one trunk zero, so a number that a second reading would change has too many.
+const isWhole = (phone: PhoneNumber) =>
+  phone.isPossible() && readPhone(phone.number)?.number === phone.number;
+
 export const phoneField = z
   .string("Enter your phone number")
   .max(LIMITS.shortText, "That is too long for a phone number")
   .transform((typed, context) => {
-    const international = withoutInvisibles(typed)
+    const international = plain(typed)
+      .replace(/^tel: */i, "")
       .replace(/^(\(?)00/, "$1+")
       .replace(/^\(\+/, "+(");
-    const parsed = parsePhoneNumberFromString(international, { extract: false });
-    // Length only: the library's tables of assigned ranges age, and would refuse new numbers.
-    if (parsed?.isPossible()) return String(parsed.number);
-    context.addIssue(
-      international.startsWith("+")
-        ? "That isn't a whole phone number. Check the digits"
-        : "Start with the country code, like +46",
-    );
+    const parsed = readPhone(international);
+    if (!international.startsWith("+")) context.addIssue("Start with the country code, like +46");
+    else if (parsed?.ext) context.addIssue("Give a direct number, without an extension");
+    else if (parsed && isWhole(parsed)) return String(parsed.number);
+    else context.addIssue("That isn't a whole phone number. Check the digits");
     return z.NEVER;
   });
 
 export const resetCodeField = z
   .string("Enter the code from the e-mail")
-  .overwrite((value) => withoutInvisibles(value).replace(/[\s-]/g, ""))
+  .overwrite((value) => plain(value).replace(/[\s-]/g, ""))
   .regex(
     new RegExp(`^\\d{${LIMITS.resetCodeDigits}}$`),
     `The code has ${LIMITS.resetCodeDigits} digits`,

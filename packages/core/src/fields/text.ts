@@ -1,9 +1,11 @@
 import { z } from "zod";
+import { visible } from "./plain";
 
 // PostgreSQL can't store NUL, and UTF-8 can't carry half a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-const characterCount = (value: string) => Array.from(value).length;
+// Composed first, since some keyboards send a letter and its accent apart.
+const characterCount = (value: string) => Array.from(value.normalize("NFC")).length;
 
 /** Text kept exactly as typed, but for the spaces around it. Lengths count characters, not bytes. */
 export function text(subject: string, min: number, max: number) {
@@ -12,7 +14,7 @@ export function text(subject: string, min: number, max: number) {
   return z
     .string(`${subject} is required`)
     .trim()
-    .refine((value) => characterCount(value) >= min, tooShort)
+    .refine((value) => characterCount(visible(value)) >= min, tooShort)
     .refine((value) => characterCount(value) <= max, `${subject} holds at most ${max} characters`)
     .refine((value) => !UNSTORABLE.test(value), `${subject} holds a character that can't be saved`)
     .meta({ minLength: min, maxLength: max });
@@ -22,5 +24,5 @@ export function text(subject: string, min: number, max: number) {
 export function optionalText(subject: string, max: number) {
   return text(subject, 0, max)
     .nullish()
-    .transform((value) => value || null);
+    .transform((value) => (value && visible(value) ? value : null));
 }
