@@ -11,3 +11,13 @@ const SOURCES = [
 
 export const buildWeb = () =>
   ensureBuilt({ name: "web", sources: SOURCES, make: (outDir) => exportApp("web", outDir) });
+
+/** The Hermes compiler has no build for Linux on Arm, where a bundle stays JavaScript. */
+const BYTECODE = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+
+export const buildPhoneBundle = (platform: "ios" | "android") =>
+  ensureBuilt({
+    name: platform,
+    sources: SOURCES,
+    make: (outDir) => exportApp(platform, outDir, ...BYTECODE),
+  });

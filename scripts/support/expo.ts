@@ -8,18 +8,18 @@ export const EXPO = createRequire(join(MOBILE, "package.json")).resolve("expo/bi
 /** Expo's tools ask nothing of Expo's servers, and tell them nothing. */
 export const OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
+export const NO_PHONE_SETTINGS = {
+  EXPO_NO_DOTENV: "1",
+  API_URL: "",
+  GOOGLE_MAPS_IOS_KEY: "",
+  GOOGLE_MAPS_ANDROID_KEY: "",
+};
+
 /** A release bundle that holds none of this shell's phone settings. */
 export const exportApp = (platform: "web" | "ios" | "android", outDir: string, ...more: string[]) =>
   runNode([EXPO, "export", "--platform", platform, "--output-dir", outDir, ...more], {
     cwd: MOBILE,
     // Not to standard output, where `npm pack` prints its result.
     stdio: ["ignore", 2, 2],
-    env: {
-      ...OFFLINE,
-      NODE_ENV: "production",
-      EXPO_NO_DOTENV: "1",
-      API_URL: "",
-      GOOGLE_MAPS_IOS_KEY: "",
-      GOOGLE_MAPS_ANDROID_KEY: "",
-    },
+    env: { ...OFFLINE, ...NO_PHONE_SETTINGS, NODE_ENV: "production" },
   });

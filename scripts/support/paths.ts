@@ -2,7 +2,7 @@ import { join, resolve } from "node:path";
 
 export const ROOT = resolve(import.meta.dirname, "../..");
 export const MOBILE = join(ROOT, "apps/mobile");
-export const DIST = join(ROOT, "dist");
+const DIST = join(ROOT, "dist");
 export const WEB_BUILD = join(DIST, "web");
 export const SERVER_MAIN = join(DIST, "server/main.js");
 export const CLI = join(DIST, "server/cli.js");
@@ -11,7 +11,7 @@ export const CLI = join(DIST, "server/cli.js");
 export const TYPED_IN = process.env.INIT_CWD ?? process.cwd();
 
 /** For a program that reads the server's settings: paths mean what they meant where typed. */
-export const asTyped = (dataDir = "data") => ({
+export const asTyped = () => ({
   cwd: TYPED_IN,
-  env: { DATA_DIR: process.env.DATA_DIR?.trim() || join(ROOT, dataDir) },
+  env: { DATA_DIR: process.env.DATA_DIR?.trim() || join(ROOT, "data") },
 });

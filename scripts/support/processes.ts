@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess, type SpawnOptions } from "node:child_process";
+import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 import { constants } from "node:os";
 import { basename } from "node:path";
@@ -15,7 +15,7 @@ export class Exited extends Error {
 
 const statusAfter = (signal: NodeJS.Signals) => 128 + constants.signals[signal];
 
-const children = new Set<ChildProcess>();
+const running = new Set<(signal: NodeJS.Signals) => void>();
 let interruption: NodeJS.Signals | undefined;
 
 export const interrupted = () => interruption !== undefined;
@@ -24,11 +24,14 @@ export const interrupted = () => interruption !== undefined;
 for (const signal of ["SIGINT", "SIGTERM"] as const) {
   process.on(signal, () => {
     interruption = signal;
-    for (const child of children) child.kill(signal);
+    for (const send of running) send(signal);
   });
 }
 
-/** Starts a program in the project's root. `env` adds to this process's own. */
+/**
+ * Starts a program in the project's root. `env` adds to this process's own. Signals to a `detached`
+ * program reach its children too.
+ */
 export function start(program: string, args: string[], { env, ...options }: SpawnOptions = {}) {
   if (interruption) throw new Exited(program, statusAfter(interruption));
   const child = spawn(program, args, {
@@ -37,11 +40,20 @@ export function start(program: string, args: string[], { env, ...options }: Spaw
     env: { ...process.env, ...env },
     ...options,
   });
-  children.add(child);
+  function send(signal: NodeJS.Signals) {
+    if (options.detached && child.pid) process.kill(-child.pid, signal);
+    else child.kill(signal);
+  }
+  running.add(send);
   const ended = once(child, "close")
     .then(() => (child.signalCode ? statusAfter(child.signalCode) : (child.exitCode ?? 1)))
-    .finally(() => children.delete(child));
-  return { child, ended };
+    .finally(() => running.delete(send));
+
+  function stop(signal: NodeJS.Signals = "SIGTERM") {
+    if (running.has(send)) send(signal);
+    return ended;
+  }
+  return { child, ended, stop };
 }
 
 /** Runs a program to its end, and throws if it fails. */
