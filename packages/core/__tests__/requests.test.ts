@@ -89,3 +89,8 @@ describe("a new order", () => {
     expect(outcome(newOrderSchema, { ...RIDE, ...change })).toEqual(problem(cause));
   });
 });
+
+test("search text cut in the middle of an emoji is still sent", () => {
+  const { url } = toWireRequest("searchPlaces", { query: { q: "Café 😀".slice(0, -1) } });
+  expect(url).toBe("/places?q=Caf%C3%A9%20%EF%BF%BD");
+});

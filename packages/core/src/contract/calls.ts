@@ -35,14 +35,15 @@ const given = (values: Values = {}) =>
     value === undefined ? [] : [[key, String(value)] as const],
   );
 
+// Text cut in the middle of an emoji would make encodeURIComponent throw.
+const escape = (text: string) => encodeURIComponent(text.replace(/\p{Surrogate}/gu, "\uFFFD"));
+
 export function toWireRequest<N extends EndpointName>(name: N, input: CallInput<N>): WireRequest {
   const { method, path } = ENDPOINTS[name];
   const parts = input as { params?: Values; query?: Values; headers?: Values; body?: unknown };
-  const address = path.replace(/:(\w+)/g, (_, key: string) =>
-    encodeURIComponent(String(parts.params?.[key])),
-  );
+  const address = path.replace(/:(\w+)/g, (_, key: string) => escape(String(parts.params?.[key])));
   const query = given(parts.query)
-    .map(([key, value]) => `${key}=${encodeURIComponent(value)}`)
+    .map(([key, value]) => `${key}=${escape(value)}`)
     .join("&");
   return {
     method,
