@@ -5,7 +5,7 @@ import { runNode } from "./processes";
 
 export const EXPO = createRequire(join(MOBILE, "package.json")).resolve("expo/bin/cli");
 
-/** Expo's tools ask nothing of Expo's servers, and tell them nothing. */
+/** Expo's tools then need no account or network, and send no telemetry. */
 export const OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 export const NO_PHONE_SETTINGS = {
