@@ -1,5 +1,5 @@
 /** The server's own limits. Those that the app shares are in core. */
-import { DAY_MS, MINUTE_MS, SECOND_MS, type EndpointName } from "@ride-cargo/core";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type EndpointName } from "@ride-cargo/core";
 
 export const JSON_BODY_KB = 32;
 export const UPLOAD_MB = 15;
@@ -19,6 +19,8 @@ export const RATES: Partial<Record<EndpointName, { user?: number; address?: numb
   searchPlaces: { user: 300 },
   namePoint: { user: 120 },
   route: { user: 120 },
+  // Even a refused order runs the router.
+  placeOrder: { user: 120 },
   tile: { user: 1200, address: 12_000 },
   reportPerformance: { user: 20, address: 600 },
 };
@@ -31,7 +33,13 @@ export const ACCOUNT_RATES = {
 
 export const RESET_CODE = { validMs: 15 * MINUTE_MS, tries: 5 } as const;
 
-export const KEEP = { unattachedPhotoMs: DAY_MS, closedAccountMs: DAY_MS } as const;
+export const KEEP = {
+  unattachedPhotoMs: DAY_MS,
+  closedAccountMs: DAY_MS,
+  /** Of a provider with no job who closed the app without going offline. */
+  silentPositionMs: HOUR_MS,
+  oldRowVersionsMs: HOUR_MS,
+} as const;
 
 export const SWEEP_EVERY_MS = 5 * SECOND_MS;
 export const RECEIVE_REQUEST_MS = 2 * MINUTE_MS;

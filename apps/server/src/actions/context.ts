@@ -5,6 +5,7 @@ import type { Log } from "../services/log";
 import type { Mailer } from "../services/mail";
 import type { Settings } from "../settings";
 import { createPresenceWriter } from "../storage/presenceWriter";
+import { createScrubber } from "../storage/scrubber";
 import type { Db } from "../storage/tables";
 import { createEtas } from "./etas";
 import { createOpenList } from "./openList";
@@ -26,6 +27,7 @@ export const createContext = (parts: Parts) => ({
   background: createBackground(parts.log),
   etaOf: createEtas(parts.geo, parts.log),
   openListAt: createOpenList(parts.db),
+  scrubFiles: createScrubber(parts.db),
   writePresence: createPresenceWriter(parts.db),
 });
 

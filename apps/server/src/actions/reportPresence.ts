@@ -18,8 +18,9 @@ export async function markOffline(
 
 export async function reportPresence(context: Context, caller: Caller, report: PresenceReport) {
   if (!caller.vehicle) throw noVehicle();
-  const now = context.clock.now();
-  const time = report.recordedAt ? Math.min(Date.parse(report.recordedAt), now) : now;
+  // No later than the call began, so that a slow report can't undo a sign-out that overtook it.
+  const { calledAt } = caller;
+  const time = report.recordedAt ? Math.min(Date.parse(report.recordedAt), calledAt) : calledAt;
   if (report.online) return context.writePresence(toPresenceRow(caller.id, true, report, time));
 
   const { lat, lng } = report;

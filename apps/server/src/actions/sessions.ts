@@ -8,17 +8,20 @@ import { markOffline } from "./reportPresence";
 export interface Caller {
   id: string;
   tokenHash: string;
+  /** When the token was found valid. The rest of the call may arrive much later. */
+  calledAt: number;
   /** Null without an active vehicle. */
   vehicle: Capacity | null;
 }
 
-export async function identify({ db }: Context, token: string): Promise<Caller | null> {
+export async function identify({ db, clock }: Context, token: string): Promise<Caller | null> {
+  const calledAt = clock.now();
   const tokenHash = digest(token);
   const session = await findSession(db, tokenHash);
   if (!session) return null;
   const { userId, seats, capacityKg } = session;
   const vehicle = seats === null || capacityKg === null ? null : { seats, capacityKg };
-  return { id: userId, tokenHash, vehicle };
+  return { id: userId, tokenHash, calledAt, vehicle };
 }
 
 export async function openSession(trx: Db, userId: string, now: number) {

@@ -4,7 +4,7 @@ import { deleteOldAttempts } from "../storage/attempts";
 import { accountsToErase, eraseAccount } from "../storage/erasure";
 import { overdueOrders } from "../storage/orders";
 import { deletePhotoUnlessShown, photosToReview } from "../storage/photos";
-import { eraseIdlePositions } from "../storage/presence";
+import { eraseIdlePositions, switchOffSilent } from "../storage/presence";
 import { deleteOldResetCodes } from "../storage/resetCodes";
 import type { Context } from "./context";
 import { endIfOverdue } from "./expire";
@@ -26,9 +26,11 @@ export async function sweep(context: Context) {
     eraseAccount(db, id, now),
   );
   await oneByOne(photosToReview(db, now), ({ url }) => deletePhotoUnlessShown(db, url, now));
+  await switchOffSilent(db, now - KEEP.silentPositionMs);
   await eraseIdlePositions(db);
   await deleteOldResetCodes(db, now);
   await deleteOldAttempts(db, now);
+  await context.scrubFiles(now);
 }
 
 /** Sweeps now and then at intervals, one sweep at a time. Gives the function that stops it. */

@@ -44,6 +44,15 @@ export const upsertPresence = (db: Db, rows: PresenceRow[]) =>
     )
     .execute();
 
+/** Their next report puts them online again. */
+export const switchOffSilent = (db: Db, silentSince: number) =>
+  db
+    .updateTable("presence")
+    .set({ online: 0 })
+    .where("online", "=", 1)
+    .where("updatedAt", "<=", silentSince)
+    .execute();
+
 /** Erases where providers are who are offline and have no job: one of them, or all. */
 export function eraseIdlePositions(db: Db, providerId?: string) {
   const idle = db

@@ -43,7 +43,14 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
       };
     },
   });
-  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
+  return {
+    prepare: (text) => reportingOutages(() => statements.memo(text)),
+    close: () => connection.close(),
+    // Tells Kysely that a failed write has already rolled back, so it reports that failure.
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
 }
 
 /** Takes the write lock up front, where waiting for it is possible. */
