@@ -11,7 +11,7 @@ import type { Handlers } from "./handlers";
 import { sendAnswer } from "./http/answers";
 import { acceptUploads, readUpload } from "./http/bodies";
 import { enableRateLimits, rateOf } from "./http/rateLimits";
-import { validate } from "./http/validate";
+import { queryValidator, validate } from "./http/validate";
 import { mapHandlers } from "./map";
 import { monitoringHandlers } from "./monitoring";
 import { orderHandlers } from "./orders";
@@ -41,6 +41,7 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
   const endpoint: Endpoint = ENDPOINTS[name];
   // `Handlers` has tied each handler to its own entry's schemas, which are the ones applied below.
   const handle = HANDLERS[name] as (context: Context, call: object) => Promise<unknown>;
+  const validateQuery = queryValidator(endpoint.query);
 
   async function findCaller(request: FastifyRequest) {
     const token = BEARER.exec(request.headers.authorization ?? "")?.[1];
@@ -59,7 +60,7 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
       const answer = await handle(context, {
         caller: request.caller,
         params: validate(endpoint.params, request.params),
-        query: validate(endpoint.query, request.query),
+        query: validateQuery(request.query),
         headers: validate(endpoint.headers, request.headers),
         body: validate(endpoint.body, request.body),
         file: endpoint.multipart && (await readUpload(request)),
