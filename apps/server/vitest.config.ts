@@ -3,19 +3,35 @@ import { defineConfig } from "vitest/config";
 const postgres = process.env.TEST_DATABASE_URL;
 const patient = { testTimeout: 60_000, hookTimeout: 60_000 };
 
-const onSqlite = { name: "sqlite", include: ["__tests__/**/*.test.ts"], ...patient };
+/** These load native engines or set up their whole process, so each file gets a new one. */
+const ISOLATED = ["__tests__/{geo,demo}/**/*.test.ts", "__tests__/faults/postgresRestart.test.ts"];
 
-const onPostgres = {
-  name: "postgres",
-  include: onSqlite.include,
-  exclude: ["__tests__/{geo,demo}/**"],
-  env: { POSTGRES_UNDER_TEST: postgres },
-  ...patient,
+const SAME_ON_ANY_DATABASE = [
+  "__tests__/{backup,http,mail,map,running,settings}.test.ts",
+  "__tests__/faults/rates.test.ts",
+];
+
+// The other files share their processes: loading the server takes longer than most of them run.
+const onSqlite = {
+  name: "sqlite",
+  include: ["__tests__/**/*.test.ts"],
+  exclude: ISOLATED,
+  isolate: false,
 };
 
+const onPostgres = {
+  ...onSqlite,
+  name: "postgres",
+  exclude: [...ISOLATED, ...SAME_ON_ANY_DATABASE],
+  env: { POSTGRES_UNDER_TEST: postgres },
+};
+
+const projects = [
+  { name: "isolated", include: ISOLATED },
+  onSqlite,
+  ...(postgres ? [onPostgres] : []),
+];
+
 export default defineConfig({
-  test: {
-    maxWorkers: 2,
-    projects: (postgres ? [onSqlite, onPostgres] : [onSqlite]).map((test) => ({ test })),
-  },
+  test: { maxWorkers: 2, projects: projects.map((test) => ({ test: { ...patient, ...test } })) },
 });

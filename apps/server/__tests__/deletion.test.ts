@@ -1,7 +1,13 @@
+import { execFileSync } from "node:child_process";
+import { readdirSync } from "node:fs";
 import { DAY_MS } from "@ride-cargo/core";
 import { expect, test } from "vitest";
+import { createContext } from "../src/actions/context";
+import { sweep } from "../src/actions/sweep";
+import { POSTGRES } from "./support/database";
 import * as make from "./support/makers";
 import { PLACES } from "./support/places";
+import { freshEnv, openStored, startReal } from "./support/realServer";
 import { useStandIn } from "./support/useStandIn";
 
 const server = useStandIn();
@@ -100,3 +106,24 @@ test("a provider's data is purged; the customer keeps their own addresses", asyn
   });
   expect((await customer.request(customer.user.photoUrl)).status).toBe(200);
 });
+
+test.skipIf(POSTGRES)(
+  "purged data is in none of SQLite's files, however quiet the server",
+  async () => {
+    const env = await freshEnv();
+    const { customer } = await make.makeJob(await startReal(env), "completed");
+    const traces = [customer.user.email, customer.user.phone, PLACES.airfield.label];
+    function tracesOnDisk() {
+      const files = readdirSync(env.DATA_DIR).filter((name) => !name.endsWith("-shm"));
+      // By another process: closing a file here would release this process's locks on it.
+      const bytes = execFileSync("cat", files, { cwd: env.DATA_DIR, maxBuffer: Infinity });
+      return traces.filter((trace) => bytes.includes(trace));
+    }
+    expect(tracesOnDisk()).toEqual(traces);
+    await customer.call("requestDeletion");
+    const db = await openStored(env);
+    const clock = { now: () => Date.now() + 30 * DAY_MS };
+    await sweep(createContext({ ...server.context, db, clock }));
+    expect(tracesOnDisk()).toEqual([]);
+  },
+);

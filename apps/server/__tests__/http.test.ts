@@ -61,6 +61,19 @@ describe("conventions", () => {
     }
   });
 
+  test("an optional query value may be left blank, and a required one may not", async () => {
+    const { provider } = await makeJob(server);
+    const statuses = {
+      "/orders?role=&status=&cursor=": 200,
+      "/orders/open?lat=57.7&lng=11.9&radiusKm=&kind=&sort=": 200,
+      "/places?q=&lat=&lng=": 200,
+      "/orders/open?lat=&lng=": 400,
+    };
+    for (const [path, status] of Object.entries(statuses)) {
+      expect([path, (await provider.request(path)).status]).toEqual([path, status]);
+    }
+  });
+
   test("Date tells the server's time, on refusals too", async () => {
     await server.advance(3 * DAY_MS);
     for (const path of ["/health", "/me", "/nowhere", "/%zz"]) {

@@ -1,32 +1,53 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
-import { createTransport } from "nodemailer";
 import { SMTPServer } from "smtp-server";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { systemClock } from "../src/services/clock";
 import { createMailer, smtpOptions } from "../src/services/mail";
 import { readSettings } from "../src/settings";
+import { makeCertificate } from "./support/certificate";
 import { makeCustomer } from "./support/makers";
-import { freshEnv, startReal } from "./support/realServer";
+import { freshEnv, spawnServer, startReal } from "./support/realServer";
 
 const email = "rider@example.com";
 
-/** A local SMTP server that can't do TLS. */
-async function startSmtp() {
-  const received = [];
+/** Not loopback by name, yet it leads to this machine's own listener with no look-up. */
+const NOT_LOOPBACK = "0.0.0.0";
+
+/** A local SMTP server, which by default can't do TLS. It takes any login, in clear too. */
+async function startSmtp(options = { disabledCommands: ["STARTTLS"] }) {
+  const [received, logins] = [[], []];
   const smtp = new SMTPServer({
     authOptional: true,
-    disabledCommands: ["STARTTLS"],
+    allowInsecureAuth: true,
     disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo[0].address, message: await text(stream) });
+    onAuth({ username, password }, _session, done) {
+      logins.push([username, password]);
+      done(null, { user: username });
+    },
+    async onData(stream, { envelope, secure }, done) {
+      received.push({ to: envelope.rcptTo[0].address, secure, message: await text(stream) });
       done();
     },
+    ...options,
   });
   await new Promise((resolve) => smtp.listen(0, "127.0.0.1", resolve));
   onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
-  return { received, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
+  const { port } = smtp.server.address();
+  return {
+    smtp,
+    received,
+    logins,
+    url: `smtp://127.0.0.1:${port}`,
+    remote: `help%40example.com:p%2Fss@${NOT_LOOPBACK}:${port}`,
+  };
+}
+
+async function startSecureSmtp(secure) {
+  const { TLS_CERT, TLS_KEY } = await makeCertificate(NOT_LOOPBACK);
+  const pair = { cert: await readFile(TLS_CERT), key: await readFile(TLS_KEY) };
+  return { ...(await startSmtp({ ...pair, secure })), TLS_CERT };
 }
 
 async function resetThrough(server, readMessage) {
@@ -66,10 +87,41 @@ test("a public server without SMTP says that reset isn't set up", async () => {
   expect(createMailer(publicHost, systemClock)).toBeNull();
 });
 
-test("the options for a server beyond loopback send nothing without TLS", async () => {
-  const smtp = await startSmtp();
-  const transport = createTransport({ ...smtpOptions("smtp://mail.example.com"), url: smtp.url });
-  const sending = transport.sendMail({ from: email, to: email, text: "Secret" });
-  await expect(sending).rejects.toThrow(/STARTTLS/);
-  expect(smtp.received).toEqual([]);
+test.each(["smtp", "smtps"])(
+  "%s:// beyond loopback signs in and sends over TLS",
+  async (scheme) => {
+    const { received, logins, remote, TLS_CERT } = await startSecureSmtp(scheme === "smtps");
+    const env = { SMTP_URL: `${scheme}://${remote}`, NODE_EXTRA_CA_CERTS: TLS_CERT };
+    const server = await spawnServer({ ...(await freshEnv()), ...env });
+    const message = await resetThrough(server, () => received[0].message);
+    expect(received).toMatchObject([{ to: email, secure: true }]);
+    expect(logins).toEqual([["help@example.com", "p/ss"]]);
+    expect(message).toContain("From: Ride Cargo <help@example.com>");
+  },
+);
+
+const sendThrough = (SMTP_URL) =>
+  createMailer(readSettings({ SMTP_URL }), systemClock)({ to: email, subject: "A", text: "B" });
+
+test.each(["", "?requireTLS=false&ignoreTLS=true&opportunisticTLS=true"])(
+  "neither login nor mail goes in clear beyond loopback, with the options %j",
+  async (options) => {
+    const { received, logins, remote } = await startSmtp();
+    await expect(sendThrough(`smtp://${remote}${options}`)).rejects.toThrow(/STARTTLS/);
+    expect([received, logins]).toEqual([[], []]);
+  },
+);
+
+test("a name that only looks like loopback needs TLS too", () => {
+  for (const host of ["mail.example.com", "localhost.example.com", "127.0.0.1.example.com"]) {
+    expect(smtpOptions(`smtp://${host}`)).toMatchObject({ requireTLS: true, ignoreTLS: false });
+  }
+});
+
+test("a certificate that isn't trusted stops the mail", async () => {
+  const { smtp, received, logins, remote } = await startSecureSmtp(false);
+  // The server's side of the broken handshake.
+  smtp.on("error", () => {});
+  await expect(sendThrough(`smtp://${remote}`)).rejects.toThrow(/self.signed/);
+  expect([received, logins]).toEqual([[], []]);
 });

@@ -1,4 +1,6 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from "@ride-cargo/core";
+import { once } from "node:events";
+import { request } from "node:http";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@ride-cargo/core";
 import { describe, expect, test, vi } from "vitest";
 import { makeCustomer, makeJob, makeProvider } from "./support/makers";
 import { PLACES } from "./support/places";
@@ -53,6 +55,39 @@ describe("presence", () => {
   test("signing out erases the position", async () => {
     await (await makeProvider(server)).call("signOut");
     expect(await stored()).toMatchObject(ERASED);
+  });
+
+  test("a report still on its way at sign-out doesn't bring the position back", async () => {
+    const provider = await makeProvider(server);
+    // The stream is read once the token has been accepted.
+    const accepted = once(server.app.server, "request").then(([incoming]) =>
+      once(incoming, "resume"),
+    );
+    const headers = {
+      authorization: `Bearer ${provider.token}`,
+      "content-type": "application/json",
+    };
+    const slow = request(`${server.url}/presence`, { method: "PUT", headers });
+    slow.flushHeaders();
+    await accepted;
+    await server.advance(SECOND_MS);
+    await provider.call("signOut");
+    const body = JSON.stringify({ online: true, ...PLACES.market });
+    const [response] = await once(slow.end(body), "response");
+    expect(response.resume().statusCode).toBe(204);
+    expect(await stored()).toMatchObject(ERASED);
+  });
+
+  test("an hour of silence erases the position, unless there is a job", async () => {
+    const job = await makeJob(server, "in_progress");
+    await server.advance(HOUR_MS);
+    expect(await trackingOf(job)).toMatchObject({ lat: PLACES.harbour.lat, stale: true });
+    await job.provider.step(job.id, "completed");
+    await server.advance(0);
+    expect(await stored()).toMatchObject(ERASED);
+    await job.provider.reportAt(PLACES.market);
+    await server.advance(HOUR_MS - MINUTE_MS);
+    expect(await stored()).toMatchObject({ online: 1, lat: PLACES.market.lat });
   });
 
   test("going offline during a job keeps sharing until it ends", async () => {

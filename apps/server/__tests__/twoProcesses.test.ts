@@ -3,9 +3,8 @@ import pg from "pg";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { POSTGRES } from "./support/database";
 import { actAs, makeCustomer, makeOrder, makeProvider, PASSWORD, RIDE } from "./support/makers";
-import { PLACES } from "./support/places";
 import { freshEnv, spawnServer } from "./support/realServer";
-import { outcomes, useStandIn } from "./support/useStandIn";
+import { outcomes } from "./support/useStandIn";
 
 /** Two processes started at once on an empty database, so every test migrates concurrently. */
 async function startPair(settings = {}) {
@@ -72,27 +71,5 @@ describe.runIf(POSTGRES)("two processes on one PostgreSQL database", () => {
     const swept = async () => (await rows("select status from orders"))[0].status === "expired";
     await vi.waitUntil(swept, { timeout: 20_000, interval: 200 });
     expect((await provider.accept(id)).code).toBe("expired");
-  });
-});
-
-describe.runIf(POSTGRES)("a lost database", () => {
-  const server = useStandIn();
-
-  test("gives 503 and no false success, then recovers by itself", async () => {
-    const provider = await makeProvider(server);
-    const { name, administer } = server.database;
-    const calls = () =>
-      Promise.all([
-        provider.send("health"),
-        provider.send("changeMe", { body: { name: "New Name" } }),
-        provider.send("reportPresence", { body: { online: true, ...PLACES.market } }),
-      ]);
-    await administer(`alter database ${name} allow_connections false`);
-    await administer(
-      `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
-    );
-    expect(outcomes(await calls())).toEqual(Array(3).fill("503 unavailable"));
-    await administer(`alter database ${name} allow_connections true`);
-    expect(outcomes(await calls())).toEqual(["200", "200", "204"]);
   });
 });

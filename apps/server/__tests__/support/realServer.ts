@@ -9,6 +9,7 @@ import { onTestFinished } from "vitest";
 import { startServer, type ServerOptions } from "../../src/server";
 import { createLog } from "../../src/services/log";
 import { readSettings } from "../../src/settings";
+import { openDatabase } from "../../src/storage/database";
 import { createClient } from "./client";
 import { createPostgresDatabase, POSTGRES } from "./database";
 import { straightGeo } from "./straightGeo";
@@ -28,6 +29,13 @@ export async function freshEnv(): Promise<Record<string, string>> {
   return { ...env, DATABASE_URL: database.url };
 }
 
+/** A connection of the test's own to a server's database, to see what is really stored. */
+export async function openStored(env: Record<string, string>) {
+  const db = await openDatabase(readSettings(env), createLog({ write() {} }));
+  onTestFinished(() => db.destroy());
+  return db;
+}
+
 /** In this process. */
 export async function startReal(env: Record<string, string>, options: ServerOptions = {}) {
   const logged: string[] = [];
@@ -37,12 +45,15 @@ export async function startReal(env: Record<string, string>, options: ServerOpti
   return { ...server, logged, guest: createClient(server.url) };
 }
 
-/** In a process of its own. `script` is relative to this folder. */
-export function spawnProcess(env: Record<string, string>, script = "serveStraight.ts") {
+/** In a process of its own. `script` is relative to this folder; `launcher` goes before Node. */
+export function spawnProcess(
+  env: Record<string, string>,
+  script = "serveStraight.ts",
+  launcher: string[] = [],
+) {
   const path = fileURLToPath(new URL(script, import.meta.url));
-  const child = spawn(process.execPath, ["--import", "tsx", path], {
-    env: { PATH: process.env.PATH, ...env },
-  });
+  const [program, ...args] = [...launcher, process.execPath, "--import", "tsx", path];
+  const child = spawn(program, args, { env: { PATH: process.env.PATH, ...env } });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
   const exited = once(child, "close").then(([code]) => code as number | null);
