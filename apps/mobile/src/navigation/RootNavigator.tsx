@@ -27,12 +27,11 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export function RootNavigator({ onReady }: { onReady(): void }) {
   const signedIn = useAppSelector(selectSignedIn);
   const expired = useAppSelector(({ session }) => session.token === null && session.me !== null);
+  const welcome = <Stack.Screen name="Welcome" component={Welcome} />;
+  const signIn = <Stack.Screen name="SignIn" component={SignIn} />;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onReady={onReady}>
-      <Stack.Navigator
-        initialRouteName={signedIn ? "Tabs" : expired ? "SignIn" : "Welcome"}
-        screenOptions={{ headerShown: false }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -47,10 +46,11 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
           </>
         ) : (
           <>
-            <Stack.Screen name="Welcome" component={Welcome} />
+            {/* The first one opens. `initialRouteName` won't do, as it is read only at launch. */}
+            {expired ? signIn : welcome}
+            {expired ? welcome : signIn}
             <Stack.Screen name="RegistrationChoice" component={RegistrationChoice} />
             <Stack.Screen name="UserData" component={UserData} />
-            <Stack.Screen name="SignIn" component={SignIn} />
             <Stack.Screen name="ForgotPassword" component={ForgotPassword} />
             <Stack.Screen name="NewPassword" component={NewPassword} />
           </>

@@ -9,7 +9,7 @@ export type StackRoutes = {
   Welcome: undefined;
   RegistrationChoice: undefined;
   UserData: { withVehicle: boolean };
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   ForgotPassword: { email: string };
   NewPassword: { email: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

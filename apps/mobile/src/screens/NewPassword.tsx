@@ -16,7 +16,11 @@ export function NewPassword({ navigation, route }: ScreenProps<"NewPassword">) {
     defaults: { email, code: "", password: "" },
     async send(reset) {
       await dispatch(resetPassword(reset));
-      navigation.popTo("SignIn");
+      // A fresh form: the one left behind holds the old password and its refusal.
+      navigation.reset({
+        index: 1,
+        routes: [{ name: "Welcome" }, { name: "SignIn", params: { email } }],
+      });
     },
   });
 

@@ -9,12 +9,12 @@ import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { Button } from "../ui/Button";
 import { Page } from "../ui/Page";
 
-export function SignIn({ navigation }: ScreenProps<"SignIn">) {
+export function SignIn({ navigation, route }: ScreenProps<"SignIn">) {
   const dispatch = useAppDispatch();
   const expired = useAppSelector(({ session }) => session.me !== null);
   const form = useDraftForm({
     schema: credentialsSchema,
-    defaults: { email: "", password: "" },
+    defaults: { email: route.params?.email ?? "", password: "" },
     send: (credentials) => dispatch(signIn(credentials)),
   });
 
