@@ -23,7 +23,7 @@ import {
   type MarkerProps,
 } from "./canvasProps";
 import { NoMap } from "./NoMap";
-import { roadStyle } from "./roadStyle";
+import { roadStyle, SOURCE } from "./roadStyle";
 
 interface Loaded {
   library: typeof MapLibre;
@@ -103,6 +103,13 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
   useEffect(() => {
     if (loaded && frame) fit(loaded.map, frame, covered, 500);
   }, [loaded, frame, covered]);
+
+  useEffect(() => {
+    // MapLibre never asks again for a tile that failed, and would leave a hole in the map.
+    const refill = () => loaded?.map.refreshTiles(SOURCE);
+    window.addEventListener("online", refill);
+    return () => window.removeEventListener("online", refill);
+  }, [loaded]);
 
   if (failed)
     return <NoMap covered={covered} reason="It needs a connection and a browser with WebGL." />;

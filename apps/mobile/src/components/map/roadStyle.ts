@@ -8,7 +8,7 @@ import type {
 } from "maplibre-gl";
 import { mapColors } from "../../theme";
 
-const SOURCE = "region";
+export const SOURCE = "region";
 // With no `glyphs` in the style, MapLibre draws labels in a font that the page has loaded.
 const LABEL_FONT = ["Inter_500Medium"];
 
