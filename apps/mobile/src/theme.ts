@@ -47,7 +47,7 @@ export const fonts = {
 
 /** Size and line height. */
 export const textSizes = {
-  hero: ["38px", "44px"],
+  hero: ["36px", "42px"],
   title: ["28px", "34px"],
   price: ["22px", "28px"],
   section: ["20px", "26px"],

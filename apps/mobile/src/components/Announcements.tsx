@@ -71,7 +71,7 @@ function Toast({ notice, top }: { notice: Notice; top: number }) {
     <View
       role="status"
       testID="toast"
-      className="absolute inset-x-3 flex-row items-center gap-3 rounded-2xl bg-coal px-4 py-2"
+      className="absolute inset-x-3 flex-row items-center gap-3 rounded-2xl border-2 border-paper bg-coal px-4 py-2"
       style={{ ...floating, top, pointerEvents: "none" }}
     >
       <Glyph icon={BellIcon} size={18} color="paper" />

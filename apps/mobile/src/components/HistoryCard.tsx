@@ -43,10 +43,12 @@ export const HistoryCard = memo(function HistoryCard({ order, side, onPress }: P
       </View>
       <Stops brief pickup={order.pickup} dropoff={order.dropoff} />
       <Rule />
-      <View className="flex-row items-center gap-2">
-        <Txt look="caption" color="stone" className="flex-1">
-          {ROLE_NAMES[side]} · {kindAndLoad(order)}
-        </Txt>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="min-w-28 flex-1">
+          <Txt look="caption" color="stone">
+            {ROLE_NAMES[side]} · {kindAndLoad(order)}
+          </Txt>
+        </View>
         <Txt look="section">{fare(order)}</Txt>
         <Glyph icon={ChevronRightIcon} size={18} color="stone" />
       </View>

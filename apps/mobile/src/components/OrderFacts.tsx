@@ -30,11 +30,11 @@ export function OrderFacts({ order, children }: { order: Order; children?: React
       <Fact label="Load" value={kindAndLoad(order)} />
       <Fact label="When" value={pickupTime(order.scheduledAt)} testID="pickup-time" />
       <Fact label="Price" value={fare(order)} testID="order-price" />
-      <Remark label="Cargo" text={order.cargoDescription} />
-      <Remark label="Comment" text={order.comment} />
       {order.cargoPhotoUrl && (
         <ZoomablePhoto photo={order.cargoPhotoUrl} label="Cargo photo" size={84} />
       )}
+      <Remark label="Cargo" text={order.cargoDescription} />
+      <Remark label="Comment" text={order.comment} />
     </Card>
   );
 }

@@ -29,28 +29,29 @@ export function ActiveJob({ job }: { job: Job }) {
 
   return (
     <View testID="active-job-screen" className="flex-1 bg-paper">
-      <View className="h-[45%]">
+      {/* On a short screen the map gives way, so that the address and figures stay in view. */}
+      <View className="h-[45%] shrink">
         <JobMap job={job} />
       </View>
-      <View style={floating} className="-mt-5 flex-1 rounded-t-3xl bg-paper pt-4">
+      <View style={floating} className="-mt-5 min-h-[340px] flex-1 rounded-t-3xl bg-paper pt-4">
         <ScrollView key={status} contentContainerClassName="gap-3 px-4 pb-4">
-          <View className="flex-row gap-3">
-            <View className="flex-1">
+          <View className="gap-0.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
               <Txt look="overline" color="stone" testID="job-phase">
                 {PHASES[status]}
               </Txt>
-              <Txt look="section" role="heading" numberOfLines={3}>
-                {stop.label}
-              </Txt>
+              <View className="flex-row items-center gap-2">
+                <Txt look="overline" color="stone">
+                  Collect
+                </Txt>
+                <Txt look="lead" testID="job-fare">
+                  {fare(job)}
+                </Txt>
+              </View>
             </View>
-            <View className="items-end">
-              <Txt look="overline" color="stone">
-                Collect
-              </Txt>
-              <Txt look="section" testID="job-fare">
-                {fare(job)}
-              </Txt>
-            </View>
+            <Txt look="section" role="heading" numberOfLines={2}>
+              {stop.label}
+            </Txt>
           </View>
           <LocationBanner situation="job" />
           <JobFigures job={job} />

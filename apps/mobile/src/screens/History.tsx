@@ -49,6 +49,7 @@ export function History() {
       </View>
       <FlashList
         key={filter}
+        tabIndex={0}
         testID="history-list"
         data={orders}
         keyExtractor={({ id }) => id}

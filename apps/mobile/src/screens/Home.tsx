@@ -50,10 +50,16 @@ export function Home() {
           Where to?
         </Txt>
       }
+      footer={
+        <Button
+          label="Continue"
+          disabled={!ready}
+          onPress={() => ready && navigation.navigate("OrderDetails", { pickup, dropoff })}
+        />
+      }
     >
       <JobReminder />
       <LocationBanner situation="ordering" />
-      <Hint id={!pickup ? "choose-pickup" : !dropoff ? "choose-dropoff" : "choose-kind"} />
       <StopField end="pickup" label={unnamed ? "Your position" : pickup?.label} />
       <StopField end="dropoff" label={dropoff?.label} />
       {sameSpot && <Banner tint="bad" text={sameSpot} />}
@@ -64,11 +70,7 @@ export function Home() {
         value={kind}
         onChange={(next) => dispatch(tripEdited({ kind: next }))}
       />
-      <Button
-        label="Continue"
-        disabled={!ready}
-        onPress={() => ready && navigation.navigate("OrderDetails", { pickup, dropoff })}
-      />
+      <Hint id={!pickup ? "choose-pickup" : !dropoff ? "choose-dropoff" : "choose-kind"} />
     </MapWithSheet>
   );
 }

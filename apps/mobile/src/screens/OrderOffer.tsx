@@ -1,6 +1,5 @@
 /** Everything about an open order, with the way to its pickup, and Accept. */
 import { useState } from "react";
-import { View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
@@ -16,7 +15,7 @@ import { Button } from "../ui/Button";
 import { Fact } from "../ui/Fact";
 import { CalendarClockIcon } from "../ui/icons";
 import { Page } from "../ui/Page";
-import { Tile } from "../ui/Tile";
+import { Tile, TileRow } from "../ui/Tile";
 import { fare, farePerKm, tripLength } from "../wording/orders";
 import { distance } from "../wording/quantities";
 import { dayAndTime } from "../wording/times";
@@ -42,13 +41,6 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
             <Banner tint="bad" text={gone} testID="offer-gone" />
           ) : (
             <>
-              {scheduledAt && (
-                <Banner
-                  tint="caution"
-                  icon={CalendarClockIcon}
-                  text={`Pickup is on ${dayAndTime(scheduledAt)}. You can take no other job until this one is done.`}
-                />
-              )}
               <FailureBanner failure={failure} />
               <Button label="Accept" busy={busy} disabled={offline} onPress={accept} />
             </>
@@ -57,6 +49,13 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
         </>
       }
     >
+      {scheduledAt && !gone && (
+        <Banner
+          tint="caution"
+          icon={CalendarClockIcon}
+          text={`Pickup is on ${dayAndTime(scheduledAt)}. You can take no other job until this one is done.`}
+        />
+      )}
       <MapPreview
         height={200}
         focus={[me, pickup, dropoff, ...(approach.path ?? []), ...(trip.path ?? [])]}
@@ -66,10 +65,10 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
         approach={approach.path}
         path={trip.path}
       />
-      <View className="flex-row gap-3">
+      <TileRow>
         <Tile label="You earn" value={fare(offer)} />
         {!gone && expiresAt && <TimeLeftTile until={expiresAt} />}
-      </View>
+      </TileRow>
       {!gone && <Hint id="order-offer" />}
       <OrderFacts order={offer}>
         <Fact

@@ -15,7 +15,7 @@ import { useAppDispatch } from "../state/hooks";
 import { orderClosed } from "../state/slices/trips";
 import { useRoute } from "../state/useRoute";
 import { Button } from "../ui/Button";
-import { Tile } from "../ui/Tile";
+import { Tile, TileRow } from "../ui/Tile";
 import { Txt } from "../ui/Txt";
 import { fare } from "../wording/orders";
 import { customerNews } from "../wording/statusNews";
@@ -43,15 +43,15 @@ export function OrderTracking({ order }: { order: RoutedOrder }) {
       above={<ModeSwitch overMap />}
       head={
         <View className="gap-1">
-          <View className="flex-row items-start gap-2">
-            <Txt look="section" role="heading" className="flex-1">
-              {title}
-            </Txt>
-            <StatusBadge status={status} />
-          </View>
-          <Txt look="caption" color="stone">
-            {body}
+          <Txt look="section" role="heading">
+            {title}
           </Txt>
+          <View className="flex-row items-center gap-2">
+            <StatusBadge status={status} />
+            <Txt look="caption" color="stone" className="flex-1">
+              {body}
+            </Txt>
+          </View>
         </View>
       }
     >
@@ -60,10 +60,10 @@ export function OrderTracking({ order }: { order: RoutedOrder }) {
         <Button label="Back to Home" onPress={() => dispatch(orderClosed(order.id))} />
       )}
       {status === "open" && order.expiresAt && (
-        <View className="flex-row gap-3">
+        <TileRow>
           <Tile label="Your price" value={fare(order)} />
           <TimeLeftTile until={order.expiresAt} />
-        </View>
+        </TileRow>
       )}
       {provider && <DriverCard provider={provider} aside={<Arrival order={order} />} />}
       {isActive(status) && <Hint id={`track-${status}`} />}

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
 import { tripEdited } from "../state/slices/drafts";
 import { Blank } from "../ui/Blank";
-import { LocateFixedIcon, MapPinIcon, RouteIcon, SearchIcon } from "../ui/icons";
+import { LocateFixedIcon, MapIcon, MapPinIcon, SearchIcon } from "../ui/icons";
 import { LinkRow, RowGroup } from "../ui/LinkRow";
 import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
@@ -76,7 +76,7 @@ export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
               <LinkRow
                 key={`${place.label}${place.lat}`}
                 testID="place-suggestion"
-                icon={RouteIcon}
+                icon={MapPinIcon}
                 label={name}
                 detail={rest.join(", ")}
                 onPress={() => choose(place)}
@@ -87,7 +87,7 @@ export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
             <LinkRow icon={LocateFixedIcon} label="Where I am" onPress={() => choose(null)} />
           )}
           <LinkRow
-            icon={MapPinIcon}
+            icon={MapIcon}
             label="Pin on the map"
             onPress={() => navigation.navigate("PinPlace", { end })}
           />

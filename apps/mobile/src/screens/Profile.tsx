@@ -35,7 +35,9 @@ export function Profile() {
       <Card className="flex-row items-center">
         <Avatar photo={me.photoUrl} name={me.name} size={64} />
         <View className="flex-1">
-          <Txt look="section">{me.name}</Txt>
+          <Txt look="section" numberOfLines={2}>
+            {me.name}
+          </Txt>
           <Txt look="caption" color="stone">
             {me.email}
           </Txt>

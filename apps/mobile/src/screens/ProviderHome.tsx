@@ -76,10 +76,11 @@ export function ProviderHome() {
       }
       list={{ rest: sheet.rest, onRest: (rest) => setSheet((held) => ({ ...held, rest })) }}
     >
-      {online && <ListingControls />}
+      {worthShowing && <ListingControls />}
       <View className="flex-1" {...touch}>
         <FlashList
           {...scroll}
+          tabIndex={0}
           testID="open-orders"
           data={orders}
           keyExtractor={({ id }) => id}

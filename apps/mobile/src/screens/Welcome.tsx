@@ -32,7 +32,7 @@ export function Welcome({ navigation }: ScreenProps<"Welcome">) {
             Ride Cargo
           </Txt>
         </View>
-        <Txt look="hero" color="paper" role="heading" maxFontSizeMultiplier={1.3} className="mt-2">
+        <Txt look="hero" color="paper" role="heading" className="mt-2">
           {"Get a ride.\nMove anything."}
         </Txt>
         <Txt color="silver" className="mb-4">

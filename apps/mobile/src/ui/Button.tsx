@@ -16,7 +16,7 @@ const KINDS = {
 
 const DISABLED = { box: "bg-line", color: "graphite" } as const;
 
-export interface ButtonProps {
+interface Props {
   /** Shown, and read by screen readers. */
   label: string;
   onPress(): void;
@@ -39,7 +39,7 @@ export function Button({
   disabled,
   className,
   testID,
-}: ButtonProps) {
+}: Props) {
   const { box, color } = disabled ? DISABLED : KINDS[kind];
   return (
     <Pressable

@@ -28,7 +28,7 @@ export function Page({ title, subtitle, onBack, footer, fixed, children, testID 
     >
       <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
         {onBack && <RoundButton label="Go back" icon={ArrowLeftIcon} onPress={onBack} />}
-        <Txt look="title" role="heading" maxFontSizeMultiplier={1.4} className="flex-1">
+        <Txt look="title" role="heading" className="flex-1">
           {title}
         </Txt>
       </View>

@@ -4,7 +4,7 @@ import { Glyph } from "./Glyph";
 import type { Icon } from "./icons";
 import { Txt } from "./Txt";
 
-export interface Segment<T> {
+interface Segment<T> {
   value: T;
   label: string;
   icon?: Icon;
@@ -45,7 +45,7 @@ export function Segments<T extends string>({
           >
             <View
               className={clsx(
-                "grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5 py-1",
+                "grow flex-row items-center justify-center gap-1.5 rounded-full px-2 py-1",
                 chosen && "bg-coal",
               )}
             >

@@ -15,8 +15,8 @@ interface Props {
 export function Stepper({ label, help, value, min, max, onChange }: Props) {
   const noun = label.toLowerCase();
   return (
-    <View className="flex-row items-center gap-2 rounded-xl border border-line py-2 pl-3.5 pr-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-xl border border-line py-2 pl-3.5 pr-2">
+      <View className="shrink grow">
         <Txt look="strong">{label}</Txt>
         {help && (
           <Txt look="caption" color="stone">
@@ -24,26 +24,27 @@ export function Stepper({ label, help, value, min, max, onChange }: Props) {
           </Txt>
         )}
       </View>
-      <RoundButton
-        label={`Fewer ${noun}`}
-        icon={MinusIcon}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
-      />
-      <Txt
-        look="section"
-        aria-live="polite"
-        className="min-w-7 text-center"
-        testID={`${noun}-count`}
-      >
-        {value}
-      </Txt>
-      <RoundButton
-        label={`More ${noun}`}
-        icon={PlusIcon}
-        disabled={value >= max}
-        onPress={() => onChange(value + 1)}
-      />
+      <View className="flex-row items-center gap-2">
+        {" "}
+        <RoundButton
+          label={`Fewer ${noun}`}
+          icon={MinusIcon}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <View className="min-w-7">
+          {" "}
+          <Txt look="section" aria-live="polite" className="text-center" testID={`${noun}-count`}>
+            {value}
+          </Txt>
+        </View>
+        <RoundButton
+          label={`More ${noun}`}
+          icon={PlusIcon}
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </View>
     </View>
   );
 }

@@ -1,10 +1,16 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Txt } from "./Txt";
+
+/** Side by side, or one under the other when a figure needs the width. */
+export function TileRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}
 
 /** A figure to be read at a glance. */
 export function Tile({ label, value, testID }: { label: string; value: string; testID?: string }) {
   return (
-    <View className="flex-1 rounded-xl bg-mist px-3 py-2">
+    <View className="min-w-[47%] shrink grow rounded-xl bg-mist px-3 py-2">
       <Txt look="overline" color="graphite">
         {label}
       </Txt>

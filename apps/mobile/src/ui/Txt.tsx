@@ -16,6 +16,14 @@ const LOOKS = {
   overline: "font-bold text-overline uppercase tracking-[1.2px]",
 } as const;
 
+/** Text that is large already grows less with the phone's setting, to leave room for the rest. */
+const MOST_GROWTH: Partial<Record<keyof typeof LOOKS, number>> = {
+  hero: 1.2,
+  title: 1.2,
+  price: 1.5,
+  section: 1.5,
+};
+
 interface Props extends Omit<TextProps, "style"> {
   look?: keyof typeof LOOKS;
   color?: ColorName;
@@ -24,6 +32,12 @@ interface Props extends Omit<TextProps, "style"> {
 /** All text goes through here, because text without a font class isn't Inter. */
 export function Txt({ look = "body", color = "coal", className, ...props }: Props) {
   return (
-    <Text className={clsx(LOOKS[look], className)} style={{ color: colors[color] }} {...props} />
+    <Text
+      maxFontSizeMultiplier={MOST_GROWTH[look]}
+      // A browser would otherwise keep text in a row as wide as its longest word.
+      className={clsx("web:min-w-0", LOOKS[look], className)}
+      style={{ color: colors[color] }}
+      {...props}
+    />
   );
 }

@@ -18,7 +18,7 @@ export const HINTS = {
   "rate-trip": "Your stars count towards the driver's average.",
   "go-online": "Go online to see orders within 15 km that fit your vehicle.",
   "await-orders": "Keep the app open. The phone buzzes when an order comes in.",
-  "pick-order": "Tap an order or its pin to see the details.",
+  "pick-order": "Tap an order or its pin for more.",
   "order-offer": "The first driver to accept gets the job.",
   "job-accepted": "Drive to the pickup, then tap Arrived.",
   "job-arrived": "Tap Start once the passengers or cargo are on board.",

@@ -3,7 +3,7 @@ import type { Order } from "@ride-cargo/core";
 import { fare } from "./orders";
 import { dayAndTime } from "./times";
 
-export interface News {
+interface News {
   title: string;
   body: string;
 }
@@ -59,6 +59,6 @@ export function providerNews(job: Order): News | null {
   if (job.cancelledBy === "system") return { title: "Job cancelled", body: ABANDONED };
   return {
     title: "The customer cancelled",
-    body: `Don't go on to ${job.pickup?.label ?? "the pickup"}.`,
+    body: "The job is over. You are free to take another.",
   };
 }

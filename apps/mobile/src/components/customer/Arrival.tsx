@@ -24,12 +24,17 @@ function figuresOf({ status, arrivedAt, tracking }: Order, now: number) {
 
 /** How long until the driver is there, how long they have waited, or how old their position is. */
 export function Arrival({ order }: { order: Order }) {
-  return figuresOf(order, useNow(SECOND_MS)).map(({ id, label, value }) => (
-    <View key={id} testID={id} className="items-end">
-      <Txt look="overline" color={id === "last-seen" ? "cautionDeep" : "stone"}>
-        {label}
-      </Txt>
-      <Txt look={id === "last-seen" ? "lead" : "price"}>{value}</Txt>
+  const figures = figuresOf(order, useNow(SECOND_MS));
+  return (
+    <View className="ml-auto max-w-full flex-row flex-wrap justify-end gap-x-4">
+      {figures.map(({ id, label, value }) => (
+        <View key={id} testID={id} className="items-end">
+          <Txt look="overline" color={id === "last-seen" ? "cautionDeep" : "stone"}>
+            {label}
+          </Txt>
+          <Txt look={id === "last-seen" ? "lead" : "price"}>{value}</Txt>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }

@@ -25,10 +25,12 @@ export function DriverCard({ provider, aside }: { provider: ProviderCard; aside?
   const { name, photoUrl, phone, vehicle } = provider;
   return (
     <Card testID="driver-card">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <Avatar photo={photoUrl} name={name} size={48} />
-        <View className="flex-1">
-          <Txt look="lead">{name}</Txt>
+        <View className="min-w-24 flex-1">
+          <Txt look="lead" numberOfLines={2}>
+            {name}
+          </Txt>
           {vehicle && <RatingLine of={provider} />}
         </View>
         {aside}
@@ -39,12 +41,14 @@ export function DriverCard({ provider, aside }: { provider: ProviderCard; aside?
           <View className="flex-row flex-wrap items-center gap-3">
             <ZoomablePhoto photo={vehicle.photoUrl} label="Vehicle photo" size={48} />
             <View className="min-w-28 flex-1">
-              <Txt look="strong">{vehicleName(vehicle)}</Txt>
-              <Txt look="label" color="stone">
+              <Txt look="strong" numberOfLines={3}>
+                {vehicleName(vehicle)}
+              </Txt>
+              <Txt look="label">
                 {[VEHICLE_NAMES[vehicle.type], vehicle.plate].filter(Boolean).join(" · ")}
               </Txt>
             </View>
-            {phone && <CallButton phone={phone} />}
+            {phone && <CallButton phone={phone} className="ml-auto" />}
           </View>
         </>
       )}

@@ -6,10 +6,10 @@ import { pickPhoto, recoverPhoto } from "../../state/commands/photos";
 import { useAppDispatch, useAppSelector, useTask } from "../../state/hooks";
 import type { FormName } from "../../state/slices/drafts";
 import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
 import { Glyph } from "../../ui/Glyph";
 import { CameraIcon, ImagePlusIcon, XIcon, type Icon } from "../../ui/icons";
 import { Labelled } from "../../ui/Labelled";
-import { RoundButton } from "../../ui/RoundButton";
 import { Spinner } from "../../ui/Spinner";
 import { Txt } from "../../ui/Txt";
 import { Photo } from "../Photo";
@@ -70,16 +70,30 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
         ) : photo ? (
           <Photo photo={photo} label={label} size={84} />
         ) : null}
-        <AddTile icon={CameraIcon} label="Camera" disabled={busy} onPress={() => run("camera")} />
-        <AddTile
-          icon={ImagePlusIcon}
-          label="Gallery"
-          disabled={busy}
-          onPress={() => run("gallery")}
-        />
         {removable && photo ? (
-          <RoundButton label="Remove the photo" icon={XIcon} onPress={() => onChange("")} />
-        ) : null}
+          <Button
+            kind="quiet"
+            icon={XIcon}
+            label="Remove the photo"
+            className="max-w-full"
+            onPress={() => onChange("")}
+          />
+        ) : (
+          <>
+            <AddTile
+              icon={CameraIcon}
+              label="Camera"
+              disabled={busy}
+              onPress={() => run("camera")}
+            />
+            <AddTile
+              icon={ImagePlusIcon}
+              label="Gallery"
+              disabled={busy}
+              onPress={() => run("gallery")}
+            />
+          </>
+        )}
       </View>
       {denied && (
         <Banner tint="caution" text={DENIED[denied]} action={settings} testID="photo-denied" />

@@ -16,7 +16,7 @@ import {
 import { z } from "zod";
 import { relayIssues } from "./relayIssues";
 
-export type OrderFormValues = {
+type OrderFormValues = {
   passengers: number;
   cargoDescription: string;
   cargoWeightKg: string;

@@ -10,12 +10,16 @@ export const HALF = 1;
 
 /** What a sheet of fitted content leaves of the map, at the least. */
 const LEAST_MAP_HEIGHT = 96;
+/** With less room than this under the floating controls, a fully raised sheet covers them. */
+const LEAST_FULL_HEIGHT = 320;
 
 interface Props {
   map: TripMapProps;
   above: ReactNode;
   head: ReactNode;
   children: ReactNode;
+  /** Stays in view under the content, however little of that fits. */
+  footer?: ReactNode;
   /** Rests at its content's height, for a form that must show whole. Otherwise at half or full. */
   fitted?: boolean;
   /** For content that scrolls by itself and decides when the sheet rises. */
@@ -23,20 +27,26 @@ interface Props {
   testID: string;
 }
 
-export function MapWithSheet({ map, above, head, children, fitted, list, testID }: Props) {
+export function MapWithSheet({ map, above, head, children, footer, fitted, list, testID }: Props) {
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const [top, setTop] = useState(0);
   const [headHeight, setHeadHeight] = useState(72);
   const [contentHeight, setContentHeight] = useState(240);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [ownRest, setOwnRest] = useState(HALF);
   const { rest, onRest } = list ?? { rest: ownRest, onRest: setOwnRest };
 
   const rests = useMemo(() => {
-    const full = Math.max(height - top - headHeight, 2);
-    if (!fitted) return [0, Math.min(Math.max(height * 0.58 - headHeight, 180), full - 1), full];
-    return [0, Math.min(contentHeight, Math.max(full - LEAST_MAP_HEIGHT, full / 2))];
-  }, [height, top, headHeight, contentHeight, fitted]);
+    const room = Math.max(height - top - headHeight, 2);
+    if (fitted) {
+      const most = Math.max(room - LEAST_MAP_HEIGHT, Math.min(room, LEAST_FULL_HEIGHT));
+      return [0, Math.min(contentHeight + footerHeight, most)];
+    }
+    const half = Math.min(Math.max(height * 0.58 - headHeight, 180), room - 1);
+    const full = room < LEAST_FULL_HEIGHT ? height - insets.top - headHeight : room;
+    return [0, half, Math.max(full, room)];
+  }, [height, top, insets.top, headHeight, contentHeight, footerHeight, fitted]);
 
   const bottom = headHeight + (rests[Math.min(rest, HALF)] ?? 0);
   const covered = useMemo(() => ({ top, bottom }), [top, bottom]);
@@ -69,11 +79,21 @@ export function MapWithSheet({ map, above, head, children, fitted, list, testID 
           ) : (
             <ScrollView
               tabIndex={0}
-              contentContainerClassName="gap-3 px-4 pb-4"
+              contentContainerClassName="gap-3 px-4 pb-3"
               onContentSizeChange={(_, measured) => measured && setContentHeight(measured)}
             >
               {children}
             </ScrollView>
+          )}
+          {footer && (
+            <View
+              className="px-4 pb-3 pt-1"
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height && setFooterHeight(layout.height)
+              }
+            >
+              {footer}
+            </View>
           )}
         </Sheet>
       )}

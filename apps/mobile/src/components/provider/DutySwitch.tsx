@@ -43,6 +43,11 @@ export function DutySwitch({ count }: { count: number | undefined }) {
   const start = useTask(() => dispatch(startDuty()));
   const [title, text] = wordsFor({ online, starting, count });
 
+  const warning =
+    online && disconnected
+      ? "New orders can't reach you."
+      : stale && "Couldn't refresh. Trying again…";
+
   function change(on: boolean) {
     if (!on) dispatch(onlineSet(false));
     else if (mustExplain) navigation.navigate("PermissionExplainer", { thenGoOnline: true });
@@ -56,8 +61,8 @@ export function DutySwitch({ count }: { count: number | undefined }) {
           <Txt look="section" role="heading">
             {title}
           </Txt>
-          <Txt look="caption" color={stale ? "cautionDeep" : "stone"}>
-            {stale ? "Couldn't refresh. Trying again…" : text}
+          <Txt look="caption" color={warning ? "cautionDeep" : "stone"}>
+            {warning || text}
           </Txt>
         </View>
         {/* Going offline needs no connection: it stops the sharing on the phone itself. */}

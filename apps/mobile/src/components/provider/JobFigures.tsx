@@ -1,8 +1,7 @@
-import { View } from "react-native";
 import { useAppSelector } from "../../state/hooks";
 import { selectLeg, selectLegProgress, selectSharing, type Job } from "../../state/selectors";
 import { Banner } from "../../ui/Banner";
-import { Tile } from "../../ui/Tile";
+import { Tile, TileRow } from "../../ui/Tile";
 import { distance, minutes } from "../../wording/quantities";
 import { dayAndTime } from "../../wording/times";
 import { WaitingTile } from "../Timers";
@@ -29,20 +28,20 @@ export function JobFigures({ job }: { job: Job }) {
       )}
       {noRoute && <Banner tint="caution" text="No route from where you are. Try Navigate." />}
       {job.status === "arrived" && job.arrivedAt ? (
-        <View className="flex-row gap-3">
+        <TileRow>
           <WaitingTile since={job.arrivedAt} />
           <Tile label="Trip" value={distance(job.distanceKm)} />
-        </View>
+        </TileRow>
       ) : (
         underWay && (
-          <View className="flex-row gap-3">
+          <TileRow>
             <Tile label="ETA" value={progress ? minutes(progress.etaMin) : "–"} testID="job-eta" />
             <Tile
               label="Distance"
               value={progress ? distance(progress.distanceKm) : "–"}
               testID="job-distance"
             />
-          </View>
+          </TileRow>
         )
       )}
     </>

@@ -1,4 +1,4 @@
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { listingChosen } from "../../state/slices/duty";
 import { Glyph } from "../../ui/Glyph";
@@ -12,14 +12,17 @@ const FILTERS = [
   ...KIND_SEGMENTS.map(({ value, label }) => ({ value, label })),
 ];
 const SORT_NAMES = { nearest: "Nearest", price: "Best paid" } as const;
+/** Below this, the sort's icon would push it onto a second row. */
+const ROOMY_WIDTH = 360;
 
 export function ListingControls() {
   const dispatch = useAppDispatch();
   const kind = useAppSelector((state) => state.duty.kind);
   const sort = useAppSelector((state) => state.duty.sort);
+  const { width } = useWindowDimensions();
   const other = sort === "nearest" ? "price" : "nearest";
   return (
-    <View className="flex-row flex-wrap gap-2 px-4 pb-3">
+    <View className="flex-row flex-wrap gap-1.5 px-4 pb-3">
       <Segments
         label="Kind of order"
         className="grow"
@@ -32,9 +35,9 @@ export function ListingControls() {
         aria-label={`${SORT_NAMES[sort]} first. Sort by ${SORT_NAMES[other].toLowerCase()}`}
         onPress={() => dispatch(listingChosen({ sort: other }))}
         testID="sort-orders"
-        className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-line px-3 active:bg-mist"
+        className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-line px-2.5 active:bg-mist"
       >
-        <Glyph icon={ArrowUpDownIcon} size={15} />
+        {width >= ROOMY_WIDTH && <Glyph icon={ArrowUpDownIcon} size={15} />}
         <Txt look="label">{SORT_NAMES[sort]}</Txt>
       </Pressable>
     </View>

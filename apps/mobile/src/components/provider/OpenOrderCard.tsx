@@ -39,11 +39,11 @@ export const OpenOrderCard = memo(function OpenOrderCard({
       testID="open-order"
       className="mx-4 mb-3"
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="size-10 items-center justify-center rounded-full bg-mist">
           <Glyph icon={KIND_ICONS[order.kind]} />
         </View>
-        <View className="flex-1">
+        <View className="min-w-24 flex-1">
           <Txt look="lead">{kindAndLoad(order)}</Txt>
           <Txt
             look={order.scheduledAt ? "label" : "caption"}
@@ -52,7 +52,7 @@ export const OpenOrderCard = memo(function OpenOrderCard({
             {when} · {minutes(order.durationMin)}
           </Txt>
         </View>
-        <View className="items-end">
+        <View className="ml-auto items-end">
           <Txt look="price">{fare(order)}</Txt>
           <Txt look="caption" color="stone">
             {farePerKm(order)}

@@ -5,10 +5,9 @@ import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { selectOffline, type Job } from "../../state/selectors";
 import { Button } from "../../ui/Button";
 import { Dialog } from "../../ui/Dialog";
-import { Tile } from "../../ui/Tile";
+import { Tile, TileRow } from "../../ui/Tile";
 import { useSteady } from "../../ui/useSteady";
 import { fare } from "../../wording/orders";
-import { View } from "react-native";
 
 const STEP_NAMES = { accepted: "Arrived", arrived: "Start", in_progress: "Complete" } as const;
 
@@ -45,9 +44,9 @@ export function StepButton({ job }: { job: Job }) {
           closeLabel="Not yet"
           onClose={() => setConfirming(false)}
         >
-          <View className="flex-row">
+          <TileRow>
             <Tile label="Amount to collect" value={fare(job)} />
-          </View>
+          </TileRow>
           <Button label="Complete job" disabled={offline} onPress={advance} />
         </Dialog>
       )}
