@@ -1,5 +1,6 @@
 /** The only door to the server: typed calls over axios that resolve to a result or a failure. */
 import {
+  ENDPOINTS,
   refusalSchema,
   RHYTHM,
   toWireRequest,
@@ -45,13 +46,16 @@ export const isPassing = ({ httpStatus }: CallFailure) =>
   httpStatus === null || httpStatus >= 500 || httpStatus === 429 || httpStatus === 408;
 
 function readFailure({ status, data }: AxiosResponse<unknown>): CallFailure {
-  const refusal = refusalSchema.safeParse(data);
-  // Anything else came from a proxy or a Wi-Fi sign-in page, and says nothing about the call.
-  if (!refusal.success) return UNREACHABLE;
-  return { httpStatus: status, ...refusal.data, fields: refusal.data.fields ?? {} };
+  const refusal = refusalSchema.safeParse(data).data;
+  return refusal ? { httpStatus: status, ...refusal, fields: refusal.fields ?? {} } : UNREACHABLE;
 }
 
-const isWebPage = ({ headers }: AxiosResponse) => String(headers["content-type"]).includes("html");
+/** What a proxy or a Wi-Fi sign-in page answers, or half a reply, says nothing about the call. */
+function isFromServer(name: EndpointName, { status, data }: AxiosResponse<unknown>): boolean {
+  if (status === 304) return true;
+  if (status >= 300) return refusalSchema.safeParse(data).success;
+  return "response" in ENDPOINTS[name] ? typeof data === "object" : !data;
+}
 
 export function createApiClient(baseURL: string): ApiClient {
   const http = axios.create({ baseURL, timeout: RHYTHM.requestTimeoutMs, validateStatus: null });
@@ -77,12 +81,11 @@ export function createApiClient(baseURL: string): ApiClient {
       const known = lastAnswers.get(name);
       if (token) request.headers.Authorization = `Bearer ${token}`;
       if (known) request.headers["If-None-Match"] = known.etag;
-      if (input.form) request.headers["Content-Type"] = "multipart/form-data";
 
       const startedAt = Date.now();
       const response = await send({ ...request, body: input.form ?? request.body });
-      const elapsedMs = Date.now() - startedAt;
-      if (!response || isWebPage(response))
+      const elapsedMs = Math.max(Date.now() - startedAt, 0);
+      if (!response || !isFromServer(name, response))
         return { failure: UNREACHABLE, elapsedMs, serverDate: null };
 
       const timing = { elapsedMs, serverDate: Date.parse(String(response.headers.date)) || null };

@@ -9,7 +9,8 @@ export interface KeyValueStore {
 }
 
 export interface SavedData<T> {
-  load(): Promise<T | null>;
+  /** Null if nothing was saved. Rejects if what is there can't be read. */
+  load(): Promise<unknown>;
   /** Resolves once this value, or a later one, is on disk. */
   save(value: T): Promise<void>;
 }
@@ -28,7 +29,7 @@ export function createSavedData<T>(disk: KeyValueStore): SavedData<T> {
     async load() {
       const text = await disk.getItem(KEY);
       if (text === null) return null;
-      const { version, state } = JSON.parse(text) as { version: number; state: T };
+      const { version, state } = JSON.parse(text) as { version: number; state: unknown };
       if (version !== FORMAT_VERSION) throw new Error(`Saved data has unknown format ${version}`);
       return state;
     },

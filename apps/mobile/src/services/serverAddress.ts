@@ -7,5 +7,5 @@ export function serverAddress(): string | null {
   if (!__DEV__) return apiUrl?.startsWith("https://") ? apiUrl : null;
   // Expo's development server forwards /api to the server that `npm run phone` starts.
   const developmentHost = Constants.expoConfig?.hostUri;
-  return apiUrl ?? (developmentHost ? `http://${developmentHost}/api` : null);
+  return apiUrl || (developmentHost ? `http://${developmentHost}/api` : null);
 }

@@ -44,6 +44,7 @@ export const api = createApi({
 
       // Reads, but never cached or merged: a call that hangs must not hold up the next.
       health: write("health"),
+      pollMe: write("me"),
       openOrders: write("openOrders"),
       pollOrder: write("order"),
 

@@ -4,19 +4,30 @@ import type { BaseQueryFn } from "@reduxjs/toolkit/query";
 import { UNREACHABLE, type CallFailure, type CallOutcome } from "../services/apiClient";
 import type { Services } from "../services/types";
 import { sessionExpired } from "./events";
-import { callWentUnanswered, connectionLost, serverAnswered } from "./slices/connection";
+import {
+  callWentUnanswered,
+  connectionLost,
+  serverAnswered,
+  type ConnectionState,
+} from "./slices/connection";
 import { sampled } from "./slices/diagnostics";
 
 const SLOW_CALL_MS = 3 * SECOND_MS;
 
-export interface Call {
+/** Named here because the whole state's type is made from this query's. */
+interface KnownState {
+  session: { token: string | null };
+  connection: ConnectionState;
+}
+
+interface Call {
   name: EndpointName;
   input: CallInput<EndpointName> & { form?: FormData };
 }
 
 function sampleOf(call: EndpointName, outcome: CallOutcome<unknown>) {
   if (call === "reportPerformance" || call === "health") return null;
-  const durationMs = Math.min(Math.max(outcome.elapsedMs, 0), DAY_MS);
+  const durationMs = Math.min(outcome.elapsedMs, DAY_MS);
   if ("failure" in outcome && (outcome.failure.httpStatus ?? 500) >= 500) {
     return sampled({
       event: "failed_call",
@@ -32,21 +43,24 @@ export const baseQuery: BaseQueryFn<Call, unknown, CallFailure> = async (
   { name, input },
   { dispatch, getState, extra },
 ) => {
-  const currentToken = () => (getState() as { session: { token: string | null } }).session.token;
-  const token = "guest" in ENDPOINTS[name] ? null : currentToken();
+  const before = getState() as KnownState;
+  const token = "guest" in ENDPOINTS[name] ? null : before.session.token;
   const outcome = await (extra as Services).client.call(name, input, token);
+  const after = getState() as KnownState;
 
   const sample = sampleOf(name, outcome);
   if (sample) dispatch(sample);
   if ("failure" in outcome && outcome.failure.code === "unreachable") {
-    dispatch(name === "health" ? connectionLost() : callWentUnanswered());
+    // Calls sent into a dead spot go on timing out after the connection is back.
+    const answeredSince = after.connection.answers > before.connection.answers;
+    if (!answeredSince) dispatch(name === "health" ? connectionLost() : callWentUnanswered());
   } else {
     const { serverDate, elapsedMs } = outcome;
     dispatch(serverAnswered({ serverDate, elapsedMs, receivedAt: Date.now() }));
   }
 
   // An answer for an account that has since signed out must not reach the next one.
-  if (token !== null && token !== currentToken()) return { error: UNREACHABLE };
+  if (token !== null && token !== after.session.token) return { error: UNREACHABLE };
   if (!("failure" in outcome)) return { data: outcome.data };
   if (outcome.failure.code === "unauthorized" && token !== null) dispatch(sessionExpired());
   return { error: outcome.failure };

@@ -1,4 +1,5 @@
-import type { CallFailure } from "../services/apiClient";
+import { miniSerializeError } from "@reduxjs/toolkit";
+import { UNREACHABLE, type CallFailure } from "../services/apiClient";
 import { reportFault } from "../services/faults";
 
 export { isPassing, type CallFailure } from "../services/apiClient";
@@ -16,6 +17,8 @@ const UNEXPECTED: CallFailure = {
 /** Whatever a command threw, in a form fit to show. */
 export function toFailure(error: unknown): CallFailure {
   if (isCallFailure(error)) return error;
+  // RTK Query drops the calls under way when a session ends.
+  if (miniSerializeError(error).name === "AbortError") return UNREACHABLE;
   reportFault(error);
   return UNEXPECTED;
 }

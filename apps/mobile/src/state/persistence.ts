@@ -1,8 +1,10 @@
 /** Which state outlives the app. Changing its shape needs a new format in `savedData`. */
 import { shallowEqual } from "react-redux";
+import { z } from "zod";
 import { reportFault } from "../services/faults";
 import type { SavedData } from "../services/savedData";
 import type { RootState } from "./reducer";
+import type { Notice } from "./slices/notices";
 
 const pickSaved = ({ phone, session, trips, duty, drafts, notices }: RootState) => ({
   phone,
@@ -15,20 +17,69 @@ const pickSaved = ({ phone, session, trips, duty, drafts, notices }: RootState) 
 
 export type SavedState = ReturnType<typeof pickSaved>;
 
-export async function loadState(saved: SavedData<SavedState>): Promise<SavedState | undefined> {
-  const state = await saved.load();
-  return state ? { ...state, notices: state.notices.filter(({ lasting }) => lasting) } : undefined;
+// Only the outline: the document is written whole, and the format's version vouches for the rest.
+const part = z.looseObject({});
+const outline = z.object({
+  phone: part,
+  session: part,
+  trips: part,
+  duty: part,
+  drafts: part,
+  notices: z.array(part),
+});
+
+const UNREADABLE: Notice = {
+  topic: "saved-data",
+  title: "Sign in again",
+  body: "What was saved on this phone couldn't be read. Your account and trips are safe.",
+  lasting: false,
+};
+
+const UNSAVED: Notice = {
+  topic: "saved-data",
+  title: "This phone couldn't save",
+  body: "Free some storage. Until then, closing the app loses drafts and unsent steps.",
+  lasting: false,
+};
+
+/** Starts afresh if the data is unreadable: signing in brings back everything but drafts. */
+export async function loadState(saved: SavedData<SavedState>): Promise<Partial<SavedState>> {
+  try {
+    const found = await saved.load();
+    if (found === null) return {};
+    outline.parse(found);
+    const state = found as SavedState;
+    return { ...state, notices: state.notices.filter(({ lasting }) => lasting) };
+  } catch (fault) {
+    reportFault(fault);
+    return { notices: [UNREADABLE] };
+  }
 }
 
-/** Saves what has changed, if anything has; resolves once it is on disk. */
-export function createSaver(saved: SavedData<SavedState>) {
+/** Saves what has changed or failed to be saved; resolves once the write is over. */
+export function createSaver(saved: SavedData<SavedState>, warn: (notice: Notice) => void) {
   let last: SavedState | undefined;
   let written: Promise<void> = Promise.resolve();
+  let failing = false;
+
+  function onSaved() {
+    failing = false;
+  }
+
+  function onFailure(fault: unknown) {
+    last = undefined;
+    // Once, as the warning itself is a change to save.
+    if (failing) return;
+    failing = true;
+    reportFault(fault);
+    warn(UNSAVED);
+  }
+
   return (state: RootState) => {
     const next = pickSaved(state);
     if (!shallowEqual(next, last)) {
       last = next;
-      written = saved.save(next).catch(reportFault);
+      written = saved.save(next).then(onSaved, onFailure);
     }
     return written;
   };

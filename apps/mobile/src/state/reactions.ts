@@ -6,13 +6,15 @@ import { customerNews, providerNews } from "../wording/statusNews";
 import { api } from "./api";
 import { orderReceived, sessionExpired, signedOut } from "./events";
 import type { RootState } from "./reducer";
+import { selectJob } from "./selectors";
 import { orderPlaced, tripFinished } from "./slices/drafts";
 import { onlineSet } from "./slices/duty";
 import { noticeRead } from "./slices/notices";
 import { modeChosen } from "./slices/session";
 import { orderClosed } from "./slices/trips";
 
-const { order, pollOrder, placeOrder, acceptOrder, changeStatus, rateTrip } = api.endpoints;
+const { order, pollOrder, placeOrder, acceptOrder, changeStatus } = api.endpoints;
+const { rateTrip, changeMe, submitVehicle } = api.endpoints;
 
 const heldAnOrder = isAnyOf(
   order.matchFulfilled,
@@ -75,6 +77,19 @@ export function createReactions(services: Services) {
         dispatch(api.util.invalidateTags(["Trips"]));
       }
     },
+  });
+
+  startListening({
+    matcher: isAnyOf(changeMe.matchFulfilled, submitVehicle.matchFulfilled),
+    // An answer still on its way would put back what was just changed.
+    effect: (_, { dispatch }) => dispatch(api.util.getRunningQueryThunk("me", {}))?.abort(),
+  });
+
+  // Only a job keeps a driver online in customer mode.
+  startListening({
+    predicate: (_, state) =>
+      state.duty.online && state.session.mode === "customer" && !selectJob(state),
+    effect: (_, { dispatch }) => void dispatch(onlineSet(false)),
   });
 
   startListening({

@@ -58,7 +58,7 @@ export function selectShownOrder({ trips }: RootState) {
   return order.status !== "completed" || awaitsRating(order) ? order : null;
 }
 
-export const isUnderWayAt = ({ status, scheduledAt }: Order, now: number) =>
+const isUnderWayAt = ({ status, scheduledAt }: Order, now: number) =>
   isUnderWay(status, scheduledAt === null ? null : Date.parse(scheduledAt), now);
 
 /** Online, and free to take an order. */

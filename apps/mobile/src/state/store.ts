@@ -5,8 +5,9 @@ import { api } from "./api";
 import { createSaver, loadState, type SavedState } from "./persistence";
 import { createReactions } from "./reactions";
 import { reducer, type RootState } from "./reducer";
+import { noticeRaised } from "./slices/notices";
 
-export interface Tools extends Services {
+interface Tools extends Services {
   /** Resolves once this state is on disk. */
   save(state: RootState): Promise<void>;
 }
@@ -16,7 +17,8 @@ export type AppThunk<T = void> = ThunkAction<T, RootState, Tools, UnknownAction>
 /** The store, holding whatever was saved. Nothing runs by itself until `startRhythms`. */
 export async function openStore(services: Services) {
   const saved = createSavedData<SavedState>(services.disk);
-  const tools: Tools = { ...services, save: createSaver(saved) };
+  const save = createSaver(saved, (notice) => void store.dispatch(noticeRaised(notice)));
+  const tools: Tools = { ...services, save };
   const store = configureStore({
     reducer,
     preloadedState: await loadState(saved),
@@ -27,7 +29,7 @@ export async function openStore(services: Services) {
     // The default waits for a frame, and there are none in the background.
     enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   });
-  store.subscribe(() => void tools.save(store.getState()));
+  store.subscribe(() => void save(store.getState()));
   return store;
 }
 

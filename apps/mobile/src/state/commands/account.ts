@@ -2,8 +2,6 @@ import type { CallInput, NewVehicle, ProfileChange, Role } from "@ride-cargo/cor
 import { api, UNTRACKED } from "../api";
 import { signedIn, signedOut } from "../events";
 import type { CallFailure } from "../failures";
-import { selectJob } from "../selectors";
-import { onlineSet } from "../slices/duty";
 import { noticeRaised } from "../slices/notices";
 import { revocationQueued } from "../slices/phone";
 import { modeChosen, vehicleWantedSet } from "../slices/session";
@@ -82,9 +80,4 @@ export const submitVehicle =
   };
 
 /** Leaving provider mode goes offline, but never ends a job or its position sharing. */
-export const switchMode =
-  (mode: Role): AppThunk =>
-  (dispatch, getState) => {
-    if (mode === "customer" && !selectJob(getState())) dispatch(onlineSet(false));
-    dispatch(modeChosen(mode));
-  };
+export const switchMode = (mode: Role) => modeChosen(mode);

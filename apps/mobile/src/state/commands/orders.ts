@@ -1,5 +1,5 @@
-import type { NewOrder, NewRating, Role, Step } from "@ride-cargo/core";
-import { api, REFETCH, UNTRACKED } from "../api";
+import { isActive, type NewOrder, type NewRating, type Role, type Step } from "@ride-cargo/core";
+import { api, UNTRACKED } from "../api";
 import { isPassing, toFailure } from "../failures";
 import { selectActiveOrder, selectJob, selectOffline } from "../selectors";
 import { attemptSet } from "../slices/drafts";
@@ -10,13 +10,14 @@ import { uploadPhoto } from "./photos";
 
 type Command = AppThunk<Promise<void>>;
 
+export const fetchOrder = (id: string) =>
+  api.endpoints.pollOrder.initiate({ params: { id } }, UNTRACKED);
+
 /** After a lost reply only the server knows what happened. Its answer lands in the store. */
 const askWhatHappened = (): Command => async (dispatch) => {
-  const { data: me } = await dispatch(api.endpoints.me.initiate({}, REFETCH));
+  const { data: me } = await dispatch(api.endpoints.pollMe.initiate({}, UNTRACKED));
   const ids = [me?.activeOrderId, me?.activeJobId].filter((id) => typeof id === "string");
-  await Promise.all(
-    ids.map((id) => dispatch(api.endpoints.pollOrder.initiate({ params: { id } }, UNTRACKED))),
-  );
+  await Promise.all(ids.map((id) => dispatch(fetchOrder(id))));
 };
 
 const withUploadedPhoto =
@@ -40,9 +41,12 @@ export const placeOrder =
           };
     dispatch(attemptSet({ form, call }));
 
-    const { error } = await dispatch(api.endpoints.placeOrder.initiate(call, UNTRACKED));
+    const { data, error } = await dispatch(api.endpoints.placeOrder.initiate(call, UNTRACKED));
     const failure = error && toFailure(error);
     if (!failure || !isPassing(failure)) dispatch(attemptSet(null));
+    // The earlier try got through after all, and its order has ended unseen.
+    if (data && !isActive(data.status) && call === earlier?.call)
+      return dispatch(placeOrder(order));
     if (!failure) return;
     if (isPassing(failure) || failure.code === "active_order") void dispatch(askWhatHappened());
     if (!selectActiveOrder(getState())) throw failure;
@@ -56,8 +60,12 @@ export const acceptOrder =
       api.endpoints.acceptOrder.initiate({ params: { id } }, UNTRACKED),
     );
     if (!error) return;
-    const failure = toFailure(error);
-    if (isPassing(failure) || failure.code === "active_job") await dispatch(askWhatHappened());
+    let failure = toFailure(error);
+    if (failure.code === "active_job") await dispatch(askWhatHappened());
+    if (isPassing(failure)) {
+      const { error: verdict } = await dispatch(fetchOrder(id));
+      if (verdict && toFailure(verdict).httpStatus === 410) failure = toFailure(verdict);
+    }
     if (selectJob(getState())?.id !== id) throw failure;
   };
 

@@ -21,12 +21,17 @@ export const takeFix =
 export const locate =
   (): AppThunk<Promise<Fix | null>> =>
   async (dispatch, getState, { location }) => {
+    const held = getState().position.fix;
     const found = getState().phone.simulatedPoint ? null : await location.locate();
     // Read again, as the simulation may have been switched on while the phone searched.
     const point =
       getState().phone.simulatedPoint ?? (found && "point" in found ? found.point : null);
     if (point) return dispatch(takeFix(point));
-    if (found && "problem" in found) dispatch(fixFailed(found.problem));
+    if (!found || !("problem" in found)) return null;
+    // The watcher may have found what this request could not.
+    const { fix } = getState().position;
+    if (found.problem === "no_signal" && fix && fix !== held) return fix;
+    dispatch(fixFailed(found.problem));
     return null;
   };
 

@@ -56,8 +56,10 @@ const refreshBoard: Rhythm = {
   }),
 };
 
+/** A list outlasts a lost connection, but not a lost position: nothing on it could be accepted. */
 const clearBoardAfterwards: Rhythm = {
-  when: selectLooking,
+  when: (state) =>
+    selectLooking(state) && (state.position.problem === null || matchedPoint(state) !== null),
   start: (dispatch) => () => dispatch(boardCleared()),
 };
 

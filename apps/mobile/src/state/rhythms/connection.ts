@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@ride-cargo/core";
 import { api, REFETCH, UNTRACKED } from "../api";
+import { isPassing, toFailure } from "../failures";
 import { selectOffline } from "../selectors";
 import { connectionLost, foregroundChanged } from "../slices/connection";
 import { samplesReported } from "../slices/diagnostics";
@@ -62,7 +63,7 @@ const reportPerformance: Rhythm = {
       const { error } = await dispatch(
         api.endpoints.reportPerformance.initiate({ body: { platform, samples } }, UNTRACKED),
       );
-      if (!error) dispatch(samplesReported(samples.length));
+      if (!error || !isPassing(toFailure(error))) dispatch(samplesReported(samples.length));
     }
     // Not at once: samples gather, and a struggling connection is left to the calls that matter.
     const timer = setInterval(() => void send(), 20 * SECOND_MS);

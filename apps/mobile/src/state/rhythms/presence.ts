@@ -13,13 +13,18 @@ const FRESH_FIX_MS = 5 * SECOND_MS;
 
 const sharingInFront = (state: RootState) => selectSharing(state) && state.connection.inFront;
 
+const isSending = (state: RootState) => canPoll(state) && selectSharing(state);
+
+/** The server ignores a report that seems older than the last, so one is redone if the clock was wrong. */
+const clockOf = ({ connection }: RootState) => `clock ${connection.clockResets}`;
+
 const findMe: Rhythm = {
   when: (state) =>
     selectSignedIn(state) &&
     state.connection.inFront &&
     `${state.position.access === "granted"}:${state.phone.simulatedPoint !== null}`,
   start: every(30 * SECOND_MS, async (dispatch, getState) => {
-    if ((await dispatch(checkAccess())) && !selectSharing(getState())) await dispatch(locate());
+    if ((await dispatch(checkAccess())) && !isSending(getState())) await dispatch(locate());
   }),
 };
 
@@ -39,9 +44,10 @@ const stayAwake: Rhythm = {
 };
 
 const sendPosition: Rhythm = {
-  when: (state) => canPoll(state) && selectSharing(state),
+  when: (state) => isSending(state) && clockOf(state),
   start: every(RHYTHM.presenceMs, async (dispatch, getState) => {
     const held = getState().position.fix;
+    const clock = clockOf(getState());
     const fresh = held && Math.abs(serverTime(getState()) - held.at) < FRESH_FIX_MS;
     const fix = fresh ? held : await dispatch(locate());
     if (!fix || !selectSharing(getState())) return;
@@ -51,20 +57,23 @@ const sendPosition: Rhythm = {
       recordedAt: new Date(fix.at).toISOString(),
     };
     const { error } = await dispatch(api.endpoints.reportPresence.initiate({ body }, UNTRACKED));
-    if (!error && selectSharing(getState())) dispatch(fixReported(fix));
+    if (!error && selectSharing(getState()) && clock === clockOf(getState()))
+      dispatch(fixReported(fix));
   }),
 };
 
 const erasePosition: Rhythm = {
-  when: (state) => canCall(state) && state.duty.positionGiven && !selectSharing(state),
+  when: (state) =>
+    canCall(state) && state.duty.positionGiven && !selectSharing(state) && clockOf(state),
   start: every(RHYTHM.pollMs, async (dispatch, getState) => {
     dispatch(fixReported(null));
+    const clock = clockOf(getState());
     const body = {
       online: false as const,
       recordedAt: new Date(serverTime(getState())).toISOString(),
     };
     const { error } = await dispatch(api.endpoints.reportPresence.initiate({ body }, UNTRACKED));
-    const settled = !error || !isPassing(toFailure(error));
+    const settled = error ? !isPassing(toFailure(error)) : clock === clockOf(getState());
     if (settled && !selectSharing(getState())) dispatch(positionErased());
   }),
 };

@@ -1,5 +1,6 @@
 import { RHYTHM, roleSchema, type Role } from "@ride-cargo/core";
 import { api, UNTRACKED } from "../api";
+import { fetchOrder } from "../commands/orders";
 import { isPassing, toFailure } from "../failures";
 import type { RootState } from "../reducer";
 import { selectActiveOrder, selectJob } from "../selectors";
@@ -16,16 +17,17 @@ function idToFollow(state: RootState, role: Role) {
   return active?.id ?? (named === state.trips.latest[role]?.id ? null : named);
 }
 
+/** Resolves to whether the server had its say. */
 const poll =
-  (role: Role): AppThunk<Promise<void>> =>
+  (role: Role): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const id = idToFollow(getState(), role);
-    if (!id) return;
-    const { error } = await dispatch(
-      api.endpoints.pollOrder.initiate({ params: { id } }, UNTRACKED),
-    );
-    const status = error && toFailure(error).httpStatus;
-    if (status === 404 || status === 410) dispatch(tripVanished({ role, id }));
+    if (!id) return true;
+    const { error } = await dispatch(fetchOrder(id));
+    const failure = error && toFailure(error);
+    if (failure?.httpStatus === 404 || failure?.httpStatus === 410)
+      dispatch(tripVanished({ role, id }));
+    return !failure || !isPassing(failure);
   };
 
 const follow = (role: Role): Rhythm => ({
@@ -48,8 +50,8 @@ const deliverStep = (role: Role): Rhythm => ({
     if (!failure || isPassing(failure) || failure.code === "unauthorized") return;
 
     // The order has moved on. If it has ended, or got there anyway, that news says it all.
-    await dispatch(poll(role));
-    if (getState().trips.pending[role] !== step) return;
+    const heard = await dispatch(poll(role));
+    if (!heard || getState().trips.pending[role] !== step) return;
     dispatch(stepRefused(role));
     const title =
       step.status === "cancelled" ? "It couldn't be cancelled" : "That step didn't go through";

@@ -6,14 +6,14 @@ import { keepUnchanged } from "../keepUnchanged";
 /** Enough that an order which slips off the end of the list and back isn't new again. */
 const REMEMBERED_IDS = 500;
 
-export interface Listing {
+interface Listing {
   orders: OpenOrder[];
   /** The filter and sort that it answers. */
   choice: string;
   askedAt: number;
 }
 
-export interface BoardState {
+interface BoardState {
   listing: Listing | null;
   seenIds: string[];
   /** The list stays as it was. */

@@ -8,6 +8,10 @@ export interface ConnectionState {
   inFront: boolean;
   /** Added to the phone's clock, it gives the server's. */
   clockSkewMs: number;
+  /** Counts the times that the clock proved wrong, and with it whatever it had stamped. */
+  clockResets: number;
+  /** Counts answers, to tell whether one came while another call was waiting. */
+  answers: number;
 }
 
 interface Answer {
@@ -16,7 +20,16 @@ interface Answer {
   elapsedMs: number;
 }
 
-const initialState: ConnectionState = { link: "online", inFront: true, clockSkewMs: 0 };
+/** More than the second that the Date header leaves open. */
+const CLOCK_RESET_MS = 2 * SECOND_MS;
+
+const initialState: ConnectionState = {
+  link: "online",
+  inFront: true,
+  clockSkewMs: 0,
+  clockResets: 0,
+  answers: 0,
+};
 
 export const connection = createSlice({
   name: "connection",
@@ -27,13 +40,13 @@ export const connection = createSlice({
       { payload: { serverDate, receivedAt, elapsedMs } }: PayloadAction<Answer>,
     ) {
       state.link = "online";
+      state.answers += 1;
       if (serverDate === null) return;
       // The header is cut to the second and took up to `elapsedMs` to arrive: correct no more than is certain.
       const least = serverDate - receivedAt;
-      state.clockSkewMs = Math.min(
-        Math.max(state.clockSkewMs, least),
-        least + SECOND_MS + elapsedMs,
-      );
+      const skew = Math.min(Math.max(state.clockSkewMs, least), least + SECOND_MS + elapsedMs);
+      if (Math.abs(skew - state.clockSkewMs) > CLOCK_RESET_MS) state.clockResets += 1;
+      state.clockSkewMs = skew;
     },
     callWentUnanswered(state) {
       if (state.link === "online") state.link = "doubtful";

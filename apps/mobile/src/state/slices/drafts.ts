@@ -6,7 +6,7 @@ import { signedIn } from "../events";
 export type FormName = "registration" | "vehicle" | "profile" | "order" | "rating";
 export type TripEnd = "pickup" | "dropoff";
 
-export interface TripDraft {
+interface TripDraft {
   kind: OrderKind;
   /** Null means "where I am". */
   pickup: Place | null;
@@ -14,12 +14,12 @@ export interface TripDraft {
 }
 
 /** An order that was sent but not answered. Sending the same form again repeats it exactly. */
-export interface OrderAttempt {
+interface OrderAttempt {
   form: string;
   call: CallInput<"placeOrder">;
 }
 
-export interface DraftsState {
+interface DraftsState {
   forms: Partial<Record<FormName, Record<string, unknown>>>;
   trip: TripDraft;
   attempt: OrderAttempt | null;

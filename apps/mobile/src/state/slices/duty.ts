@@ -3,7 +3,7 @@ import type { OpenOrderSort, OrderKind } from "@ride-cargo/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { api } from "../api";
 
-export interface DutyState {
+interface DutyState {
   online: boolean;
   kind: OrderKind | "all";
   sort: OpenOrderSort;

@@ -5,7 +5,7 @@ import type { HintId } from "../../wording/hints";
 import { api } from "../api";
 import { keepUnchanged } from "../keepUnchanged";
 
-export interface PhoneState {
+interface PhoneState {
   region: Region | null;
   dismissedHints: Partial<Record<HintId, true>>;
   /** Stands in for GPS, on a demo server only. */

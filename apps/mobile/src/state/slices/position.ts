@@ -9,7 +9,7 @@ export interface Fix {
   at: number;
 }
 
-export interface PositionState {
+interface PositionState {
   /** Null until the phone has been asked. */
   access: LocationAccess | null;
   fix: Fix | null;

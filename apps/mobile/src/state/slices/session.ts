@@ -4,9 +4,9 @@ import { api } from "../api";
 import { keepUnchanged } from "../keepUnchanged";
 import { sessionExpired, signedIn } from "../events";
 
-export type Preferences = Pick<ProfileChange, "mode" | "pushToken">;
+type Preferences = Pick<ProfileChange, "mode" | "pushToken">;
 
-export interface SessionState {
+interface SessionState {
   token: string | null;
   /** Outlives an expired token, to tell whether the next sign-in is the same user's. */
   me: Me | null;

@@ -14,11 +14,11 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { orderReceived } from "../events";
 import { keepUnchanged } from "../keepUnchanged";
 
-export interface PendingStep extends StatusChange {
+interface PendingStep extends StatusChange {
   orderId: string;
 }
 
-export interface Leg {
+interface Leg {
   /** The job and the end of it that the route leads to. */
   key: string;
   origin: Point;
@@ -26,7 +26,7 @@ export interface Leg {
   route: Route | null;
 }
 
-export interface TripsState {
+interface TripsState {
   /** Kept after they end, so that a late answer can't bring one back to life. */
   latest: Record<Role, RoutedOrder | null>;
   pending: Record<Role, PendingStep | null>;
@@ -100,8 +100,10 @@ export const trips = createSlice({
 
 /** Answers can overtake each other on a bad connection. */
 function isOutdated(order: Order, held: Order): boolean {
-  if (order.id !== held.id) return order.updatedAt < held.updatedAt && isActive(held.status);
-  if (!isActive(held.status) && isActive(order.status)) return true;
+  const revives = !isActive(held.status) && isActive(order.status);
+  // Another order that is active is believed whatever its time: its next poll settles the matter.
+  if (order.id !== held.id) return !revives && order.updatedAt < held.updatedAt;
+  if (revives) return true;
   if (order.updatedAt !== held.updatedAt) return order.updatedAt < held.updatedAt;
   return Boolean(
     order.tracking && held.tracking && order.tracking.updatedAt < held.tracking.updatedAt,
