@@ -18,7 +18,8 @@ export function DateTimeInput({ label, value, shown, earliest, latest, onChange 
           display="compact"
           themeVariant="light"
           accentColor={colors.action}
-          aria-label={label}
+          // A native view: nothing turns `aria-label` into this for it.
+          accessibilityLabel={label}
           onValueChange={choose}
         />
       </View>

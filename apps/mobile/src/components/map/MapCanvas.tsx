@@ -16,12 +16,9 @@ import { NoMap } from "./NoMap";
 
 const toCoordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
-const EDGE_PADDING = {
-  top: FRAME_MARGIN,
-  right: FRAME_MARGIN,
-  bottom: FRAME_MARGIN,
-  left: FRAME_MARGIN,
-};
+/** Long enough for a new padding to reach the native map. */
+const PADDING_DELAY_MS = 100;
+const LEAST_FRAME_HEIGHT = 16;
 
 export function MapCanvas(props: CanvasProps) {
   // Google's map crashes the app when it mounts without a key.
@@ -34,15 +31,24 @@ export function MapCanvas(props: CanvasProps) {
 function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasProps) {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
+  const [height, setHeight] = useState(0);
+  // Android stops the camera whenever the padding is set, so the move has to come after it.
+  const clearHeight = useSteady(
+    ready ? height - covered.top - covered.bottom : 0,
+    PADDING_DELAY_MS,
+  );
 
   useEffect(() => {
-    if (!ready || !frame) return;
+    // Google's map throws when asked to fit a frame into no room.
+    const margin = Math.min(FRAME_MARGIN, Math.floor((clearHeight - LEAST_FRAME_HEIGHT) / 2));
+    if (!frame || margin < 0) return;
     const corners = [
       { latitude: frame.south, longitude: frame.west },
       { latitude: frame.north, longitude: frame.east },
     ];
-    map.current?.fitToCoordinates(corners, { edgePadding: EDGE_PADDING, animated: true });
-  }, [ready, frame, covered]);
+    const edgePadding = { top: margin, right: margin, bottom: margin, left: margin };
+    map.current?.fitToCoordinates(corners, { edgePadding, animated: true });
+  }, [frame, clearHeight]);
 
   return (
     <MapView
@@ -62,6 +68,7 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onMapReady={() => setReady(true)}
       onPanDrag={onPan}
       onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
