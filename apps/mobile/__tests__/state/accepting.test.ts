@@ -1,0 +1,83 @@
+import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { acceptOrder } from "../../src/state/commands/orders";
+import { selectJob } from "../../src/state/selectors";
+import { driverOnJob, driverOnline, phoneOf } from "../support/phone";
+import { makeCustomer, makeOrder, makeProvider, pass, server } from "../support/world";
+
+async function offered() {
+  const { id } = await makeOrder(await makeCustomer(server));
+  return { ...(await driverOnline()), id };
+}
+
+describe("The reply to Accept is lost", () => {
+  test("the winner has the job", async () => {
+    const { phone, id } = await offered();
+    phone.link.next("acceptOrder", { lose: "reply" });
+    await phone.run(acceptOrder(id));
+    expect(selectJob(phone.state())).toMatchObject({ id, status: "accepted" });
+  });
+
+  test("the winner has the job while an older question about the account hangs", async () => {
+    const { phone, id } = await offered();
+    phone.link.next("me", { hold: "reply" });
+    await pass(30 * SECOND_MS);
+    phone.link.next("acceptOrder", { lose: "reply" });
+    await phone.run(acceptOrder(id));
+    expect(selectJob(phone.state())?.id).toBe(id);
+  });
+
+  test("the app gives up on a silent reply after 15 s, and asks who won", async () => {
+    const { phone, id } = await offered();
+    phone.link.next("acceptOrder", { hold: "reply" });
+    const accepting = phone.run(acceptOrder(id));
+    await pass(RHYTHM.requestTimeoutMs - SECOND_MS);
+    expect(selectJob(phone.state())).toBeNull();
+    await pass(2 * SECOND_MS);
+    await accepting;
+    expect(selectJob(phone.state())?.id).toBe(id);
+  });
+
+  test("the loser reads that it is already taken", async () => {
+    const { phone, id } = await offered();
+    await (await makeProvider(server)).accept(id);
+    phone.link.next("acceptOrder", { lose: "reply" });
+    await expect(phone.run(acceptOrder(id))).rejects.toMatchObject({ code: "already_taken" });
+  });
+
+  test("with the connection gone too, the job appears when it returns", async () => {
+    const { phone, id } = await offered();
+    phone.link.next("acceptOrder", { lose: "reply" });
+    phone.link.cut();
+    await expect(phone.run(acceptOrder(id))).rejects.toMatchObject({ code: "unreachable" });
+    await pass(5 * SECOND_MS);
+    phone.link.mend();
+    await pass(3 * SECOND_MS);
+    expect(selectJob(phone.state())?.id).toBe(id);
+  });
+});
+
+test("an accept that never arrived is not sent again", async () => {
+  const { phone, provider, id } = await offered();
+  phone.link.next("acceptOrder", { lose: "request" });
+  await expect(phone.run(acceptOrder(id))).rejects.toMatchObject({ code: "unreachable" });
+  await phone.launch();
+  await pass(15 * SECOND_MS);
+  expect(phone.link.calls("acceptOrder")).toHaveLength(1);
+  expect((await provider.read(id)).status).toBe("open");
+});
+
+test("an accept refused for a job taken on another phone opens that job", async () => {
+  const { phone, provider, id } = await offered();
+  const other = await makeOrder(await makeCustomer(server));
+  await provider.accept(other.id);
+  await expect(phone.run(acceptOrder(id))).rejects.toMatchObject({ code: "active_job" });
+  expect(selectJob(phone.state())?.id).toBe(other.id);
+});
+
+test("signing in during a job opens it at its step", async () => {
+  const { provider, id } = await driverOnJob();
+  await provider.step(id, "arrived");
+  const state = (await phoneOf(provider)).state();
+  expect(selectJob(state)).toMatchObject({ id, status: "arrived" });
+  expect(state.session.mode).toBe("provider");
+});

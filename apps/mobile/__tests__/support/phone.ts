@@ -1,0 +1,156 @@
+/** A phone that runs the app's real store and client, on hardware that the test works. */
+import { randomUUID } from "node:crypto";
+import type { Point, Session } from "@ride-cargo/core";
+import { TINY_JPEG } from "../../../server/__tests__/support/photo";
+import { createLocalPush } from "../../src/services/push";
+import type { LocationProblem, Services } from "../../src/services/types";
+import { switchMode } from "../../src/state/commands/account";
+import { acceptOrder } from "../../src/state/commands/orders";
+import { startDuty } from "../../src/state/commands/position";
+import { signedIn } from "../../src/state/events";
+import { startRhythms } from "../../src/state/rhythms";
+import { openStore, type AppStore } from "../../src/state/store";
+import {
+  atEnd,
+  makeCustomer,
+  makeOrder,
+  makeProvider,
+  newLink,
+  PLACES,
+  server,
+  settle,
+} from "./world";
+
+export const pointOf = ({ lat, lng }: Point) => ({ lat, lng });
+
+function listeners<T>() {
+  const all = new Set<(value: T) => void>();
+  return {
+    add: (listener: (value: T) => void) => (all.add(listener), () => void all.delete(listener)),
+    tell: (value: T) => all.forEach((listener) => listener(value)),
+    count: () => all.size,
+  };
+}
+
+/** Switched off until `launch`. */
+export async function newPhone() {
+  const link = await newLink();
+  const [network, foreground] = [listeners<boolean>(), listeners<boolean>()];
+  const [watchers, wakeLocks] = [listeners<Point>(), listeners()];
+  let store: AppStore;
+  let end = () => {};
+
+  function servicesUntil(ended: () => boolean): Services {
+    const client = link.connect();
+    const unlessEnded = <T>(value: T) => (ended() ? new Promise<T>(() => {}) : value);
+    return {
+      client: {
+        call: async (...call) => unlessEnded(ended() || (await client.call(...call))),
+      },
+      disk: {
+        getItem: async () => phone.saved,
+        async setItem(_key, text) {
+          if (phone.diskFull) throw new Error("No space left");
+          if (!ended()) phone.saved = text;
+        },
+      },
+      location: {
+        access: async () => "granted",
+        ask: async () => "granted",
+        locate: () => phone.locate(),
+        watch: watchers.add,
+      },
+      photos: {
+        pick: async () => ({ uri: "file:///photo.jpg" }),
+        recover: async () => null,
+        async toUploadForm() {
+          const form = new FormData();
+          form.set("file", new Blob([TINY_JPEG], { type: "image/jpeg" }), "photo.jpg");
+          return form;
+        },
+      },
+      push: createLocalPush(randomUUID),
+      device: {
+        platform: "android",
+        newId: randomUUID,
+        onNetworkChange: network.add,
+        onForegroundChange: foreground.add,
+        buzz: () => void (phone.buzzes += 1),
+        keepAwake: () => wakeLocks.add(() => {}),
+      },
+    };
+  }
+
+  const phone = {
+    link,
+    saved: null as string | null,
+    diskFull: false,
+    buzzes: 0,
+    point: pointOf(PLACES.harbour),
+    locationProblem: null as LocationProblem | null,
+    locate: async () =>
+      phone.locationProblem ? { problem: phone.locationProblem } : { point: phone.point },
+    state: () => store.getState(),
+    notices: () => store.getState().notices.map(({ title }) => title),
+    awake: () => wakeLocks.count() > 0,
+    watching: () => watchers.count() > 0,
+
+    /** Dispatches, and waits for what follows. */
+    async run(action) {
+      const result = await store.dispatch(action);
+      await settle();
+      return result;
+    },
+    moveTo(point: Point) {
+      phone.point = pointOf(point);
+      watchers.tell(phone.point);
+      return settle();
+    },
+    netinfoSays: (connected: boolean) => (network.tell(connected), settle()),
+    setInFront: (inFront: boolean) => (foreground.tell(inFront), settle()),
+    disconnect: () => (link.cut(), phone.netinfoSays(false)),
+    reconnect: () => (link.mend(), phone.netinfoSays(true)),
+
+    /** Ends the app with no chance to tidy up. */
+    kill: () => end(),
+    async launch() {
+      end();
+      let ended = false;
+      store = await openStore(servicesUntil(() => ended));
+      const stop = startRhythms(store);
+      end = () => {
+        ended = true;
+        stop();
+      };
+      await settle();
+      return phone;
+    },
+  };
+  atEnd(phone.kill);
+  return phone;
+}
+
+export type Phone = Awaited<ReturnType<typeof newPhone>>;
+
+export async function phoneOf(person: Session & { call(name: "me"): Promise<Session["user"]> }) {
+  const phone = await (await newPhone()).launch();
+  await phone.run(signedIn({ token: person.token, user: await person.call("me") }));
+  return phone;
+}
+
+/** A driver who is online at the harbour. */
+export async function driverOnline() {
+  const provider = await makeProvider(server, { at: null });
+  const phone = await phoneOf(provider);
+  await phone.run(switchMode("provider"));
+  await phone.run(startDuty());
+  return { provider, phone };
+}
+
+/** Such a driver, with a new customer's order accepted. */
+export async function driverOnJob(changes?: Parameters<typeof makeOrder>[1]) {
+  const [driver, customer] = await Promise.all([driverOnline(), makeCustomer(server)]);
+  const { id } = await makeOrder(customer, changes);
+  await driver.phone.run(acceptOrder(id));
+  return { ...driver, customer, id };
+}

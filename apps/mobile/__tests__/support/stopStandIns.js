@@ -1,0 +1,1 @@
+module.exports = () => Promise.all(globalThis.standIns.map(({ stop }) => stop()));
