@@ -1,6 +1,6 @@
 /** Registering, signing in and looking after the account. */
 import sharp from "sharp";
-import { createClient } from "../apps/server/__tests__/support/client";
+import { createClient } from "../apps/server/demo/client";
 import {
   ANY_CALL,
   expect,

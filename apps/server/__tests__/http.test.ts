@@ -3,7 +3,7 @@ import { text } from "node:stream/consumers";
 import { DAY_MS, ENDPOINTS, MINUTE_MS } from "@ride-cargo/core";
 import { describe, expect, test } from "vitest";
 import { RATES } from "../src/limits";
-import { createClient } from "./support/client";
+import { createClient } from "../demo/client";
 import { makeCustomer, makeJob } from "./support/makers";
 import { useStandIn } from "./support/useStandIn";
 

@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { DAY_MS } from "@ride-cargo/core";
 import { describe, expect, test, vi } from "vitest";
 import { makeCertificate } from "./support/certificate";
-import { createClient } from "./support/client";
+import { createClient } from "../demo/client";
 import { makeCustomer, makeOrder, registration } from "./support/makers";
 import {
   freshEnv,

@@ -8,7 +8,7 @@ import {
   type Session,
   type Step,
 } from "@ride-cargo/core";
-import { createClient, type Client } from "./client";
+import { createClient, type Client } from "../../demo/client";
 import { TINY_JPEG } from "./photo";
 import { PLACES } from "./places";
 

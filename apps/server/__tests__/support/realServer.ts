@@ -10,7 +10,7 @@ import { startServer, type ServerOptions } from "../../src/server";
 import { createLog } from "../../src/services/log";
 import { readSettings } from "../../src/settings";
 import { openDatabase } from "../../src/storage/database";
-import { createClient } from "./client";
+import { createClient } from "../../demo/client";
 import { createPostgresDatabase, POSTGRES } from "./database";
 import { straightGeo } from "./straightGeo";
 

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect } from "vitest";
-import { createClient, type Client } from "./client";
+import { createClient, type Client } from "../../demo/client";
 import { POSTGRES } from "./database";
 import { startStandIn, type StandIn, type StandInOptions } from "./standIn";
 
