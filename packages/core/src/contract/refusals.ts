@@ -13,7 +13,7 @@ export const REFUSALS = {
   active_job: [409, "Finish your current job first"],
   key_reused: [409, "This idempotency key was used for a different order"],
   already_taken: [409, "This order is already taken by another driver"],
-  cancelled: [409, "The customer cancelled this order"],
+  cancelled: [409, "This order was cancelled"],
   expired: [409, "This order has expired"],
   withdrawn: [409, "You withdrew from this order"],
   offline: [409, "Go online, with location on, to see and accept orders"],
