@@ -20,8 +20,8 @@ interface Answer {
   elapsedMs: number;
 }
 
-/** More than the second that the Date header leaves open. */
-const CLOCK_RESET_MS = 2 * SECOND_MS;
+/** Well beyond the Date header's one second, and what two of the server's machines may differ by. */
+const CLOCK_RESET_MS = 10 * SECOND_MS;
 
 const initialState: ConnectionState = {
   link: "online",
