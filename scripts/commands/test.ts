@@ -18,8 +18,8 @@ async function checkTypes() {
     cwd: ROOT,
     ignore: ["**/node_modules", "dist", "data"],
   });
-  let failed = 0;
-  for (const project of projects) if (await start("tsc", ["-p", project]).ended) failed += 1;
+  const codes = await Promise.all(projects.map((project) => start("tsc", ["-p", project]).ended));
+  const failed = codes.filter((code) => code !== 0).length;
   return { passed: projects.length - failed, failed };
 }
 
