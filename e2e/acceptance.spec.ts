@@ -87,7 +87,7 @@ test("6. Matching and acceptance", async ({ server, scene, openPhone, time }) =>
   await expect(waiting.id("order-status")).toHaveText("Open");
   const { phone: driving } = await scene.driverOnline();
   await expect(driving.id("open-order")).toContainText("3.0 km away");
-  await driving.id("open-order").click();
+  await driving.press(driving.id("open-order"));
   await driving.tap("Accept");
   await driving.sees("active-job");
   await time.poll();
@@ -106,7 +106,7 @@ test("7. Race", async ({ scene }) => {
     expectRefusal(phone, /\/accept$/);
     expectRefusal(phone, ORDER_CALL);
     releases.push(await holdCalls(phone, /\/accept$/));
-    await phone.id("open-order").click();
+    await phone.press(phone.id("open-order"));
   }
   await Promise.all(rivals.map(({ phone }) => phone.tap("Accept")));
   for (const release of releases) release();
@@ -179,7 +179,7 @@ test("11. Location denied", async ({ server, openPhone }) => {
   await expect(phone.id("pickup-field")).toContainText(PLACES.market.label);
 
   await phone.choose("Drive");
-  await phone.onlineSwitch.click();
+  await phone.press(phone.onlineSwitch);
   await expect(phone.id("location-banner")).toContainText(/denied.*can't go online without it/);
   await expect(phone.onlineSwitch).toBeEnabled();
   await expect(phone.onlineSwitch).not.toBeChecked();

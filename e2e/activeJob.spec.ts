@@ -31,7 +31,7 @@ test("a double tap on Arrived takes one step", async ({ scene }) => {
 test("a job outlasts Profile, a change of mode and a restart", async ({ scene }) => {
   const { customer, id } = await scene.openOrder();
   const { phone } = await scene.driverOnline();
-  await phone.id("open-order").click();
+  await phone.press(phone.id("open-order"));
   await phone.tap("Accept");
   await phone.tap("Arrived");
   await expect(phone.id("job-step")).toHaveText("Start");
@@ -57,7 +57,7 @@ test("after Complete the driver is back on the list, with no way back to Accept"
 }) => {
   await scene.openOrder();
   const { phone } = await scene.driverOnline();
-  await phone.id("open-order").click();
+  await phone.press(phone.id("open-order"));
   for (const step of ["Accept", "Arrived", "Start", "Complete", "Complete job"])
     await phone.tap(step);
 

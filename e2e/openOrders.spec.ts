@@ -109,7 +109,7 @@ test("the list filters by kind and sorts by distance or pay", async ({ scene }) 
       );
 
   await expect.poll(pricesDownwards).toEqual(["€20", "€50"]);
-  await phone.id("sort-orders").click();
+  await phone.press(phone.id("sort-orders"));
   await expect.poll(pricesDownwards).toEqual(["€50", "€20"]);
   await phone.choose("Passenger");
   await expect.poll(pricesDownwards).toEqual(["€20"]);
@@ -145,7 +145,7 @@ test("a failed refresh keeps the list, and going offline clears it", async ({ sc
   await expect(phone.text("Couldn't refresh")).toBeVisible();
   await expect(phone.id("open-order")).toBeVisible();
 
-  await phone.onlineSwitch.click();
+  await phone.press(phone.onlineSwitch);
   await expect(phone.heading("You're offline")).toBeVisible();
   await expect(phone.id("order-pin")).toBeHidden();
   const query = PLACES.harbour;
@@ -163,7 +163,7 @@ test("with no connection Accept waits, and the map fills in afterwards", async (
   phone.page.on("requestfailed", (call) => {
     if (call.url().includes("/tiles/")) missedTiles.add(call.url());
   });
-  await phone.id("open-order").click();
+  await phone.press(phone.id("open-order"));
   await expect(phone.button("Accept")).toBeDisabled();
   await expect.poll(() => missedTiles.size).toBeGreaterThan(0);
 
@@ -189,7 +189,7 @@ test("an offer says why it went, and Accept goes with it", async ({ server, scen
     ["€23.00", /expired/, () => server.advance(10 * MINUTE_MS)],
   ] as const;
   for (const [price, reason, end] of endings) {
-    await phone.id("open-order").filter({ hasText: price }).click();
+    await phone.press(phone.id("open-order").filter({ hasText: price }));
     await expect(phone.button("Accept")).toBeEnabled();
     await end();
     await time.poll();
@@ -203,7 +203,7 @@ test("the winner lands on Active Job when the reply to Accept is lost", async ({
   const { customer, id } = await scene.openOrder();
   const { driver, phone } = await scene.driverOnline();
   await loseReplies(phone, /\/accept$/);
-  await phone.id("open-order").click();
+  await phone.press(phone.id("open-order"));
   await phone.tap("Accept");
 
   await expect(phone.id("job-step")).toHaveText("Arrived");
@@ -213,14 +213,14 @@ test("the winner lands on Active Job when the reply to Accept is lost", async ({
 test("going online explains location before the phone asks", async ({ server, openPhone }) => {
   const phone = await openPhone(server, { as: await makeProvider(server, { at: null }) });
   await phone.choose("Drive");
-  await phone.onlineSwitch.click();
+  await phone.press(phone.onlineSwitch);
   await expect(phone.screen("permission-explainer")).toContainText(
     /Only the customer of your current job sees it.*What else is collected/,
   );
   await phone.tap("Not now");
   await expect(phone.onlineSwitch).not.toBeChecked();
 
-  await phone.onlineSwitch.click();
+  await phone.press(phone.onlineSwitch);
   await phone.moveTo(PLACES.harbour);
   await phone.page.context().grantPermissions(["geolocation"]);
   const listed = nextReply(phone, LIST_CALL);

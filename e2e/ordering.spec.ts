@@ -18,7 +18,7 @@ test("either end can be pinned, and is named by its address", async ({ scene }) 
     ["pickup", PLACES.station.label],
     ["dropoff", PLACES.market.label],
   ] as const) {
-    await phone.id(`${end}-field`).click();
+    await phone.press(phone.id(`${end}-field`));
     await phone.tap("Pin on the map");
     const map = phone.screen("pin-place").locator("canvas");
     await phone.drag(await restingPoint(map), { x: 40, y: 30 });

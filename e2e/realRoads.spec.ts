@@ -64,7 +64,7 @@ test("a 120 kg delivery is ordered, accepted and tracked live", async ({
   await driver.tap("Save vehicle");
   await driver.goOnline();
   await expect(driver.id("open-order")).toContainText(/120 kg.*Linnégatan.*Stampgatan/);
-  await driver.id("open-order").click();
+  await driver.press(driver.id("open-order"));
   await driver.tap("Accept");
   await expect(driver.id("job-eta")).toHaveText(/\d+ min/);
 
@@ -116,14 +116,14 @@ test.describe("over TLS", () => {
     await createAccount(phone, {});
     await phone.sees("home");
 
-    await phone.id("dropoff-field").tap();
+    await phone.press(phone.id("dropoff-field"));
     // The field has the focus already, and a typing mistake is forgiven.
     await expect(phone.page.getByLabel("Address or place")).toBeFocused();
     await phone.page.keyboard.insertText("linegatan");
-    await phone.id("place-suggestion").first().tap();
-    await phone.button("Continue").tap();
+    await phone.press(phone.id("place-suggestion").first());
+    await phone.tap("Continue");
     const placed = nextReply(phone, /^\/orders$/);
-    await phone.button("Place order").tap();
+    await phone.tap("Place order");
 
     await expect(phone.id("order-status")).toHaveText("Open");
     await expect(phone.id("order-facts")).toContainText(/Linnégatan.*Passenger · 1 seat/);

@@ -166,7 +166,7 @@ test("the screens for following an order", async ({ server, openPhone, time }) =
   await phone.openTab("History");
   await expect(phone.id("history-order")).toBeVisible();
   await inspect(phone, "track-history");
-  await phone.id("history-order").click();
+  await phone.press(phone.id("history-order"));
   await inspect(phone, "track-record");
 });
 
@@ -186,7 +186,7 @@ test("the screens for finding an order", async ({ server, openPhone, time }) => 
   await time.poll();
   await expect(phone.id("open-order")).toBeVisible();
   await inspect(phone, "find-list");
-  await phone.id("open-order").click();
+  await phone.press(phone.id("open-order"));
   await inspect(phone, "find-offer");
   await phone.tap("Cargo photo, show full size");
   await inspect(phone, "find-photo");

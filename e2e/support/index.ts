@@ -1,7 +1,8 @@
 export { denyLocation } from "./location";
 export * from "./network";
 export type { Phone } from "./phone";
-export { restingPoint, test } from "./scenes";
+export { restingPoint } from "./motion";
+export { test } from "./scenes";
 export * from "./test";
 
 export const NEW_ACCOUNT = {

@@ -1,7 +1,8 @@
 /** One browser context, driven as a person would drive their phone. */
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import type { Point } from "@ride-cargo/core";
 import sharp from "sharp";
+import { waitForSheet } from "./motion";
 
 /** Wider than high and over the size limit, so that the app has to crop and shrink it. */
 const PHOTO = await sharp({
@@ -33,13 +34,18 @@ export class Phone {
     return this.page.getByLabel("Date and time");
   }
 
-  tap = (name: string | RegExp) => this.button(name).click();
-  choose = (name: string) => this.radio(name).click();
+  tap = (name: string | RegExp) => this.press(this.button(name));
+  choose = (name: string) => this.press(this.radio(name));
   openTab = (name: string) => this.page.getByRole("tab", { name }).click();
   sees = (screen: string) => expect(this.screen(screen)).toBeVisible();
   moveTo = (point: Point) => this.page.context().setGeolocation(toGeolocation(point));
   setAirplaneMode = (on: boolean) => this.page.context().setOffline(on);
   restart = () => this.page.reload();
+
+  async press(control: Locator) {
+    await waitForSheet(control);
+    await control.click();
+  }
 
   async fill(values: Record<string, string>) {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
@@ -57,13 +63,13 @@ export class Phone {
   }
 
   async search(end: "pickup" | "dropoff", typed: string) {
-    await this.id(`${end}-field`).click();
+    await this.press(this.id(`${end}-field`));
     await this.page.getByLabel("Address or place").fill(typed);
   }
 
   async choosePlace(end: "pickup" | "dropoff", typed: string) {
     await this.search(end, typed);
-    await this.id("place-suggestion").first().click();
+    await this.press(this.id("place-suggestion").first());
   }
 
   /** From Home to Order Details, starting where the phone is. */
@@ -76,7 +82,7 @@ export class Phone {
 
   async goOnline() {
     await this.choose("Drive");
-    await this.onlineSwitch.click();
+    await this.press(this.onlineSwitch);
     await expect(this.onlineSwitch).toBeChecked();
   }
 

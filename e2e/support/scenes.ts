@@ -1,5 +1,4 @@
 /** Situations that many tests start from. */
-import type { Locator } from "@playwright/test";
 import type { StandIn } from "./servers";
 import {
   expect,
@@ -49,25 +48,3 @@ function scenesOn(server: StandIn, openPhone: OpenPhone) {
 export const test = base.extend<{ scene: ReturnType<typeof scenesOn> }>({
   scene: ({ server, openPhone }, use) => use(scenesOn(server, openPhone)),
 });
-
-/** The middle of an element, once it has stopped moving. */
-export async function restingPoint(element: Locator) {
-  await expect(element).toBeVisible();
-  let point = { x: NaN, y: NaN };
-  await expect
-    .poll(
-      async () => {
-        const { x, y, width, height } = await element.evaluate(async (node) => {
-          // A frame first, so that a stalled page isn't taken for one at rest.
-          await new Promise(requestAnimationFrame);
-          return node.getBoundingClientRect().toJSON();
-        });
-        const before = point;
-        point = { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
-        return point.x === before.x && point.y === before.y;
-      },
-      { intervals: [300] },
-    )
-    .toBe(true);
-  return point;
-}

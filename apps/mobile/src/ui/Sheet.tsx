@@ -53,7 +53,11 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
   const lowered = rest === 0 && !dragging;
 
   return (
-    <View style={floating} className="absolute inset-x-0 bottom-0 rounded-t-3xl bg-paper">
+    <View
+      testID="sheet"
+      style={floating}
+      className="absolute inset-x-0 bottom-0 rounded-t-3xl bg-paper"
+    >
       <GestureDetector gesture={drag}>
         <View
           collapsable={false}
