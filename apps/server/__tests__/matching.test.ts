@@ -116,3 +116,22 @@ test("an unchanged poll is answered 304, and a changed one in full", async () =>
   await provider.accept(id);
   expect(await Promise.all(polls.map((poll) => poll()))).toEqual([200, 200]);
 });
+
+test("the list's ETag changes exactly when its text does", async () => {
+  const [watcher, other] = [await makeProvider(server), await makeProvider(server)];
+  const answers = [];
+  async function poll(lat = 57.7) {
+    const response = await watcher.request(`/orders/open?lat=${lat}&lng=11.9`);
+    answers.push({ etag: response.headers.get("etag"), text: await response.text() });
+  }
+  await poll();
+  const id = await order();
+  for (const lat of [57.7, 57.700001, 57.71]) await poll(lat);
+  await other.accept(id);
+  await poll();
+  await other.step(id, "cancelled", "Flat tyre");
+  await poll();
+  const firstLike = (key) => answers.map((a) => answers.findIndex((b) => a[key] === b[key]));
+  expect(firstLike("text")).toEqual([0, 1, 1, 3, 0, 5]);
+  expect(firstLike("etag")).toEqual(firstLike("text"));
+});

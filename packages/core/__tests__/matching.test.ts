@@ -67,6 +67,14 @@ describe("the open list", () => {
     expect(listed(orders, { sort: "price" })).toEqual([3, 2, 1, 0]);
   });
 
+  test("keeps orders at one address in the same rows, whatever order they come in", () => {
+    const [a, b] = [ride(1, { id: "a" }), ride(1, { id: "b" })];
+    expect([listed([a, b]), listed([b, a])]).toEqual([
+      [0, 1],
+      [1, 0],
+    ]);
+  });
+
   test("is filtered and sorted before it is cut to 50", () => {
     const orders = Array.from({ length: 60 }, (_, index) => ride(index / 10));
     orders.push({ ...cargo(14, 10), offeredPrice: 50 });

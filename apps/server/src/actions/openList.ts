@@ -1,6 +1,8 @@
 import { isRouted, type Candidate } from "@ride-cargo/core";
+import { digest } from "../services/secrets";
 import { allOpenOrders, listChangesSince } from "../storage/openOrders";
 import type { Db, OrderRow } from "../storage/tables";
+import { MatchIndex } from "./matchIndex";
 import { anonymousView } from "./orderViews";
 
 export interface Listing extends Candidate {
@@ -8,14 +10,21 @@ export interface Listing extends Candidate {
   /** Its customer, and the providers who withdrew. */
   hiddenFrom: string[];
   /** The order as JSON, up to where the reader's own distance goes. */
-  jsonHead: string;
+  jsonHead: Uint8Array;
+  /** Changes whenever `jsonHead` does. */
+  version: string;
 }
+
+// Unlike Buffer.from, it gives bytes that don't keep a whole pooled block alive.
+const utf8 = new TextEncoder();
 
 function toListing(order: OrderRow): Listing | null {
   const view = anonymousView(order);
   if (order.status !== "open" || order.dueAt === null || !isRouted(view)) return null;
-  const { kind, passengers, cargoWeightKg, pickup, offeredPrice, scheduledAt } = view;
+  const { id, kind, passengers, cargoWeightKg, pickup, offeredPrice, scheduledAt } = view;
+  const jsonHead = `${JSON.stringify(view).slice(0, -1)},"pickupDistanceKm":`;
   return {
+    id,
     kind,
     passengers,
     cargoWeightKg,
@@ -24,7 +33,8 @@ function toListing(order: OrderRow): Listing | null {
     scheduledAt,
     dueAt: order.dueAt,
     hiddenFrom: [order.customerId],
-    jsonHead: `${JSON.stringify(view).slice(0, -1)},"pickupDistanceKm":`,
+    jsonHead: utf8.encode(jsonHead),
+    version: digest(jsonHead),
   };
 }
 
@@ -33,7 +43,7 @@ function toListing(order: OrderRow): Listing | null {
  * the list first catches up with it, so it is right whichever process made the change.
  */
 export function createOpenList(db: Db) {
-  const listings = new Map<string, Listing>();
+  const listings = new MatchIndex<Listing>();
   let known = -1;
   let catchingUp: Promise<void> | null = null;
 
@@ -41,7 +51,7 @@ export function createOpenList(db: Db) {
     const rows = await (known < 0 ? allOpenOrders(db) : listChangesSince(db, known));
     for (const order of rows) {
       const listing = toListing(order);
-      if (listing) listings.set(order.id, listing);
+      if (listing) listings.set(listing);
       else listings.delete(order.id);
     }
     for (const { id, withdrawnBy } of rows) {
@@ -50,11 +60,11 @@ export function createOpenList(db: Db) {
     known = revision;
   }
 
-  return async (revision: number): Promise<Iterable<Listing>> => {
+  return async (revision: number): Promise<Pick<MatchIndex<Listing>, "match">> => {
     while (known < revision) {
       catchingUp ??= catchUp(revision).finally(() => (catchingUp = null));
       await catchingUp;
     }
-    return listings.values();
+    return listings;
   };
 }

@@ -13,10 +13,12 @@ export class Polled<T> {
   /** Ties the text to the type that it holds. */
   declare readonly holds: T;
 
-  constructor(readonly json: string) {}
+  /** `version` is any text that changes whenever the JSON does. */
+  constructor(readonly content: { version: string; json(): string | Buffer }) {}
 
   static of<T>(result: T) {
-    return new Polled<T>(JSON.stringify(result));
+    const json = JSON.stringify(result);
+    return new Polled<T>({ version: json, json: () => json });
   }
 }
 

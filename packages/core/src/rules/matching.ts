@@ -1,6 +1,6 @@
 import { LIMITS, RHYTHM } from "../limits";
 import type { OrderKind, OrderStatus } from "../schemas/order";
-import type { OpenOrdersQuery } from "../schemas/orderRequests";
+import type { OpenOrderSort, OpenOrdersQuery } from "../schemas/orderRequests";
 import type { Point } from "../schemas/place";
 import { straightLineKm } from "./geometry";
 
@@ -20,10 +20,15 @@ export interface Sighting extends Point {
   recordedAt: number;
 }
 
-export interface Candidate extends Load {
-  pickup: Point;
+/** What ranks an order, whoever is asking. */
+export interface Standing {
   offeredPrice: number;
   scheduledAt: string | number | null;
+}
+
+export interface Candidate extends Load, Standing {
+  id: string;
+  pickup: Point;
 }
 
 export const fits = (vehicle: Capacity, load: Load) =>
@@ -68,12 +73,13 @@ export interface Match<T> {
   pickupDistanceKm: number;
 }
 
-const byDistance = (a: Match<Candidate>, b: Match<Candidate>) =>
-  a.pickupDistanceKm - b.pickupDistanceKm;
-const byPrice = (a: Match<Candidate>, b: Match<Candidate>) =>
-  b.order.offeredPrice - a.order.offeredPrice || byDistance(a, b);
-const nowFirst = (a: Match<Candidate>, b: Match<Candidate>) =>
-  Number(a.order.scheduledAt !== null) - Number(b.order.scheduledAt !== null);
+export const suits = (load: Load, vehicle: Capacity, { kind }: Pick<OpenOrdersQuery, "kind">) =>
+  (!kind || load.kind === kind) && fits(vehicle, load);
+
+/** Orders for now come first, and then, if asked for, the better paid. */
+export const compareBeforeDistance = (a: Standing, b: Standing, sort: OpenOrderSort) =>
+  Number(a.scheduledAt !== null) - Number(b.scheduledAt !== null) ||
+  (sort === "price" ? b.offeredPrice - a.offeredPrice : 0);
 
 /**
  * A provider's open list. `position` is their stored one, which bounds the list whatever point the
@@ -87,14 +93,16 @@ export function matchOrders<T extends Candidate>(
 ): Match<T>[] {
   const matches: Match<T>[] = [];
   for (const order of orders) {
-    if ((query.kind && order.kind !== query.kind) || !fits(vehicle, order)) continue;
+    if (!suits(order, vehicle, query)) continue;
     const pickupDistanceKm = straightLineKm(query, order.pickup);
     if (pickupDistanceKm <= query.radiusKm && isWithinReach(position, order.pickup)) {
       matches.push({ order, pickupDistanceKm });
     }
   }
-  const preferred = query.sort === "price" ? byPrice : byDistance;
-  return matches
-    .sort((a, b) => nowFirst(a, b) || preferred(a, b))
-    .slice(0, LIMITS.openOrdersListed);
+  // The id keeps orders at one address in the same rows, whichever process answers.
+  const bestFirst = (a: Match<T>, b: Match<T>) =>
+    compareBeforeDistance(a.order, b.order, query.sort) ||
+    a.pickupDistanceKm - b.pickupDistanceKm ||
+    (a.order.id < b.order.id ? -1 : 1);
+  return matches.sort(bestFirst).slice(0, LIMITS.openOrdersListed);
 }

@@ -8,13 +8,12 @@ const CACHING: Partial<Record<EndpointName, string>> = {
   photo: "private, max-age=86400",
 };
 
-function sendPolled(reply: FastifyReply, json: string) {
-  const body = Buffer.from(json);
-  const tag = `"${digest(body).slice(0, 22)}"`;
+function sendPolled(reply: FastifyReply, { content }: Polled<unknown>) {
+  const tag = `"${digest(content.version).slice(0, 22)}"`;
   // Weak, because the bytes differ with compression.
   void reply.header("etag", `W/${tag}`);
   if (reply.request.headers["if-none-match"]?.includes(tag)) return reply.code(304).send();
-  return reply.type("application/json; charset=utf-8").send(body);
+  return reply.type("application/json; charset=utf-8").send(content.json());
 }
 
 export function sendAnswer(
@@ -24,7 +23,7 @@ export function sendAnswer(
   answer: unknown,
 ) {
   void reply.header("cache-control", CACHING[name] ?? "no-store");
-  if (answer instanceof Polled) return sendPolled(reply, answer.json);
+  if (answer instanceof Polled) return sendPolled(reply, answer);
   if (answer instanceof Repeated) return reply.code(200).send(answer.result);
   if (media) void reply.type(media).header("x-content-type-options", "nosniff");
   return reply.code(status).send(answer);
