@@ -1,5 +1,6 @@
 import { ACTIVE_STATUSES, JOB_STATUSES, type OrderStatus, type Place } from "@ride-cargo/core";
 import { sql } from "kysely";
+import { preparedLookup, preparedQuery } from "./prepared";
 import type { Db, OrderRow, Tables } from "./tables";
 
 export interface Stops {
@@ -67,14 +68,17 @@ export const findOrderByKey = (db: Db, customerId: string, key: string) =>
 const statusIn = (statuses: readonly OrderStatus[]) =>
   sql<boolean>`status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 
-/** The user's active order and active job. */
-export async function findEngagements(db: Db, userId: string) {
+const activeOrdersOf = preparedQuery((db, userId) => {
   const orders = db.selectFrom("orders").select(["id", "customerId", "dueAt"]);
-  const rows = await orders
+  return orders
     .where("customerId", "=", userId)
     .where(statusIn(ACTIVE_STATUSES))
-    .unionAll(orders.where("providerId", "=", userId).where(statusIn(JOB_STATUSES)))
-    .execute();
+    .unionAll(orders.where("providerId", "=", userId).where(statusIn(JOB_STATUSES)));
+});
+
+/** The user's active order and active job. */
+export async function findEngagements(db: Db, userId: string) {
+  const { rows } = await activeOrdersOf(db, userId);
   return {
     order: rows.find((row) => row.customerId === userId),
     job: rows.find((row) => row.customerId !== userId),
@@ -84,15 +88,15 @@ export async function findEngagements(db: Db, userId: string) {
 export const overdueOrders = (db: Db, now: number) =>
   db.selectFrom("orders").select("id").where("dueAt", "<=", now).execute();
 
-export const findNewestOrder = (db: Db, customerId: string) =>
+export const findNewestOrder = preparedLookup((db, customerId) =>
   db
     .selectFrom("orders")
     .leftJoin("ratings", "ratings.orderId", "orders.id")
     .select(["orders.id", "status", "stars"])
     .where("customerId", "=", customerId)
     .orderBy("orders.createdAt", "desc")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
 
 export const sumTakings = (db: Db, providerId: string, since: number, currency: string) =>
   db

@@ -1,5 +1,6 @@
 import type { NotNull } from "kysely";
 import { emailTaken, Refusal } from "../refusal";
+import { preparedLookup } from "./prepared";
 import type { Db, UserRow } from "./tables";
 
 type Filled = "email" | "passwordHash" | "phone" | "photoUrl";
@@ -19,8 +20,13 @@ const signedOut = () => new Refusal("unauthorized");
 export const findAccountByEmail = (db: Db, email: string) =>
   openAccounts(db).where("email", "=", email).executeTakeFirst();
 
-export const getAccount = (db: Db, id: string) =>
-  openAccounts(db).where("id", "=", id).executeTakeFirstOrThrow(signedOut);
+const findAccount = preparedLookup((db, id) => openAccounts(db).where("id", "=", id));
+
+export async function getAccount(db: Db, id: string) {
+  const account = await findAccount(db, id);
+  if (!account) throw signedOut();
+  return account;
+}
 
 /**
  * Makes the account's other transactions wait for this one, in every process. An update that

@@ -1,7 +1,9 @@
+import { preparedLookup } from "./prepared";
 import type { Db, VehicleRow } from "./tables";
 
-export const findVehicle = (db: Db, ownerId: string) =>
-  db.selectFrom("vehicles").selectAll().where("ownerId", "=", ownerId).executeTakeFirst();
+export const findVehicle = preparedLookup((db, ownerId) =>
+  db.selectFrom("vehicles").selectAll().where("ownerId", "=", ownerId),
+);
 
 export const upsertVehicle = (db: Db, vehicle: VehicleRow) =>
   db
