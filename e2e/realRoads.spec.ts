@@ -62,7 +62,7 @@ test("a 120 kg delivery is ordered, accepted and tracked live", async ({
   await driver.fill({ Make: "Ford", Model: "Transit", "Plate (optional)": "ABC 123" });
   await driver.addPhoto();
   await driver.tap("Save vehicle");
-  await driver.goOnline();
+  await driver.startShift();
   await expect(driver.id("open-order")).toContainText(/120 kg.*Linnégatan.*Stampgatan/);
   await driver.press(driver.id("open-order"));
   await driver.tap("Accept");

@@ -50,7 +50,7 @@ test("13:30 booked in Berlin shows as 12:30 in London", async ({ inBerlin, serve
   const driver = await makeProvider(server, { at: null });
   const options = { as: driver, at: PLACES.harbour, timezoneId: "Europe/London" };
   const inLondon = await openPhone(server, options);
-  await inLondon.goOnline();
+  await inLondon.startShift();
   await inLondon.press(inLondon.id("open-order").filter({ hasText: "Fri 26 Mar, 12:30" }));
   await expect(inLondon.screen("order-offer")).toContainText(
     "Pickup is on Fri 26 Mar, 12:30. You can take no other job",

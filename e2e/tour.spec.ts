@@ -174,7 +174,7 @@ test("the screens for finding an order", async ({ server, openPhone, time }) => 
   const phone = await openPhone(server, { as: await longDriver(server, null), at: PLACES.harbour });
   await phone.choose("Drive");
   await inspect(phone, "find-offline");
-  await phone.goOnline();
+  await phone.startShift();
   await phone.tap("Raise the panel");
   await expect(phone.text("Nothing fits your vehicle yet")).toBeVisible();
   await inspect(phone, "find-waiting");

@@ -80,7 +80,7 @@ export class Phone {
     await expect(this.id("suggested-price")).toBeVisible();
   }
 
-  async goOnline() {
+  async startShift() {
     await this.choose("Drive");
     await this.press(this.onlineSwitch);
     await expect(this.onlineSwitch).toBeChecked();

@@ -23,7 +23,7 @@ function scenesOn(server: StandIn, openPhone: OpenPhone) {
     async driverOnline() {
       const driver = await makeProvider(server, { at: null });
       const phone = await openPhone(server, { as: driver, at: PLACES.harbour });
-      await phone.goOnline();
+      await phone.startShift();
       await expect(phone.heading(/nearby|Waiting for orders/)).toBeVisible();
       return { driver, phone };
     },
