@@ -23,6 +23,24 @@ describe("location", () => {
     expect([await location.access(), await location.ask()]).toEqual([access, access]);
   });
 
+  test("asks again after a lapsed grant on Android, the only platform that will", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      status: "denied",
+      canAskAgain: true,
+    });
+    expect(await location.access()).toBe(Platform.OS === "android" ? "refused" : "denied");
+  });
+
+  test("doesn't make iOS search for ten-metre accuracy before it answers once", async () => {
+    await location.locate();
+    location.watch(() => {})();
+    const { Balanced, High } = Location.Accuracy;
+    expect(Location.getCurrentPositionAsync.mock.lastCall[0].accuracy).toBe(
+      Platform.OS === "ios" ? Balanced : High,
+    );
+    expect(Location.watchPositionAsync.mock.lastCall[0].accuracy).toBe(High);
+  });
+
   test("gives a fix to the metre, and never lets Android raise its settings dialog", async () => {
     Location.getCurrentPositionAsync.mockResolvedValue(positionAt({ lat: 57.7089049, lng: 11.9 }));
     expect(await location.locate()).toEqual({ point: { lat: 57.7089, lng: 11.9 } });
@@ -37,6 +55,11 @@ describe("location", () => {
       "denied",
       () => Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied" }),
     ],
+    ...[{ ios: { accuracy: "reduced" } }, { android: { accuracy: "coarse" } }].map((details) => [
+      "approximate",
+      () =>
+        Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted", ...details }),
+    ]),
     ["no_signal", () => Location.getCurrentPositionAsync.mockRejectedValue(new Error("None"))],
   ])("names the problem %s, without a prompt", async (problem, arrange) => {
     arrange();

@@ -22,12 +22,13 @@ export function LocationBanner({ situation }: { situation: keyof typeof CONSEQUE
   const region = useAppSelector(selectRegion);
   const outside = useAppSelector(selectOutsideRegion);
   const access = useAppSelector((state) => state.position.access);
-  const failed = useAppSelector((state) => state.position.problem);
+  const problem = useAppSelector((state) => state.position.problem);
   if (useAppSelector((state) => state.phone.simulatedPoint !== null)) return null;
 
-  const problem = access === "denied" ? "denied" : failed;
   const unasked = access === "unasked";
   const explain = () => navigation.navigate("PermissionExplainer", { thenGoOnline: false });
+  const ask = { label: "Use my location", onPress: explain };
+  const allow = access === "refused" ? ask : settings;
 
   return (
     <>
@@ -40,14 +41,14 @@ export function LocationBanner({ situation }: { situation: keyof typeof CONSEQUE
               ? "Start from where you are."
               : `Location isn't allowed yet. ${CONSEQUENCES[situation]}`
           }
-          action={{ label: "Use my location", onPress: explain }}
+          action={ask}
         />
       )}
       {problem && !unasked && (
         <Banner
           tint="caution"
           text={`${LOCATION_PROBLEMS[problem]}. ${CONSEQUENCES[situation]}`}
-          action={problem === "denied" ? settings : null}
+          action={problem === "denied" || problem === "approximate" ? allow : null}
           testID="location-banner"
         />
       )}

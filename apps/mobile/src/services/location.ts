@@ -1,17 +1,25 @@
 import { SECOND_MS, type Point } from "@ride-cargo/core";
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 import { FRESH_FIX, watchPosition } from "./positionSource";
 import type { LocationAccess, LocationService } from "./types";
 
 /** Shorter than the presence interval, so that requests never pile up. */
 const FIX_TIME_LIMIT_MS = 9 * SECOND_MS;
 
-const toAccess = ({ status }: Location.LocationPermissionResponse): LocationAccess =>
-  status === Location.PermissionStatus.GRANTED
-    ? "granted"
-    : status === Location.PermissionStatus.DENIED
-      ? "denied"
-      : "unasked";
+function toAccess({
+  status,
+  canAskAgain,
+  ios,
+  android,
+}: Location.LocationPermissionResponse): LocationAccess {
+  if (status === Location.PermissionStatus.UNDETERMINED) return "unasked";
+  // A browser claims that it can ask again, and never does.
+  if (status === Location.PermissionStatus.DENIED)
+    return canAskAgain && Platform.OS === "android" ? "refused" : "denied";
+  // Good to a few kilometres, which would name the wrong street and mislead the customer.
+  return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? "approximate" : "granted";
+}
 
 const toPoint = ({ coords }: Location.LocationObject): Point => ({
   // Five decimals are about a metre, and drop the jitter below it.
@@ -24,7 +32,8 @@ const access = async () => toAccess(await Location.getForegroundPermissionsAsync
 async function findPosition(): ReturnType<LocationService["locate"]> {
   // Checked first: Android would otherwise raise its own prompt, every ten seconds.
   if (!(await Location.hasServicesEnabledAsync())) return { problem: "switched_off" };
-  if ((await access()) !== "granted") return { problem: "denied" };
+  const given = await access();
+  if (given !== "granted") return { problem: given === "approximate" ? given : "denied" };
   return Location.getCurrentPositionAsync(FRESH_FIX).then(
     (position) => ({ point: toPoint(position) }),
     () => ({ problem: "no_signal" }),

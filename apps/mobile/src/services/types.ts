@@ -6,8 +6,9 @@ import type { KeyValueStore } from "./savedData";
 
 type Stop = () => void;
 
-export type LocationAccess = "unasked" | "granted" | "denied";
-export type LocationProblem = "denied" | "switched_off" | "no_signal";
+/** "refused" is a denial after which the phone will still ask, as when "Only this time" lapses. */
+export type LocationAccess = "unasked" | "granted" | "approximate" | "refused" | "denied";
+export type LocationProblem = "denied" | "approximate" | "switched_off" | "no_signal";
 
 export interface LocationService {
   access(): Promise<LocationAccess>;

@@ -34,9 +34,9 @@ export function selectOutsideRegion(state: RootState): boolean {
   return point !== null && region !== null && !isInside(point, region.bounds);
 }
 
-/** The user's position, if it is one that the service covers. */
+/** The user's position, if it is still known and one that the service covers. */
 export const selectPointInRegion = (state: RootState) =>
-  selectOutsideRegion(state) ? null : selectPoint(state);
+  state.position.problem || selectOutsideRegion(state) ? null : selectPoint(state);
 
 const isLiveJob = (order: RoutedOrder | null): order is Job =>
   order !== null && isJob(order.status);

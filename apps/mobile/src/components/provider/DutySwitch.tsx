@@ -30,7 +30,7 @@ function wordsFor({
 }
 
 const selectMustExplain = ({ position, phone }: RootState) =>
-  position.access === "unasked" && !phone.simulatedPoint;
+  (position.access === "unasked" || position.access === "refused") && !phone.simulatedPoint;
 
 export function DutySwitch({ count }: { count: number | undefined }) {
   const dispatch = useAppDispatch();

@@ -35,11 +35,12 @@ export const locate =
     return null;
   };
 
+/** Resolves to whether there is any point in locating, if only to learn why it fails. */
 export const checkAccess =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { location }) => {
     const access = dispatch(accessChecked(await location.access())).payload;
-    return access === "granted" || getState().phone.simulatedPoint !== null;
+    return access !== "unasked" || getState().phone.simulatedPoint !== null;
   };
 
 /** Raises the phone's own prompt, so it comes only after the explainer. */

@@ -22,7 +22,7 @@ const findMe: Rhythm = {
   when: (state) =>
     selectSignedIn(state) &&
     state.connection.inFront &&
-    `${state.position.access === "granted"}:${state.phone.simulatedPoint !== null}`,
+    `${state.position.access}:${state.phone.simulatedPoint !== null}`,
   start: every(30 * SECOND_MS, async (dispatch, getState) => {
     if ((await dispatch(checkAccess())) && !isSending(getState())) await dispatch(locate());
   }),
