@@ -86,6 +86,20 @@ export default defineConfig(
       "no-restricted-imports": banImports(["@ride-cargo/core"], "The kit knows nothing of orders."),
     },
   },
+  {
+    files: [`${APP}/**/*.tsx`],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Txt"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message:
+            "React Native throws on text outside a text component, which a browser lets pass.",
+        },
+      ],
+    },
+  },
   { files: ["**/*.{js,mjs,cjs}"], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {

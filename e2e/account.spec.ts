@@ -40,7 +40,7 @@ test("a failed upload keeps the form, and a retry sends a square JPEG", async ({
   await phone.startRegistration();
   await phone.fill(NEW_ACCOUNT);
   await phone.pickFile(Buffer.from("Not a picture"));
-  await expect(phone.alert("couldn't be read as a photo")).toBeVisible();
+  await expect(phone.alert("no photo that can be used")).toBeVisible();
   await phone.addPhoto();
   const mend = await failCalls(phone, /^\/uploads$/);
   await phone.tap("Create account");

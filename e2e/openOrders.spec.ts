@@ -118,6 +118,26 @@ test("the list filters by kind and sorts by distance or pay", async ({ scene }) 
   await expect.poll(pricesDownwards).toEqual(["€50"]);
 });
 
+test("a new sort starts from the top of the list", async ({ scene }) => {
+  await Promise.all([1, 2, 3, 4, 5].map(() => scene.openOrder()));
+  await scene.openOrder(SOFA);
+  const { phone } = await scene.driverOnline();
+  await expect(phone.heading("6 orders nearby")).toBeVisible();
+  const scrolled = () =>
+    phone
+      .id("open-orders")
+      .evaluate((list) =>
+        Math.max(...[list, ...list.querySelectorAll("*")].map((part) => part.scrollTop)),
+      );
+  await phone.id("open-orders").hover();
+  await phone.page.mouse.wheel(0, 400);
+  await expect.poll(scrolled).toBeGreaterThan(0);
+
+  await phone.press(phone.id("sort-orders"));
+  await expect.poll(scrolled).toBe(0);
+  await expect(phone.id("open-order").filter({ hasText: "120 kg" })).toBeInViewport();
+});
+
 test("no row moves under the finger", async ({ scene, time }) => {
   await scene.openOrder(SOFA);
   const { phone } = await scene.driverOnline();

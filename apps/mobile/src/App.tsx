@@ -1,19 +1,14 @@
 /** Start-up: fonts and saved state, then the store's rhythms and the screens. */
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { loadAsync as loadFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { Announcements } from "./components/Announcements";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { reportFault } from "./services/faults";
+import { loadFonts } from "./services/fonts";
 import { createPhoneServices } from "./services/phoneServices";
 import { serverAddress } from "./services/serverAddress";
 import { startRhythms } from "./state/rhythms";
@@ -21,6 +16,7 @@ import { sampled } from "./state/slices/diagnostics";
 import { openStore, type AppStore } from "./state/store";
 import { Blank } from "./ui/Blank";
 import { CircleAlertIcon } from "./ui/icons";
+import { GestureRoot } from "./ui/Sliding";
 
 const launchedAt = Date.now();
 SplashScreen.preventAutoHideAsync().catch(reportFault);
@@ -28,13 +24,7 @@ SplashScreen.preventAutoHideAsync().catch(reportFault);
 async function launch(): Promise<AppStore> {
   const apiUrl = serverAddress();
   if (!apiUrl) throw new Error("This build needs API_URL set to an https:// address.");
-  const fonts = loadFonts({
-    Inter_400Regular,
-    Inter_500Medium,
-    Inter_600SemiBold,
-    Inter_700Bold,
-  }).catch(reportFault);
-  const [store] = await Promise.all([openStore(createPhoneServices(apiUrl)), fonts]);
+  const [, store] = await Promise.all([loadFonts(), openStore(createPhoneServices(apiUrl))]);
   return store;
 }
 
@@ -66,7 +56,7 @@ function RunningApp({ store }: { store: AppStore }) {
 
   return (
     <Provider store={store}>
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureRoot style={styles.fill}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
           {/* Once, at the root, where its offset from the top of the screen is always 0. */}
@@ -76,7 +66,7 @@ function RunningApp({ store }: { store: AppStore }) {
             </Announcements>
           </KeyboardAvoidingView>
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Provider>
   );
 }

@@ -2,12 +2,12 @@ import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
 import { fireEvent } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import * as Location from "expo-location";
-import { Linking } from "react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 import { onRender as onMapRender } from "react-native-maps";
 import { modeChosen } from "../../src/state/slices/session";
 import { Stops } from "../../src/components/Stops";
 import { idle, launch, relaunch, screen, tap, wait } from "../support/app";
-import { picked } from "../support/hardware";
+import { picked, positionAt } from "../support/hardware";
 import {
   driveTo,
   makeCustomer,
@@ -127,6 +127,22 @@ describe("a customer", () => {
     expectScreen("vehicle-data");
   });
 
+  test("is told of an abandoned profile edit, which hides no change made elsewhere", async () => {
+    const customer = await makeCustomer(server);
+    await launch(customer);
+    await openTab("Profile");
+    await tap(/^Edit your details/);
+    await type("Name", "Half typed");
+    await customer.call("changeMe", { body: { phone: "+46701740699" } });
+    await relaunch();
+    await openTab("Profile");
+    await tap(/^Edit your details/);
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Half typed");
+    expect(screen.getByLabelText("Phone")).toHaveDisplayValue("+46701740699");
+    await tap("Discard");
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Test Customer");
+  });
+
   test("Presence stops for 60 s: age shown, ETA hidden, job intact", async () => {
     const { customer } = await makeJob(server);
     await launch(customer);
@@ -169,6 +185,31 @@ describe("a driver", () => {
     await wait(SECOND_MS);
     expect((await customer.read(id)).status).toBe("arrived");
     expect(screen.getByRole("button", { name: "Start" })).toBeEnabled();
+  });
+
+  test("can accept an offer again once a lost position is back", async () => {
+    await makeOrder(await makeCustomer(server));
+    await launchDriver();
+    await tap("Online", "switch");
+    fireEvent.press(screen.getByTestId("open-order"));
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error("In a tunnel"));
+    await wait(RHYTHM.unavailableAfterMs + 2 * RHYTHM.pollMs);
+    expect(screen.getByTestId("offer-gone")).toHaveTextContent(/out of your reach/);
+
+    Location.getCurrentPositionAsync.mockResolvedValue(positionAt(PLACES.harbour));
+    await wait(2 * RHYTHM.presenceMs);
+    await tap("Accept");
+    expectScreen("active-job");
+  });
+
+  test("hears from the screen reader that the customer cancelled", async () => {
+    const { customer, provider, id } = await makeJob(server);
+    await launch(provider);
+    await customer.step(id, "cancelled");
+    await wait(RHYTHM.pollMs);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^The customer cancelled/),
+    );
   });
 
   test("has no row or map re-rendered by an unchanged poll", async () => {

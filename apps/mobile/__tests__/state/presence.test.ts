@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, RHYTHM, SECOND_MS } from "@ride-cargo/core";
-import { signOut, switchMode } from "../../src/state/commands/account";
+import { signOut } from "../../src/state/commands/account";
+import { modeChosen } from "../../src/state/slices/session";
 import { takeStep } from "../../src/state/commands/orders";
 import { startDuty } from "../../src/state/commands/position";
 import { selectJob, serverTime } from "../../src/state/selectors";
@@ -134,7 +135,7 @@ test("a scheduled job neither shares nor keeps the screen awake until an hour be
 
 describe.each([
   ["going offline", () => onlineSet(false)],
-  ["leaving provider mode", () => switchMode("customer")],
+  ["leaving provider mode", () => modeChosen("customer")],
   ["signing out", signOut],
 ])("%s erases the position", (_, leave) => {
   test("at once", async () => {

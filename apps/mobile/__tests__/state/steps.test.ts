@@ -1,5 +1,5 @@
 import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
-import { switchMode } from "../../src/state/commands/account";
+import { modeChosen } from "../../src/state/slices/session";
 import { takeStep } from "../../src/state/commands/orders";
 import { selectJob, selectLooking } from "../../src/state/selectors";
 import { noticeRead } from "../../src/state/slices/notices";
@@ -100,7 +100,7 @@ test("a withdrawal tells the customer that a new driver is being sought", async 
 test("Accept, switch mode, restart: same job, same step, position still sent", async () => {
   const { phone, customer, id } = await driverOnJob();
   await phone.run(takeStep("provider", "arrived"));
-  await phone.run(switchMode("customer"));
+  await phone.run(modeChosen("customer"));
   await pass(40 * SECOND_MS);
   expect((await customer.read(id)).tracking.stale).toBe(false);
 
@@ -113,10 +113,10 @@ test("Accept, switch mode, restart: same job, same step, position still sent", a
 
 test("a job that ends in customer mode leaves the driver offline", async () => {
   const { phone, customer, id } = await driverOnJob();
-  await phone.run(switchMode("customer"));
+  await phone.run(modeChosen("customer"));
   await customer.step(id, "cancelled");
   await pass(RHYTHM.pollMs);
-  await phone.run(switchMode("provider"));
+  await phone.run(modeChosen("provider"));
   expect(selectLooking(phone.state())).toBe(false);
 });
 

@@ -4,7 +4,7 @@ import type { Point, Session } from "@ride-cargo/core";
 import { TINY_JPEG } from "../../../server/__tests__/support/photo";
 import { createLocalPush } from "../../src/services/push";
 import type { LocationProblem, Services } from "../../src/services/types";
-import { switchMode } from "../../src/state/commands/account";
+import { modeChosen } from "../../src/state/slices/session";
 import { acceptOrder } from "../../src/state/commands/orders";
 import { startDuty } from "../../src/state/commands/position";
 import { signedIn } from "../../src/state/events";
@@ -142,7 +142,7 @@ export async function phoneOf(person: Session & { call(name: "me"): Promise<Sess
 export async function driverOnline() {
   const provider = await makeProvider(server, { at: null });
   const phone = await phoneOf(provider);
-  await phone.run(switchMode("provider"));
+  await phone.run(modeChosen("provider"));
   await phone.run(startDuty());
   return { provider, phone };
 }

@@ -1,7 +1,7 @@
 /** Wraps the whole app with what must show on any screen: being offline, and notices. */
 import { SECOND_MS } from "@ride-cargo/core";
 import { useEffect, useMemo, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectOffline, selectSignedIn } from "../state/selectors";
@@ -11,6 +11,7 @@ import { Banner } from "../ui/Banner";
 import { Glyph } from "../ui/Glyph";
 import { BellIcon, WifiOffIcon } from "../ui/icons";
 import { Txt } from "../ui/Txt";
+import { useSpoken } from "../ui/useSpoken";
 
 const TOAST_MS = 4 * SECOND_MS;
 
@@ -61,8 +62,8 @@ export function Announcements({ children }: { children: ReactNode }) {
 
 function Toast({ notice, top }: { notice: Notice; top: number }) {
   const dispatch = useAppDispatch();
+  useSpoken(`${notice.title}. ${notice.body}`);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.body}`);
     const timer = setTimeout(() => dispatch(noticeRead(notice.topic)), TOAST_MS);
     return () => clearTimeout(timer);
   }, [notice, dispatch]);

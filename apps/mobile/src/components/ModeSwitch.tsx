@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { switchMode } from "../state/commands/account";
+import { modeChosen } from "../state/slices/session";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectCanProvide, selectMode } from "../state/selectors";
 import { floating } from "../theme";
@@ -21,7 +21,7 @@ export function ModeSwitch({ overMap }: { overMap?: boolean }) {
         label="Mode"
         segments={MODES}
         value={mode}
-        onChange={(next) => dispatch(switchMode(next))}
+        onChange={(next) => dispatch(modeChosen(next))}
       />
     </View>
   );

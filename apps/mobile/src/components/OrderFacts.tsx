@@ -24,17 +24,23 @@ export function OrderFacts({ order, children }: { order: Order; children?: React
   return (
     <Card testID="order-facts">
       <Stops pickup={order.pickup} dropoff={order.dropoff} />
+      {(order.cargoPhotoUrl || order.cargoDescription) && (
+        <View className="flex-row gap-3">
+          {order.cargoPhotoUrl && (
+            <ZoomablePhoto photo={order.cargoPhotoUrl} label="Cargo photo" size={64} />
+          )}
+          <View className="flex-1">
+            <Remark label="Cargo" text={order.cargoDescription} />
+          </View>
+        </View>
+      )}
+      <Remark label="Comment" text={order.comment} />
       <Rule />
       {children}
       <Fact label="Trip" value={tripLength(order)} />
       <Fact label="Load" value={kindAndLoad(order)} />
       <Fact label="When" value={pickupTime(order.scheduledAt)} testID="pickup-time" />
       <Fact label="Price" value={fare(order)} testID="order-price" />
-      {order.cargoPhotoUrl && (
-        <ZoomablePhoto photo={order.cargoPhotoUrl} label="Cargo photo" size={84} />
-      )}
-      <Remark label="Cargo" text={order.cargoDescription} />
-      <Remark label="Comment" text={order.comment} />
     </Card>
   );
 }

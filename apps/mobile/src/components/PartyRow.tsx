@@ -9,7 +9,7 @@ export function PartyRow({ party, detail }: { party: Party; detail: string }) {
       <Avatar photo={party.photoUrl} name={party.name} size={44} />
       <View className="flex-1">
         <Txt look="lead">{party.name}</Txt>
-        <Txt look="caption" color="stone">
+        <Txt look="caption" color="stone" numberOfLines={2}>
           {detail}
         </Txt>
       </View>

@@ -59,7 +59,7 @@ export function ActiveJob({ job }: { job: Job }) {
             <NavigateButton to={stop} className="min-w-32 grow" />
             {customer?.phone && <CallButton phone={customer.phone} className="min-w-32 grow" />}
           </View>
-          {customer && <PartyRow party={customer} detail={kindAndLoad(job)} />}
+          {customer && <PartyRow party={customer} detail={job.comment ?? kindAndLoad(job)} />}
           <OrderFacts order={job} />
           {canCancel("provider", status) && <CancelJob job={job} />}
         </ScrollView>

@@ -3,6 +3,7 @@ import { FormPhoto } from "../components/form/FormPhoto";
 import { FormText } from "../components/form/FormText";
 import { profileForm } from "../components/form/schemas";
 import { SubmitButton } from "../components/form/SubmitButton";
+import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import type { ScreenProps } from "../navigation/routes";
 import { changeProfile } from "../state/commands/account";
@@ -33,6 +34,7 @@ export function EditProfile({ navigation }: ScreenProps<"EditProfile">) {
       onBack={navigation.goBack}
       footer={<SubmitButton form={form} label="Save" />}
     >
+      <UnsavedDraft form={form} />
       <FormPhoto control={control} name="photoUrl" draft="profile" label="Your photo" />
       <FormText control={control} name="name" kind="name" label="Name" />
       <FormText control={control} name="phone" kind="phone" label="Phone" />

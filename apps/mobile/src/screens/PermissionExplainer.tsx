@@ -1,4 +1,5 @@
 /** Comes before the phone's location prompt: who sees the position, and what else is collected. */
+import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
 import { View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import type { ScreenProps } from "../navigation/routes";
@@ -19,7 +20,7 @@ const POINTS = [
   {
     icon: TruckIcon,
     title: "When you drive",
-    text: "Your position goes to our server every 10 seconds while you are online. Only the customer of your current job sees it.",
+    text: `Your position goes to our server every ${RHYTHM.presenceMs / SECOND_MS} seconds while you are online. Only the customer of your current job sees it.`,
   },
   {
     icon: ShieldCheckIcon,

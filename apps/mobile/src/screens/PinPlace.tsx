@@ -1,7 +1,9 @@
 /** Sets either end by moving the map under a fixed pin. It works when search doesn't. */
+import type { Point } from "@ride-cargo/core";
 import { useState } from "react";
 import { View } from "react-native";
 import { Hint } from "../components/Hint";
+import { CentrePin } from "../components/map/CentrePin";
 import { TripMap } from "../components/map/TripMap";
 import type { ScreenProps } from "../navigation/routes";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
@@ -12,7 +14,6 @@ import { Button } from "../ui/Button";
 import { Page } from "../ui/Page";
 import { Txt } from "../ui/Txt";
 import { useSteady } from "../ui/useSteady";
-import { CentrePin } from "../components/map/CentrePin";
 
 const TITLES = { pickup: "Pin the pickup", dropoff: "Pin the drop-off" } as const;
 
@@ -29,8 +30,14 @@ export function PinPlace({ navigation, route }: ScreenProps<"PinPlace">) {
   );
   const [start] = useState(likely && { lat: likely.lat, lng: likely.lng });
   const [centre, setCentre] = useState(start);
+  const [moving, setMoving] = useState(false);
   const steady = useSteady(centre, 200);
   const { place, naming } = useNamedPoint(steady);
+
+  function settle(point: Point) {
+    setMoving(false);
+    setCentre(point);
+  }
 
   function confirm() {
     dispatch(tripEdited({ [end]: place }));
@@ -52,14 +59,14 @@ export function PinPlace({ navigation, route }: ScreenProps<"PinPlace">) {
           <Button
             label="Use this spot"
             disabled={!place}
-            busy={naming || steady !== centre}
+            busy={moving || naming || steady !== centre}
             onPress={confirm}
           />
         </>
       }
     >
       <View className="flex-1">
-        <TripMap focus={[start]} onSettle={setCentre} />
+        <TripMap focus={[start]} onPan={() => setMoving(true)} onSettle={settle} />
         <CentrePin end={end} />
       </View>
     </Page>

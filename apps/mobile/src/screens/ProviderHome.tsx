@@ -1,8 +1,8 @@
 /** Provider mode between jobs: the online switch, and the same open orders as pins and as a list. */
 import type { OpenOrder } from "@ride-cargo/core";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useState } from "react";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { Hint } from "../components/Hint";
 import { LocationBanner } from "../components/LocationBanner";
@@ -26,6 +26,7 @@ export function ProviderHome() {
   const navigation = useNavigation();
   const online = useAppSelector((state) => state.duty.online);
   const filtered = useAppSelector((state) => state.duty.kind !== "all");
+  const choice = useAppSelector((state) => state.board.listing?.choice);
   const me = useAppSelector(selectPointInRegion);
   const {
     shown: orders,
@@ -42,6 +43,9 @@ export function ProviderHome() {
       rest: worthShowing ? Math.max(sheet.rest, HALF) : online ? sheet.rest : PEEK,
     });
   }
+
+  const list = useRef<FlashListRef<OpenOrder>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [choice]);
 
   const open = useCallback(
     (offer: OpenOrder) => navigation.navigate("OrderOffer", { offer }),
@@ -80,6 +84,7 @@ export function ProviderHome() {
       <View className="flex-1" {...touch}>
         <FlashList
           {...scroll}
+          ref={list}
           tabIndex={0}
           testID="open-orders"
           data={orders}

@@ -5,6 +5,7 @@ import { FormPhoto } from "../components/form/FormPhoto";
 import { FormText } from "../components/form/FormText";
 import { vehicleForm } from "../components/form/schemas";
 import { SubmitButton } from "../components/form/SubmitButton";
+import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import type { ScreenProps } from "../navigation/routes";
@@ -61,6 +62,7 @@ export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
       ) : (
         <Hint id="vehicle-data" />
       )}
+      {vehicle && <UnsavedDraft form={form} />}
       <Labelled label="Type">
         <Controller
           control={control}

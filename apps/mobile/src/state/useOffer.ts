@@ -5,20 +5,13 @@ import { acceptOrder } from "./commands/orders";
 import { isCallFailure, type CallFailure } from "./failures";
 import { useAppDispatch, useTask } from "./hooks";
 
-const FINAL_CODES: CallFailure["code"][] = [
-  "already_taken",
-  "cancelled",
-  "expired",
-  "withdrawn",
-  "not_found",
-];
+const FINAL_CODES: CallFailure["code"][] = ["already_taken", "cancelled", "expired", "withdrawn"];
 
-function whyGone(failure: unknown): string | null {
-  if (!isCallFailure(failure) || !FINAL_CODES.includes(failure.code)) return null;
-  return failure.code === "not_found"
-    ? "This order is no longer available to you"
-    : failure.message;
-}
+// The server hides an open order from a driver whose position is old or too far, which can pass.
+const OUT_OF_REACH = "This order is out of your reach. It returns once you are online nearby";
+
+const whyGone = (failure: unknown) =>
+  isCallFailure(failure) && FINAL_CODES.includes(failure.code) ? failure.message : null;
 
 /** Watches an open order while its offer is on screen, and accepts it. */
 export function useOffer(offer: OpenOrder) {
@@ -38,5 +31,12 @@ export function useOffer(offer: OpenOrder) {
   const reason = whyGone(failure) ?? (isFetching ? null : whyGone(error));
   if (reason && !gone) setGone(reason);
 
-  return { expiresAt: data?.expiresAt ?? offer.expiresAt, gone, accept, busy, failure };
+  const hidden = isCallFailure(error) && error.code === "not_found" ? OUT_OF_REACH : null;
+  return {
+    expiresAt: data?.expiresAt ?? offer.expiresAt,
+    gone: gone ?? hidden,
+    accept,
+    busy,
+    failure,
+  };
 }

@@ -5,6 +5,7 @@ import { CircleAlertIcon, XIcon, type Icon } from "./icons";
 import { RoundButton } from "./RoundButton";
 import { TINTS, type Tint } from "./tints";
 import { Txt } from "./Txt";
+import { useSpoken } from "./useSpoken";
 
 export interface BannerAction {
   label: string;
@@ -31,6 +32,7 @@ export function Banner({
   testID,
 }: Props) {
   const { fill, color } = TINTS[tint];
+  useSpoken((tint === "bad" || tint === "caution") && (title ? `${title}. ${text}` : text));
   return (
     <View
       role={tint === "bad" ? "alert" : undefined}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Txt } from "./Txt";
+import { useSpoken } from "./useSpoken";
 
 export interface FieldNotes {
   label: string;
@@ -10,6 +11,7 @@ export interface FieldNotes {
 
 /** A control with its label above, and its error or help below. */
 export function Labelled({ label, help, error, children }: FieldNotes & { children: ReactNode }) {
+  useSpoken(error);
   return (
     <View className="gap-1.5">
       <Txt look="label">{label}</Txt>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ArrowLeftIcon } from "./icons";
 import { RoundButton } from "./RoundButton";
 import { Txt } from "./Txt";
+import { useFieldInView } from "./useFieldInView";
 
 interface Props {
   title: string;
@@ -20,6 +21,7 @@ interface Props {
 
 export function Page({ title, subtitle, onBack, footer, fixed, children, testID }: Props) {
   const insets = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   return (
     <View
       testID={testID}
@@ -36,6 +38,7 @@ export function Page({ title, subtitle, onBack, footer, fixed, children, testID 
         <View className="flex-1">{children}</View>
       ) : (
         <ScrollView
+          {...fieldInView}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-4 px-4 pb-6 pt-2"

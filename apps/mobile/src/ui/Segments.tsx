@@ -44,6 +44,8 @@ export function Segments<T extends string>({
             className="min-h-11 min-w-11 shrink grow p-1 active:opacity-70"
           >
             <View
+              // Android would flatten it while unchosen, then draw its fill without the radius.
+              collapsable={false}
               className={clsx(
                 "grow flex-row items-center justify-center gap-1.5 rounded-full px-2 py-1",
                 chosen && "bg-coal",

@@ -1,15 +1,8 @@
 /** A sheet over a map. Its head drags it; its body scrolls at whichever height it rests. */
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 import { floating } from "../theme";
+import { Sliding } from "./Sliding";
 
 interface Props {
   head: ReactNode;
@@ -22,35 +15,41 @@ interface Props {
   children: ReactNode;
 }
 
-const SETTLE = { duration: 200 };
 /** A flick counts as if it had gone on for this long. */
 const FLICK_SECONDS = 0.15;
 
 export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Props) {
   const resting = rests[rest] ?? 0;
   const tallest = Math.max(...rests);
-  const height = useSharedValue(resting);
   const [dragging, setDragging] = useState(false);
 
-  useEffect(() => {
-    if (!dragging) height.set(withTiming(resting, SETTLE));
-  }, [height, resting, dragging]);
-
-  function release(aim: number) {
+  function release(height: number, speed: number) {
+    const aim = height + speed * FLICK_SECONDS;
     const gaps = rests.map((candidate) => Math.abs(candidate - aim));
     onRest(gaps.indexOf(Math.min(...gaps)));
     setDragging(false);
   }
 
-  const drag = Gesture.Pan()
-    .activeOffsetY([-8, 8])
-    .onStart(() => scheduleOnRN(setDragging, true))
-    .onChange(({ changeY }) => height.set(clamp(height.get() - changeY, 0, tallest)))
-    .onEnd(({ velocityY }) => scheduleOnRN(release, height.get() - velocityY * FLICK_SECONDS));
-
-  const opening = useAnimatedStyle(() => ({ height: height.get(), overflow: "hidden" }));
   const atTop = rest === rests.length - 1;
   const lowered = rest === 0 && !dragging;
+
+  const grip = (
+    <View
+      collapsable={false}
+      className="px-4 pb-3 pt-6"
+      onLayout={({ nativeEvent }) => onHeadHeight(nativeEvent.layout.height)}
+    >
+      <Pressable
+        role="button"
+        aria-label={atTop ? "Lower the panel" : "Raise the panel"}
+        onPress={() => onRest(atTop ? 0 : rest + 1)}
+        className="absolute top-0 z-10 h-11 w-20 items-center self-center pt-2 active:opacity-60"
+      >
+        <View className="h-1 w-10 rounded-full bg-silver" />
+      </Pressable>
+      {head}
+    </View>
+  );
 
   return (
     <View
@@ -58,29 +57,19 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
       style={floating}
       className="absolute inset-x-0 bottom-0 rounded-t-3xl bg-paper"
     >
-      <GestureDetector gesture={drag}>
-        <View
-          collapsable={false}
-          className="px-4 pb-3 pt-6"
-          onLayout={({ nativeEvent }) => onHeadHeight(nativeEvent.layout.height)}
-        >
-          <Pressable
-            role="button"
-            aria-label={atTop ? "Lower the panel" : "Raise the panel"}
-            onPress={() => onRest(atTop ? 0 : rest + 1)}
-            className="absolute top-0 z-10 h-11 w-20 items-center self-center pt-2 active:opacity-60"
-          >
-            <View className="h-1 w-10 rounded-full bg-silver" />
-          </Pressable>
-          {head}
-        </View>
-      </GestureDetector>
-      <Animated.View style={opening}>
+      <Sliding
+        grip={grip}
+        resting={resting}
+        tallest={tallest}
+        dragging={dragging}
+        onDragStart={() => setDragging(true)}
+        onRelease={release}
+      >
         {/* Hidden when lowered, so that screen readers and the Tab key skip it. */}
         <View style={{ height: dragging ? tallest : resting, display: lowered ? "none" : "flex" }}>
           {children}
         </View>
-      </Animated.View>
+      </Sliding>
     </View>
   );
 }

@@ -25,7 +25,6 @@ export function Stepper({ label, help, value, min, max, onChange }: Props) {
         )}
       </View>
       <View className="flex-row items-center gap-2">
-        {" "}
         <RoundButton
           label={`Fewer ${noun}`}
           icon={MinusIcon}
@@ -33,7 +32,6 @@ export function Stepper({ label, help, value, min, max, onChange }: Props) {
           onPress={() => onChange(value - 1)}
         />
         <View className="min-w-7">
-          {" "}
           <Txt look="section" aria-live="polite" className="text-center" testID={`${noun}-count`}>
             {value}
           </Txt>

@@ -1,3 +1,5 @@
+import { LIMITS } from "@ride-cargo/core";
+
 /** One hint for each step. The ids are saved on the phone once dismissed, so never rename one. */
 export const HINTS = {
   "registration-choice":
@@ -16,7 +18,7 @@ export const HINTS = {
   "track-arrived": "Check the vehicle against the card before you get in or load.",
   "track-in_progress": "Follow the trip on the map. You can rate it at the end.",
   "rate-trip": "Your stars count towards the driver's average.",
-  "go-online": "Go online to see orders within 15 km that fit your vehicle.",
+  "go-online": `Go online to see orders within ${LIMITS.matchRadiusKm} km that fit your vehicle.`,
   "await-orders": "Keep the app open. The phone buzzes when an order comes in.",
   "pick-order": "Tap an order or its pin for more.",
   "order-offer": "The first driver to accept gets the job.",

@@ -13,7 +13,8 @@ import { TINY_JPEG } from "./photo";
 import { PLACES } from "./places";
 
 type Server = { url: string };
-type Body<N extends "register" | "submitVehicle" | "placeOrder"> = CallInput<N>["body"];
+type Body<N extends "register" | "submitVehicle" | "placeOrder"> =
+  CallInput<N> extends { body: infer B } ? B : never;
 
 export const PASSWORD = "test password 1";
 

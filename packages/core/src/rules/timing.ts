@@ -1,12 +1,12 @@
 /** Rules that depend on the time. All times are epoch milliseconds. */
-import { LIMITS, MINUTE_MS, RHYTHM } from "../limits";
+import { DAY_MS, LIMITS, MINUTE_MS, RHYTHM } from "../limits";
 import type { OrderStatus } from "../schemas/order";
 import { isJob } from "./transitions";
 
 export function scheduleProblem(scheduledAt: number, now: number): string | null {
   if (scheduledAt < now) return "The pickup time is in the past";
   if (scheduledAt > now + LIMITS.scheduleAheadMs)
-    return "The pickup time is more than 7 days ahead";
+    return `The pickup time is more than ${LIMITS.scheduleAheadMs / DAY_MS} days ahead`;
   return null;
 }
 

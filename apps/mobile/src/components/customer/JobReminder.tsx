@@ -1,4 +1,4 @@
-import { switchMode } from "../../state/commands/account";
+import { modeChosen } from "../../state/slices/session";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { selectJob } from "../../state/selectors";
 import { Banner } from "../../ui/Banner";
@@ -13,7 +13,7 @@ export function JobReminder() {
       tint="good"
       icon={TruckIcon}
       text="Your job is still running."
-      action={{ label: "Open job", onPress: () => dispatch(switchMode("provider")) }}
+      action={{ label: "Open job", onPress: () => dispatch(modeChosen("provider")) }}
     />
   );
 }

@@ -58,7 +58,7 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
   useEffect(() => recover(), []);
 
   const error = failure
-    ? "That file couldn't be read as a photo. Choose another"
+    ? "That gave no photo that can be used. Try another"
     : fieldState.error?.message;
   return (
     <Labelled label={label} error={error}>

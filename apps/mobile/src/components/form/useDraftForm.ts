@@ -7,7 +7,7 @@ import type { z } from "zod";
 import { isCallFailure } from "../../state/failures";
 import { useAppDispatch, useTask } from "../../state/hooks";
 import type { RootState } from "../../state/reducer";
-import { formEdited, type FormName } from "../../state/slices/drafts";
+import { formCleared, formEdited, type FormName } from "../../state/slices/drafts";
 
 interface Options<Typed, Parsed> {
   /** Left out for forms that hold little but a password. */
@@ -25,12 +25,9 @@ export function useDraftForm<Typed extends FieldValues, Parsed>({
 }: Options<Typed, Parsed>) {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
-  const [defaultValues] = useState(
-    () =>
-      ({ ...defaults, ...(draft && store.getState().drafts.forms[draft]) }) as DefaultValues<Typed>,
-  );
+  const [saved, setSaved] = useState(draft && store.getState().drafts.forms[draft]);
   const form = useForm<Typed, unknown, Parsed>({
-    defaultValues,
+    defaultValues: { ...defaults, ...saved } as DefaultValues<Typed>,
     mode: "onChange",
     resolver: zodResolver(schema),
   });
@@ -39,9 +36,17 @@ export function useDraftForm<Typed extends FieldValues, Parsed>({
     if (!draft) return;
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => dispatch(formEdited({ form: draft, values })),
+      // Only the edited field, so that the others follow what the server holds.
+      callback: ({ name, values }) =>
+        name && dispatch(formEdited({ form: draft, values: { [name]: values[name] as unknown } })),
     });
   }, [form, draft, dispatch]);
+
+  function discard() {
+    form.reset(defaults);
+    setSaved(undefined);
+    if (draft) dispatch(formCleared(draft));
+  }
 
   async function sendAndPlaceRefusals(values: Parsed) {
     try {
@@ -61,6 +66,8 @@ export function useDraftForm<Typed extends FieldValues, Parsed>({
     control: form.control,
     trigger: form.trigger,
     getValues: form.getValues,
+    restored: Object.keys(saved ?? {}).length > 0,
+    discard,
     schema,
     submit,
     busy,

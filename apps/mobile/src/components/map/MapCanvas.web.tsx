@@ -14,6 +14,7 @@ import {
 import { createPortal } from "react-dom";
 import { reportFault } from "../../services/faults";
 import { serverAddress } from "../../services/serverAddress";
+import { fonts } from "../../theme";
 import {
   FRAME_MARGIN,
   LINE_WIDTH,
@@ -38,6 +39,11 @@ const corners = ({ west, south, east, north }: Bounds): MapLibre.LngLatBoundsLik
   east,
   north,
 ];
+
+// MapLibre keeps the letters that it draws first, so their font has to be there by then.
+const LABEL_FONT = `1em ${fonts.medium}`;
+
+const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 function fit(map: MapLibre.Map, frame: Bounds, covered: Covered, duration: number) {
   // The canvas trails a resized container by a frame, and is fitted again when it catches up.
@@ -74,11 +80,21 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
       dragRotate: false,
       touchPitch: false,
       maxZoom: 18,
+      trackResize: false,
     });
     map.touchZoomRotate.disableRotation();
     reframe(map);
     map.on("style.load", () => setLoaded({ library, map }));
-    map.on("resize", () => reframe(map));
+    // A screen under another has no size, and following it there and back would redraw the map twice.
+    const sizes = new ResizeObserver(() => {
+      const { clientWidth, clientHeight } = element;
+      const canvas = map.getCanvas();
+      if (clientHeight === 0) return;
+      if (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight) map.resize();
+      reframe(map);
+    });
+    sizes.observe(element);
+    map.on("remove", () => sizes.disconnect());
     map.on("movestart", moved);
     map.on("moveend", () => settled(map));
     map.on("error", ({ error }) => reportFault(error));
@@ -87,9 +103,12 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
 
   useEffect(() => {
     let map: MapLibre.Map | undefined;
-    // Loaded apart, as it is a third of the app and the first screen needn't wait for it.
-    import("maplibre-gl")
-      .then((library) => {
+    // Loaded and started after the screen shows, as it weighs a third of the app.
+    afterPaint()
+      .then(() =>
+        Promise.all([import("maplibre-gl"), document.fonts.load(LABEL_FONT).catch(reportFault)]),
+      )
+      .then(([library]) => {
         if (container.current) map = create(library, container.current);
       })
       .catch((error: unknown) => {

@@ -29,6 +29,7 @@ export interface TripMapProps {
   offers?: OpenOrder[];
   onOffer?(order: OpenOrder): void;
   covered?: Covered;
+  onPan?(): void;
   onSettle?(centre: Point): void;
 }
 
@@ -70,7 +71,10 @@ const FramedMap = memo(function FramedMap(props: Omit<TripMapProps, "focus"> & {
         start={frame}
         frame={panned ? null : frame}
         covered={covered}
-        onPan={() => setPannedOn(subject)}
+        onPan={() => {
+          setPannedOn(subject);
+          props.onPan?.();
+        }}
         onSettle={props.onSettle}
       >
         {approach && <MapLine path={approach} color={colors.beacon} />}

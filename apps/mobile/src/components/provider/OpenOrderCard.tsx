@@ -49,7 +49,7 @@ export const OpenOrderCard = memo(function OpenOrderCard({
             look={order.scheduledAt ? "label" : "caption"}
             color={order.scheduledAt ? "cautionDeep" : "stone"}
           >
-            {when} · {minutes(order.durationMin)}
+            {when} · {minutes(order.durationMin)} drive
           </Txt>
         </View>
         <View className="ml-auto items-end">

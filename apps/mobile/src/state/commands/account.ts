@@ -1,10 +1,10 @@
-import type { CallInput, NewVehicle, ProfileChange, Role } from "@ride-cargo/core";
+import type { CallInput, NewVehicle, ProfileChange } from "@ride-cargo/core";
 import { api, UNTRACKED } from "../api";
 import { signedIn, signedOut } from "../events";
 import type { CallFailure } from "../failures";
 import { noticeRaised } from "../slices/notices";
 import { revocationQueued } from "../slices/phone";
-import { modeChosen, vehicleWantedSet } from "../slices/session";
+import { vehicleWantedSet } from "../slices/session";
 import type { AppThunk } from "../store";
 import { uploadPhoto } from "./photos";
 
@@ -78,6 +78,3 @@ export const submitVehicle =
     }
     dispatch(announce("Your vehicle is active", "Choose Drive on Home to take orders."));
   };
-
-/** Leaving provider mode goes offline, but never ends a job or its position sharing. */
-export const switchMode = (mode: Role) => modeChosen(mode);
