@@ -1,4 +1,4 @@
-import { preparedLookup } from "./prepared";
+import { sharedLookup } from "./prepared";
 import type { Db } from "./tables";
 
 /** An order with its people, position and rating, read at one moment. */
@@ -26,8 +26,9 @@ const selectDetails = (db: Db) =>
       "ratings.comment as ratingComment",
     ]);
 
-export const findOrderDetails = preparedLookup((db, id) =>
-  selectDetails(db).where("orders.id", "=", id),
+export const findOrderDetails = sharedLookup(
+  (db, ids) => selectDetails(db).where("orders.id", "in", ids),
+  (order) => order.id,
 );
 
 export type OrderDetails = NonNullable<Awaited<ReturnType<typeof findOrderDetails>>>;

@@ -78,7 +78,7 @@ const activeOrdersOf = preparedQuery((db, userId) => {
 
 /** The user's active order and active job. */
 export async function findEngagements(db: Db, userId: string) {
-  const { rows } = await activeOrdersOf(db, userId);
+  const rows = await activeOrdersOf(db, userId);
   return {
     order: rows.find((row) => row.customerId === userId),
     job: rows.find((row) => row.customerId !== userId),

@@ -1,7 +1,7 @@
 import { JOB_STATUSES, type Point, type Sighting } from "@ride-cargo/core";
 import { sql } from "kysely";
 import geohash from "ngeohash";
-import { preparedLookup } from "./prepared";
+import { sharedLookup } from "./prepared";
 import type { Db, PresenceRow } from "./tables";
 
 const NO_POSITION = { lat: null, lng: null, geohash: null, recordedAt: null };
@@ -73,12 +73,14 @@ export function eraseIdlePositions(db: Db, providerId?: string) {
   return (providerId ? idle.where("providerId", "=", providerId) : idle).execute();
 }
 
-const lookUpPresence = preparedLookup((db, providerId) =>
-  db
-    .selectFrom("presence")
-    .crossJoin("openList")
-    .select(["online", "lat", "lng", "recordedAt", "revision"])
-    .where("providerId", "=", providerId),
+const lookUpPresence = sharedLookup(
+  (db, providerIds) =>
+    db
+      .selectFrom("presence")
+      .crossJoin("openList")
+      .select(["providerId", "online", "lat", "lng", "recordedAt", "revision"])
+      .where("providerId", "in", providerIds),
+  (row) => row.providerId,
 );
 
 /** Brings the open list's revision along, which saves the list's poll a query. */

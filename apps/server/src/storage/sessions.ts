@@ -1,16 +1,18 @@
-import { preparedLookup } from "./prepared";
+import { sharedLookup } from "./prepared";
 import type { Db, SessionRow } from "./tables";
 
 export const insertSession = (db: Db, session: SessionRow) =>
   db.insertInto("sessions").values(session).execute();
 
 /** Read on every call, never cached, so that signing out holds at once in every process. */
-export const findSession = preparedLookup((db, tokenHash) =>
-  db
-    .selectFrom("sessions")
-    .leftJoin("vehicles", "vehicles.ownerId", "sessions.userId")
-    .select(["userId", "seats", "capacityKg"])
-    .where("tokenHash", "=", tokenHash),
+export const findSession = sharedLookup(
+  (db, tokenHashes) =>
+    db
+      .selectFrom("sessions")
+      .leftJoin("vehicles", "vehicles.ownerId", "sessions.userId")
+      .select(["tokenHash", "userId", "seats", "capacityKg"])
+      .where("tokenHash", "in", tokenHashes),
+  (session) => session.tokenHash,
 );
 
 export const deleteSession = (db: Db, tokenHash: string) =>
