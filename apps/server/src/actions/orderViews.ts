@@ -67,19 +67,19 @@ function providerCard(order: OrderDetails): Order["provider"] {
 }
 
 /** For the order's customer and its provider. */
-export const partyView = (order: OrderDetails): Order => ({
-  ...anonymousView(order),
-  customerId: order.customerId,
-  providerId: order.providerId,
-  vehicleId: order.vehicleId,
-  rating: order.stars === null ? null : { stars: order.stars, comment: order.ratingComment },
-  customer: {
-    name: order.customerName,
-    photoUrl: order.customerPhotoUrl,
-    phone: isJob(order.status) ? order.customerPhone : null,
-  },
-  provider: providerCard(order),
-});
+export const partyView = (order: OrderDetails): Order =>
+  Object.assign(anonymousView(order), {
+    customerId: order.customerId,
+    providerId: order.providerId,
+    vehicleId: order.vehicleId,
+    rating: order.stars === null ? null : { stars: order.stars, comment: order.ratingComment },
+    customer: {
+      name: order.customerName,
+      photoUrl: order.customerPhotoUrl,
+      phone: isJob(order.status) ? order.customerPhone : null,
+    },
+    provider: providerCard(order),
+  });
 
 /** The order as its former provider left it, with nothing of what happened later. */
 export const withdrawnView = (order: OrderDetails, withdrawal: WithdrawalRow): Order =>

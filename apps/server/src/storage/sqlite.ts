@@ -29,17 +29,34 @@ function reportingOutages<T>(work: () => T): T {
   }
 }
 
+/** Makes rows from bare values. better-sqlite3's own objects are slow both to make and to read. */
+function rowReader(statement: Sqlite.Statement<unknown[], unknown[]>) {
+  let columns: string[] = [];
+  let blank: Record<string, unknown> = {};
+  return (values: unknown[]) => {
+    // At first, and after a migration has changed what `*` stands for.
+    if (values.length !== columns.length) {
+      columns = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(columns.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    columns.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+}
+
 /** Kysely would prepare each statement anew on every call. */
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod(text) {
-      const statement = connection.prepare(text);
+      const statement = connection.prepare<unknown[], unknown[]>(text);
+      const toRow = rowReader(statement);
       return {
         reader: statement.reader,
-        all: (values) => reportingOutages(() => statement.all(values)),
+        all: (values) => reportingOutages(() => statement.raw().all(values).map(toRow)),
         run: (values) => reportingOutages(() => statement.run(values)),
-        iterate: (values) => statement.iterate(values),
+        iterate: (values) => statement.raw(false).iterate(values),
       };
     },
   });

@@ -26,7 +26,9 @@ const WORDING = { error: plainMessage };
 
 export function validate(schema: z.ZodType | undefined, input: unknown): unknown {
   if (!schema) return undefined;
-  const { data, error } = schema.safeParse(input, WORDING);
+  // Passing the wording slows every call, so it is passed only once the input has failed.
+  const plain = schema.safeParse(input);
+  const { data, error } = plain.success ? plain : schema.safeParse(input, WORDING);
   if (!error) return data;
 
   const fields: Record<string, string> = {};
