@@ -45,8 +45,8 @@ export async function buildApp(
   await addCommonHeaders(app, context.clock);
   await app.register(compress, {
     globalDecompression: false,
-    // An open list is packed in place. A stream for each costs more, and they pile up under load.
-    syncThreshold: 64 * 1024,
+    // About one packet, which holds a tracked order: packing that would cost more than it saves.
+    threshold: 1400,
     customTypes: /^text\/|json|javascript|svg|font\/[to]tf|vector-tile/,
   });
   await serveDocs(app);

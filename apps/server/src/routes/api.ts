@@ -8,7 +8,7 @@ import { Refusal } from "../refusal";
 import { accountHandlers } from "./account";
 import { authHandlers } from "./auth";
 import type { Handlers } from "./handlers";
-import { sendAnswer } from "./http/answers";
+import { compressionOf, sendAnswer } from "./http/answers";
 import { acceptUploads, readUpload } from "./http/bodies";
 import { enableRateLimits, rateOf } from "./http/rateLimits";
 import { queryValidator, validate } from "./http/validate";
@@ -55,7 +55,7 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
     config: { endpoint: name, rateLimit: rateOf(name) },
     // A guest route looks at a token only to count the call against its owner.
     onRequest: endpoint.guest && !RATES[name]?.user ? [] : [findCaller],
-    ...(endpoint.response || name === "tile" ? {} : { compress: false }),
+    compress: compressionOf(name, endpoint),
     async handler(request, reply) {
       const answer = await handle(context, {
         caller: request.caller,

@@ -45,12 +45,14 @@ export function preparedLookup<Row>(build: (db: Db, key: string) => Compilable<R
 }
 
 /**
- * For one row, where many requests ask at once: those of one turn of the event loop share a query.
- * It starts after all of them have asked and nothing is kept, so no answer is older than its call.
+ * For one row, where many requests ask at once: they share a query. It starts after all of them
+ * have asked and nothing is kept, so no answer is older than its call. `batchScheduleFn` says how
+ * long to gather them, if longer than the promises that are now running.
  */
 export function sharedLookup<Row>(
   build: (db: Db, keys: string[]) => Compilable<Row>,
   keyOf: (row: Row) => string,
+  batchScheduleFn?: (start: () => void) => void,
 ) {
   const run = preparedQuery((db, ...keys) => build(db, keys));
   const loaders = new WeakMap<Db, DataLoader<string, Row | undefined>>();
@@ -60,15 +62,11 @@ export function sharedLookup<Row>(
       const rows = await run(db, ...keys);
       return keys.map((key) => rows.find((row) => keyOf(row) === key));
     }
-    const options = { cache: false, maxBatchSize: MAX_SHARED_KEYS, batchScheduleFn: setImmediate };
+    const options = { cache: false, maxBatchSize: MAX_SHARED_KEYS, batchScheduleFn };
     const loader = new DataLoader(load, options);
     loaders.set(db, loader);
     return loader;
   }
 
-  return (db: Db, key: string) =>
-    // A transaction has nobody to share with, and holds its locks while it waits.
-    db.isTransaction
-      ? run(db, key).then(([row]) => row)
-      : (loaders.get(db) ?? loaderFor(db)).load(key);
+  return (db: Db, key: string) => (loaders.get(db) ?? loaderFor(db)).load(key);
 }

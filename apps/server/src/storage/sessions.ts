@@ -13,6 +13,8 @@ export const findSession = sharedLookup(
       .select(["tokenHash", "userId", "seats", "capacityKg"])
       .where("tokenHash", "in", tokenHashes),
   (session) => session.tokenHash,
+  // Gathers the calls of one turn of the event loop, which then reach their next lookup together.
+  setImmediate,
 );
 
 export const deleteSession = (db: Db, tokenHash: string) =>

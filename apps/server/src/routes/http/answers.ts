@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import type { Endpoint, EndpointName } from "@ride-cargo/core";
 import type { FastifyReply } from "fastify";
 import { digest } from "../../services/secrets";
@@ -7,6 +8,22 @@ const CACHING: Partial<Record<EndpointName, string>> = {
   tile: "public, max-age=3600",
   photo: "private, max-age=86400",
 };
+
+/**
+ * Packing open lists is a busy server's largest cost. These levels take under half the time of the
+ * usual ones for a tenth more bytes, and a stream for each list would cost more than the packing.
+ */
+const QUICK_PACKING = {
+  syncThreshold: 64 * 1024,
+  zlibOptions: { level: 3 },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+};
+
+/** A route's setting for the compression plugin. Undefined leaves it the usual one. */
+export function compressionOf(name: EndpointName, { response }: Endpoint) {
+  if (name === "openOrders") return QUICK_PACKING;
+  return response || name === "tile" ? undefined : false;
+}
 
 function sendPolled(reply: FastifyReply, { content }: Polled<unknown>) {
   const tag = `"${digest(content.version).slice(0, 22)}"`;
