@@ -1,16 +1,24 @@
 import { exportApp } from "../support/expo";
 import { ensureBuilt } from "./cached";
+import { speedUpLoading } from "./webLoading";
 
 const SOURCES = [
   "apps/mobile/{src,assets,public}/**",
   "apps/mobile/{index.ts,global.css,package.json,app.config.ts,{babel,metro,tailwind}.config.js}",
   "packages/core/src",
   "package-lock.json",
-  "scripts/{build/app,support/expo}.ts",
+  "scripts/{build/app,build/webLoading,support/expo}.ts",
 ];
 
 export const buildWeb = () =>
-  ensureBuilt({ name: "web", sources: SOURCES, make: (outDir) => exportApp("web", outDir) });
+  ensureBuilt({
+    name: "web",
+    sources: SOURCES,
+    async make(outDir) {
+      await exportApp("web", outDir);
+      await speedUpLoading(outDir);
+    },
+  });
 
 /** The Hermes compiler has no build for Linux on Arm, where a bundle stays JavaScript. */
 const BYTECODE = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];

@@ -4,7 +4,7 @@ import serveFiles from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
 /** Expo puts a hash of the content in the names of bundles and assets. */
-const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br)?$/;
 
 /** Serves the browser build, in a scope that keeps a page's many headers off API replies. */
 export const serveWeb = (app: FastifyInstance, webDir: string) =>
@@ -34,6 +34,7 @@ export const serveWeb = (app: FastifyInstance, webDir: string) =>
     await scope.register(serveFiles, {
       root: resolve(webDir),
       cacheControl: false,
+      preCompressed: true,
       setHeaders(reply, path) {
         const caching = HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache";
         void reply.header("cache-control", caching);
