@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ride-cargo/core";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
-import { UPLOAD_MB } from "../src/limits";
+import { UNATTACHED_PHOTOS, UPLOAD_MB } from "../src/limits";
+import { isPhotoStored } from "../src/storage/photos";
 import * as make from "./support/makers";
 import { TINY_JPEG } from "./support/photo";
 import { useStandIn } from "./support/useStandIn";
@@ -126,6 +128,26 @@ describe("attaching", () => {
     }
     await server.advance(0);
     expect(await Promise.all([first, second, third].map(statusOf))).toEqual([404, 200, 200]);
+  });
+
+  test("the oldest unused uploads make way for new ones", async () => {
+    const { user } = await make.makeCustomer(server);
+    const oldest = await make.uploadPhoto(server);
+    const { db, clock } = server;
+    const filler = { ownerId: null, reviewAt: clock.now() + DAY_MS + 1, jpeg: Buffer.alloc(1) };
+    const rows = Array.from({ length: UNATTACHED_PHOTOS - 1 }, () => ({
+      ...filler,
+      url: randomUUID(),
+    }));
+    await db.insertInto("photos").values(rows).execute();
+    await server.advance(MINUTE_MS);
+    const newest = await make.uploadPhoto(server);
+    await server.advance(0);
+
+    const stored = await Promise.all(
+      [user.photoUrl, oldest, newest].map((url) => isPhotoStored(db, url)),
+    );
+    expect(stored).toEqual([true, false, true]);
   });
 
   test("a cargo photo can be used again after its order expired", async () => {

@@ -1,9 +1,11 @@
 /** The server's own limits. Those that the app shares are in core. */
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type EndpointName } from "@ride-cargo/core";
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, SECOND_MS, type EndpointName } from "@ride-cargo/core";
 
 export const JSON_BODY_KB = 32;
 export const UPLOAD_MB = 15;
 export const UPLOAD_MEGAPIXELS = 52;
+/** Guests may upload, so the oldest unused photos make way. A real one is attached within seconds. */
+export const UNATTACHED_PHOTOS = 5000;
 export const HISTORY_PAGE = 20;
 
 /**
@@ -31,7 +33,7 @@ export const ACCOUNT_RATES = {
   resetMail: { max: 5, windowMs: 15 * MINUTE_MS },
 } as const;
 
-export const RESET_CODE = { validMs: 15 * MINUTE_MS, tries: 5 } as const;
+export const RESET_CODE = { validMs: LIMITS.resetCodeMinutes * MINUTE_MS, tries: 5 } as const;
 
 export const KEEP = {
   unattachedPhotoMs: DAY_MS,

@@ -17,6 +17,7 @@ export const LIMITS = {
   openOrdersListed: 50,
   scheduleAheadMs: 168 * HOUR_MS,
   resetCodeDigits: 8,
+  resetCodeMinutes: 15,
   performanceSamples: 50,
 } as const;
 

@@ -1,5 +1,5 @@
 /** Takes the mailed code and the new password. */
-import { passwordResetSchema } from "@ride-cargo/core";
+import { LIMITS, passwordResetSchema } from "@ride-cargo/core";
 import { FormText } from "../components/form/FormText";
 import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
@@ -28,7 +28,7 @@ export function NewPassword({ navigation, route }: ScreenProps<"NewPassword">) {
     <Page
       testID="new-password-screen"
       title="New password"
-      subtitle={`If ${email} has an account, a code is on its way. It works for 15 minutes; go back to ask for another.`}
+      subtitle={`If ${email} has an account, a code is on its way. It works for ${LIMITS.resetCodeMinutes} minutes; go back to ask for another.`}
       onBack={navigation.goBack}
       footer={<SubmitButton form={form} label="Set password" />}
     >

@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { KEEP, SWEEP_EVERY_MS } from "../limits";
+import { KEEP, SWEEP_EVERY_MS, UNATTACHED_PHOTOS } from "../limits";
 import { deleteOldAttempts } from "../storage/attempts";
 import { accountsToErase, eraseAccount } from "../storage/erasure";
 import { overdueOrders } from "../storage/orders";
-import { deletePhotoUnlessShown, photosToReview } from "../storage/photos";
+import { deletePhotoUnlessShown, markSurplusForReview, photosToReview } from "../storage/photos";
 import { eraseIdlePositions, switchOffSilent } from "../storage/presence";
 import { deleteOldResetCodes } from "../storage/resetCodes";
 import type { Context } from "./context";
@@ -25,6 +25,7 @@ export async function sweep(context: Context) {
   await oneByOne(accountsToErase(db, now - KEEP.closedAccountMs), ({ id }) =>
     eraseAccount(db, id, now),
   );
+  await markSurplusForReview(db, UNATTACHED_PHOTOS, now);
   await oneByOne(photosToReview(db, now), ({ url }) => deletePhotoUnlessShown(db, url, now));
   await switchOffSilent(db, now - KEEP.silentPositionMs);
   await eraseIdlePositions(db);

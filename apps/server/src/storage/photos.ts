@@ -38,6 +38,23 @@ const isShown = sql<boolean>`(
     and replace("vehicleCard", photos.url, '') != "vehicleCard")
 )`;
 
+/** Makes the unattached photos beyond the newest `kept` due for review. */
+export const markSurplusForReview = (db: Db, kept: number, now: number) =>
+  db
+    .updateTable("photos")
+    .set({ reviewAt: now })
+    .where("ownerId", "is", null)
+    .where("reviewAt", "<=", (eb) =>
+      eb
+        .selectFrom("photos")
+        .select("reviewAt")
+        .where("reviewAt", ">", now)
+        .orderBy("reviewAt", "desc")
+        .limit(1)
+        .offset(kept),
+    )
+    .execute();
+
 export const photosToReview = (db: Db, now: number) =>
   db.selectFrom("photos").select("url").where("reviewAt", "<=", now).execute();
 
