@@ -1,10 +1,11 @@
 /** The load, the time and the price, then Place order. */
-import { describeOfferBounds, LIMITS } from "@ride-cargo/core";
+import { describeOfferBounds } from "@ride-cargo/core";
 import { useEffect } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { FailureBanner } from "../components/FailureBanner";
 import { FormPhoto } from "../components/form/FormPhoto";
 import { FormSchedule } from "../components/form/FormSchedule";
+import { FormSeats } from "../components/form/FormSeats";
 import { FormText } from "../components/form/FormText";
 import { EMPTY_ORDER_FORM, orderForm, suggestionFor } from "../components/form/orderForm";
 import { SubmitButton } from "../components/form/SubmitButton";
@@ -21,7 +22,6 @@ import { Card, Rule } from "../ui/Card";
 import { Fact } from "../ui/Fact";
 import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
-import { Stepper } from "../ui/Stepper";
 import { tripLength } from "../wording/orders";
 import { money } from "../wording/quantities";
 
@@ -77,19 +77,7 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
       {kind === "cargo" ? (
         <FormText control={control} name="cargoWeightKg" kind="decimal" label="Weight (kg)" />
       ) : (
-        <Controller
-          control={control}
-          name="passengers"
-          render={({ field }) => (
-            <Stepper
-              label="Passengers"
-              min={1}
-              max={LIMITS.seats}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <FormSeats control={control} name="passengers" label="Passengers" />
       )}
       <FormText
         control={control}

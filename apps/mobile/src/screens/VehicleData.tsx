@@ -1,7 +1,8 @@
 /** Adds or edits the account's one vehicle, which is what makes it a provider's. */
-import { LIMITS, vehicleTypeSchema, type Vehicle } from "@ride-cargo/core";
+import { vehicleTypeSchema, type Vehicle } from "@ride-cargo/core";
 import { Controller } from "react-hook-form";
 import { FormPhoto } from "../components/form/FormPhoto";
+import { FormSeats } from "../components/form/FormSeats";
 import { FormText } from "../components/form/FormText";
 import { vehicleForm } from "../components/form/schemas";
 import { SubmitButton } from "../components/form/SubmitButton";
@@ -17,7 +18,6 @@ import { Banner } from "../ui/Banner";
 import { Labelled } from "../ui/Labelled";
 import { Page } from "../ui/Page";
 import { Segments } from "../ui/Segments";
-import { Stepper } from "../ui/Stepper";
 import { VEHICLE_NAMES } from "../wording/orders";
 
 const TYPES = vehicleTypeSchema.options.map((value) => ({ value, label: VEHICLE_NAMES[value] }));
@@ -77,20 +77,7 @@ export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
       <FormPhoto control={control} name="photoUrl" draft="vehicle" label="Vehicle photo" />
       <FormText control={control} name="plate" kind="plate" label="Plate (optional)" />
       <FormText control={control} name="colour" kind="word" label="Colour (optional)" />
-      <Controller
-        control={control}
-        name="seats"
-        render={({ field }) => (
-          <Stepper
-            label="Seats"
-            help="Not counting yours"
-            min={1}
-            max={LIMITS.seats}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormSeats control={control} name="seats" label="Seats" help="Not counting yours" />
       <FormText
         control={control}
         name="capacityKg"
