@@ -4,7 +4,18 @@ import { selectActiveOrder, selectShownOrder } from "../../src/state/selectors";
 import { tripEdited } from "../../src/state/slices/drafts";
 import { orderClosed } from "../../src/state/slices/trips";
 import { phoneOf } from "../support/phone";
-import { makeCustomer, makeJob, pass, PLACES, RIDE, server, settle, skip } from "../support/world";
+import {
+  driveTo,
+  makeCustomer,
+  makeJob,
+  makeProvider,
+  pass,
+  PLACES,
+  RIDE,
+  server,
+  settle,
+  skip,
+} from "../support/world";
 
 const SOFA = {
   ...RIDE,
@@ -59,6 +70,17 @@ describe("a lost reply to Place order", () => {
     await phone.run(placeOrder(RIDE));
     expect(await statuses()).toEqual(["open", "expired"]);
     expect(selectActiveOrder(phone.state()).status).toBe("open");
+  });
+
+  test("gives no second order when the first has been driven unseen", async () => {
+    const { phone, statuses } = await customerAtHome();
+    await placeUnheard(phone, RIDE);
+    const provider = await makeProvider(server);
+    await driveTo(provider, (await provider.list())[0].id, "completed");
+    phone.link.next("placeOrder");
+    await phone.run(placeOrder(RIDE));
+    expect(await statuses()).toEqual(["completed"]);
+    expect(selectShownOrder(phone.state()).status).toBe("completed");
   });
 });
 

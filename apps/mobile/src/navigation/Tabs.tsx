@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { History } from "../screens/History";
 import { Profile } from "../screens/Profile";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
-import { selectActiveOrder, selectJob } from "../state/selectors";
+import { selectShownOrder, selectJob } from "../state/selectors";
 import { vehicleWantedSet } from "../state/slices/session";
 import { colors, fonts } from "../theme";
 import { Glyph } from "../ui/Glyph";
@@ -39,7 +39,7 @@ export function Tabs(props: ScreenProps<"Tabs">) {
     props,
   );
   useOpenOnStart(
-    useAppSelector((state) => selectActiveOrder(state)?.id),
+    useAppSelector((state) => selectShownOrder(state)?.id),
     props,
   );
 

@@ -3,7 +3,7 @@ import { api, UNTRACKED } from "../api";
 import { isPassing, toFailure } from "../failures";
 import { selectActiveOrder, selectJob, selectOffline } from "../selectors";
 import { attemptSet } from "../slices/drafts";
-import { orderClosed, stepTapped } from "../slices/trips";
+import { awaitsRating, orderClosed, stepTapped } from "../slices/trips";
 import type { AppThunk } from "../store";
 import { announce } from "./account";
 import { uploadPhoto } from "./photos";
@@ -44,8 +44,9 @@ export const placeOrder =
     const { data, error } = await dispatch(api.endpoints.placeOrder.initiate(call, UNTRACKED));
     const failure = error && toFailure(error);
     if (!failure || !isPassing(failure)) dispatch(attemptSet(null));
-    // The earlier try got through after all, and its order has ended unseen.
-    if (data && !isActive(data.status) && call === earlier?.call)
+    // The earlier try got through after all, and came to nothing or is long past. A trip that has just
+    // been driven is the one that was wanted, and must not be ordered twice.
+    if (data && !isActive(data.status) && !awaitsRating(data) && call === earlier?.call)
       return dispatch(placeOrder(order));
     if (!failure) return;
     if (isPassing(failure) || failure.code === "active_order") void dispatch(askWhatHappened());

@@ -62,6 +62,7 @@ export const drafts = createSlice({
     },
     tripFinished(state) {
       state.trip = initialState.trip;
+      state.attempt = null;
       delete state.forms.order;
       delete state.forms.rating;
     },

@@ -89,7 +89,7 @@ export const trips = createSlice({
       const role = roleIn(order, userId, state.latest);
       if (!role) return;
       const held = state.latest[role];
-      if (held && isOutdated(order, held)) return;
+      if (held && isOutdated(order, held, role)) return;
       // Without addresses it is over, and its customer's data has been deleted.
       state.latest[role] = isRouted(order) ? keepUnchanged(held, order) : null;
 
@@ -99,9 +99,11 @@ export const trips = createSlice({
 });
 
 /** Answers can overtake each other on a bad connection. */
-function isOutdated(order: Order, held: Order): boolean {
+function isOutdated(order: Order, held: Order, role: Role): boolean {
+  // A customer's orders follow one another.
+  if (order.id !== held.id && role === "customer") return order.createdAt < held.createdAt;
   const revives = !isActive(held.status) && isActive(order.status);
-  // Another order that is active is believed whatever its time: its next poll settles the matter.
+  // Another job that is active is believed whatever its time: its next poll settles the matter.
   if (order.id !== held.id) return !revives && order.updatedAt < held.updatedAt;
   if (revives) return true;
   if (order.updatedAt !== held.updatedAt) return order.updatedAt < held.updatedAt;
