@@ -87,7 +87,7 @@ export class MatchIndex<T extends Candidate> {
     position: Point,
     query: OpenOrdersQuery,
   ) {
-    const isWanted = (order: T) => suits(order, vehicle, query) && isOffered(order);
+    const isWanted = (order: T) => suits(order, vehicle, query);
     const reachKm = straightLineKm(query, position) + LIMITS.matchRadiusKm;
     const farthestKm = Math.min(query.radiusKm, reachKm) + SLACK_KM;
     const searchKm = farthestKm < HALF_THE_GLOBE_KM ? farthestKm : Infinity;
@@ -96,7 +96,8 @@ export class MatchIndex<T extends Candidate> {
     function bestOf(tier: Tier<T>, room: number) {
       for (let count = room + SPARE; ; count *= 4) {
         const seen = tier.nearest(query, count, searchKm, isWanted);
-        const best = matchOrders(seen, vehicle, position, query).slice(0, room);
+        // Nearly all are on offer, so that is asked only of the few that the search has found.
+        const best = matchOrders(seen.filter(isOffered), vehicle, position, query).slice(0, room);
         const [cut, farthest] = [best[room - 1], seen[count - 1]];
         if (!farthest) return best;
         if (cut && cut.pickupDistanceKm + SLACK_KM < straightLineKm(query, farthest.pickup)) {
