@@ -14,6 +14,7 @@ export const buildServer = () =>
         entryPoints: {
           main: "apps/server/src/main.ts",
           cli: "apps/server/src/cli.ts",
+          packWorker: "apps/server/src/services/packWorker.js",
           placesWorker: "apps/server/src/geo/places/placesWorker.ts",
         },
         outdir,

@@ -5,9 +5,11 @@ import { JSON_BODY_KB, RECEIVE_REQUEST_MS } from "./limits";
 import { Refusal } from "./refusal";
 import { serveApi } from "./routes/api";
 import { serveDocs } from "./routes/docs";
+import { PACK_FROM_BYTES } from "./routes/http/answers";
 import { acceptJson } from "./routes/http/bodies";
 import { refuseConnection, sendRefusal } from "./routes/http/errors";
 import { addCommonHeaders, stampReply } from "./routes/http/headers";
+import { letNewcomersInFirst } from "./routes/http/newcomers";
 import { serveWeb } from "./routes/web";
 
 export interface AppOptions {
@@ -41,12 +43,12 @@ export async function buildApp(
   });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal("not_found"), request, reply));
+  letNewcomersInFirst(app);
   acceptJson(app);
   await addCommonHeaders(app, context.clock);
   await app.register(compress, {
     globalDecompression: false,
-    // About one packet, which holds a tracked order: packing that would cost more than it saves.
-    threshold: 1400,
+    threshold: PACK_FROM_BYTES,
     customTypes: /^text\/|json|javascript|svg|font\/[to]tf|vector-tile/,
   });
   await serveDocs(app);

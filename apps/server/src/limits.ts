@@ -48,3 +48,6 @@ export const RECEIVE_REQUEST_MS = 2 * MINUTE_MS;
 export const DATABASE_WAIT_MS = 5 * SECOND_MS;
 export const SMTP_WAIT_MS = 10 * SECOND_MS;
 export const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
+
+/** Room for a city's phones to reconnect at once, if the system allows as much. Node's own is 511. */
+export const WAITING_CONNECTIONS = 4096;

@@ -6,7 +6,7 @@ import { createContext } from "./actions/context";
 import { keepSweeping } from "./actions/sweep";
 import { buildApp } from "./app";
 import type { Geo, ProgressListener } from "./geo/types";
-import { SHUTDOWN_GRACE_MS } from "./limits";
+import { SHUTDOWN_GRACE_MS, WAITING_CONNECTIONS } from "./limits";
 import { systemClock } from "./services/clock";
 import { createLog, type Log } from "./services/log";
 import { createMailer } from "./services/mail";
@@ -52,7 +52,7 @@ async function openRegion(settings: Settings, onProgress: ProgressListener) {
 
 async function listen(app: FastifyInstance, { host, port, tls }: Settings) {
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
   } catch (cause) {
     const advice = `Can't listen on ${host}, port ${port}. Choose another PORT or HOST`;
     throw new Error(`${advice}. ${String(cause)}`, { cause });

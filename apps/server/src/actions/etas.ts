@@ -1,9 +1,15 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { progressOn, type Point, type Route } from "@ride-cargo/core";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import type { Roads } from "../geo/types";
 import type { Log } from "../services/log";
 
 const MAX_LEGS = 10_000;
+/** After a restart every job needs its route. A customer's own waits behind only this many. */
+const ASKED_AT_ONCE = 4;
+/** With more legs than this in the queue, an order is shown at once and its ETA comes later. */
+const WORTH_WAITING_FOR = 20;
 
 interface Estimate {
   leg: { route: Route; origin: Point } | null;
@@ -17,6 +23,7 @@ export function createEtas(roads: Roads, log: Log) {
   const latest = new LRUCache<string, { position: Point; estimate: Promise<Estimate> }>({
     max: MAX_LEGS,
   });
+  const inTurn = pLimit(ASKED_AT_ONCE);
 
   async function estimateFrom(position: Point, target: Point, before?: Promise<Estimate>) {
     const leg = (await before)?.leg;
@@ -24,7 +31,7 @@ export function createEtas(roads: Roads, log: Log) {
       const { detoured, etaMin } = progressOn(leg.route, leg.origin, position);
       if (!detoured) return { leg, etaMin };
     }
-    const route = await roads.route(position, target);
+    const route = await inTurn(() => roads.route(position, target));
     if (!route) return UNKNOWN;
     const { etaMin } = progressOn(route, position, position);
     return { leg: { route, origin: position }, etaMin };
@@ -41,6 +48,8 @@ export function createEtas(roads: Roads, log: Log) {
       entry = { position, estimate };
       latest.set(legId, entry);
     }
-    return (await entry.estimate).etaMin;
+    const { estimate } = entry;
+    const isSwamped = inTurn.pendingCount > WORTH_WAITING_FOR;
+    return (await (isSwamped ? Promise.race([estimate, nextTurn(UNKNOWN)]) : estimate)).etaMin;
   };
 }

@@ -5,16 +5,30 @@ import type { Context } from "./context";
 import type { Listing } from "./openList";
 import type { Caller } from "./sessions";
 
-const START = Buffer.from("[");
-const END = Buffer.from("]");
+/** Room for a distance half way round the globe, and the punctuation after it. */
+const TAIL_BYTES = "20015.11},".length;
 
 function toJson(matches: Match<Listing>[]) {
-  const parts: Uint8Array[] = [START];
-  for (const [index, { order, pickupDistanceKm }] of matches.entries()) {
-    const comma = index < matches.length - 1 ? "," : "";
-    parts.push(order.jsonHead, Buffer.from(`${roundKm(pickupDistanceKm)}}${comma}`, "latin1"));
+  const room = matches.reduce((sum, { order }) => sum + order.jsonHead.length + TAIL_BYTES, 2);
+  const json = Buffer.allocUnsafeSlow(room);
+  let end = json.write("[");
+  for (const { order, pickupDistanceKm } of matches) {
+    json.set(order.jsonHead, end);
+    end += order.jsonHead.length;
+    end += json.write(`${roundKm(pickupDistanceKm)}},`, end, "latin1");
   }
-  return Buffer.concat([...parts, END]);
+  // In place of the last comma.
+  if (matches.length > 0) end--;
+  return json.subarray(0, end + json.write("]", end));
+}
+
+function versionOf(matches: Match<Listing>[]) {
+  const numbers = new Float64Array(2 * matches.length);
+  matches.forEach(({ order, pickupDistanceKm }, index) => {
+    numbers[2 * index] = order.version;
+    numbers[2 * index + 1] = roundKm(pickupDistanceKm);
+  });
+  return numbers;
 }
 
 /** The provider's `OpenOrder`s as JSON, joined only when needed, from bytes that all readers share. */
@@ -28,8 +42,5 @@ export async function listOpenOrders(context: Context, caller: Caller, query: Op
   const isOffered = ({ dueAt, hiddenFrom }: Listing) =>
     dueAt > now && !hiddenFrom.includes(caller.id);
   const matches = listings.match(isOffered, caller.vehicle, sighting, query);
-  const version = matches
-    .map(({ order, pickupDistanceKm }) => `${order.version}${roundKm(pickupDistanceKm)}`)
-    .join();
-  return { version, json: () => toJson(matches) };
+  return { version: versionOf(matches), json: () => toJson(matches) };
 }

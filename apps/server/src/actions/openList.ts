@@ -12,7 +12,7 @@ export interface Listing extends Candidate {
   /** The order as JSON, up to where the reader's own distance goes. */
   jsonHead: Uint8Array;
   /** Changes whenever `jsonHead` does. */
-  version: string;
+  version: number;
 }
 
 // Unlike Buffer.from, it gives bytes that don't keep a whole pooled block alive.
@@ -34,7 +34,7 @@ function toListing(order: OrderRow): Listing | null {
     dueAt: order.dueAt,
     hiddenFrom: [order.customerId],
     jsonHead: utf8.encode(jsonHead),
-    version: digest(jsonHead),
+    version: Buffer.from(digest(jsonHead), "base64url").readUIntBE(0, 6),
   };
 }
 

@@ -13,8 +13,10 @@ export class Polled<T> {
   /** Ties the text to the type that it holds. */
   declare readonly holds: T;
 
-  /** `version` is any text that changes whenever the JSON does. */
-  constructor(readonly content: { version: string; json(): string | Buffer }) {}
+  /** `version` changes whenever the JSON does. Bytes from `json` share their memory with nothing. */
+  constructor(
+    readonly content: { version: string | Float64Array; json(): string | Buffer<ArrayBuffer> },
+  ) {}
 
   static of<T>(result: T) {
     const json = JSON.stringify(result);

@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomInt } from "node:crypto";
+import { hash, randomBytes, randomInt, type BinaryLike } from "node:crypto";
 import { LIMITS } from "@ride-cargo/core";
 
 const randomText = (bytes: number) => randomBytes(bytes).toString("base64url");
@@ -11,4 +11,4 @@ export const newPhotoName = () => `${randomText(18)}.jpg`;
 export const newResetCode = () =>
   Array.from({ length: LIMITS.resetCodeDigits }, () => randomInt(10)).join("");
 
-export const digest = (content: string | Buffer) => hash("sha256", content, "base64url");
+export const digest = (content: BinaryLike) => hash("sha256", content, "base64url");

@@ -1,6 +1,7 @@
-import { constants } from "node:zlib";
+import { negotiate } from "@fastify/accept-negotiator";
 import type { Endpoint, EndpointName } from "@ride-cargo/core";
 import type { FastifyReply } from "fastify";
+import { gzip } from "../../services/packing";
 import { digest } from "../../services/secrets";
 import { Polled, Repeated } from "../handlers";
 
@@ -9,28 +10,27 @@ const CACHING: Partial<Record<EndpointName, string>> = {
   photo: "private, max-age=86400",
 };
 
-/**
- * Packing open lists is a busy server's largest cost. These levels take under half the time of the
- * usual ones for a tenth more bytes, and a stream for each list would cost more than the packing.
- */
-const QUICK_PACKING = {
-  syncThreshold: 64 * 1024,
-  zlibOptions: { level: 3 },
-  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
-};
+/** About one packet, which holds a tracked order: packing that would cost more than it saves. */
+export const PACK_FROM_BYTES = 1400;
 
 /** A route's setting for the compression plugin. Undefined leaves it the usual one. */
-export function compressionOf(name: EndpointName, { response }: Endpoint) {
-  if (name === "openOrders") return QUICK_PACKING;
-  return response || name === "tile" ? undefined : false;
-}
+export const compressionOf = (name: EndpointName, { response }: Endpoint) =>
+  response || name === "tile" ? undefined : false;
 
-function sendPolled(reply: FastifyReply, { content }: Polled<unknown>) {
+async function sendPolled(reply: FastifyReply, { content }: Polled<unknown>) {
+  const { "if-none-match": known, "accept-encoding": accepted = "" } = reply.request.headers;
   const tag = `"${digest(content.version).slice(0, 22)}"`;
   // Weak, because the bytes differ with compression.
   void reply.header("etag", `W/${tag}`);
-  if (reply.request.headers["if-none-match"]?.includes(tag)) return reply.code(304).send();
-  return reply.type("application/json; charset=utf-8").send(content.json());
+  if (known?.includes(tag)) return reply.code(304).send();
+
+  const json = content.json();
+  void reply.type("application/json; charset=utf-8");
+  const isLong = typeof json !== "string" && json.length >= PACK_FROM_BYTES;
+  if (!isLong || !negotiate(accepted, ["gzip"])) return reply.send(json);
+  // No cache may store it, so it needs no Vary.
+  const packed = await gzip(json);
+  return reply.header("content-encoding", "gzip").send(packed);
 }
 
 export function sendAnswer(
