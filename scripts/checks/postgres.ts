@@ -34,9 +34,12 @@ async function freePort() {
 
 /**
  * Gives `work` the address in TEST_DATABASE_URL, or else that of a throw-away cluster, or nothing
- * on a machine without PostgreSQL.
+ * on a machine without PostgreSQL. The cluster syncs commits to disk only if `durable`.
  */
-export async function withPostgres<Result>(work: (url?: string) => Promise<Result>) {
+export async function withPostgres<Result>(
+  work: (url?: string) => Promise<Result>,
+  { durable = false } = {},
+) {
   if (process.env.TEST_DATABASE_URL) return work(process.env.TEST_DATABASE_URL);
   const programs = await findPrograms();
   if (!programs) return work();
@@ -54,7 +57,11 @@ export async function withPostgres<Result>(work: (url?: string) => Promise<Resul
     });
 
     const address = ["-h", "127.0.0.1", "-p", await freePort()];
-    const settings = ["--unix_socket_directories=", "--fsync=off", "--log_min_messages=panic"];
+    const settings = [
+      "--unix_socket_directories=",
+      `--fsync=${durable}`,
+      "--log_min_messages=panic",
+    ];
     const cluster = start(join(programs, "postgres"), [...address, ...settings], options);
     try {
       while ((await start(join(programs, "pg_isready"), [...address, "-q"]).ended) !== 0) {
