@@ -5,6 +5,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // The app has one theme; "media" would make NativeWind throw when Expo pins it to light.
   darkMode: "class",
+  // Otherwise a browser computes some 50 custom properties for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { transparent: "transparent", ...colors },
     fontFamily: fonts,
