@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { hintDismissed } from "../state/slices/phone";
 import { Banner } from "../ui/Banner";
 import { LightbulbIcon } from "../ui/icons";
 import { HINTS, type HintId } from "../wording/hints";
 
-export function Hint({ id }: { id: HintId }) {
+export const Hint = memo(function Hint({ id }: { id: HintId }) {
   const dispatch = useAppDispatch();
   const dismissed = useAppSelector((state) => state.phone.dismissedHints[id]);
   if (dismissed) return null;
@@ -18,4 +19,4 @@ export function Hint({ id }: { id: HintId }) {
       testID={`hint-${id}`}
     />
   );
-}
+});

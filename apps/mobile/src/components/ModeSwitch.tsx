@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { modeChosen } from "../state/slices/session";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
@@ -11,7 +12,7 @@ const MODES = [
 ] as const;
 
 /** Only for accounts with an active vehicle. */
-export function ModeSwitch({ overMap }: { overMap?: boolean }) {
+export const ModeSwitch = memo(function ModeSwitch({ overMap }: { overMap?: boolean }) {
   const dispatch = useAppDispatch();
   const mode = useAppSelector(selectMode);
   if (!useAppSelector(selectCanProvide)) return null;
@@ -25,4 +26,4 @@ export function ModeSwitch({ overMap }: { overMap?: boolean }) {
       />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { colors, type ColorName } from "../theme";
 import type { Icon } from "./icons";
@@ -10,10 +11,15 @@ interface Props {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Glyph({ icon: Shape, size = 20, color = "coal", filled }: Props) {
+export const Glyph = memo(function Glyph({
+  icon: Shape,
+  size = 20,
+  color = "coal",
+  filled,
+}: Props) {
   return (
     <View aria-hidden>
       <Shape size={size} color={colors[color]} fill={filled ? colors[color] : "none"} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import clsx from "clsx";
+import { memo } from "react";
 import { Text, type TextProps } from "react-native";
 import { colors, type ColorName } from "../theme";
 
@@ -30,7 +31,12 @@ interface Props extends Omit<TextProps, "style"> {
 }
 
 /** All text goes through here, because text without a font class isn't Inter. */
-export function Txt({ look = "body", color = "coal", className, ...props }: Props) {
+export const Txt = memo(function Txt({
+  look = "body",
+  color = "coal",
+  className,
+  ...props
+}: Props) {
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[look]}
@@ -40,4 +46,4 @@ export function Txt({ look = "body", color = "coal", className, ...props }: Prop
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 import type { TripEnd } from "../../state/slices/drafts";
 import { Glyph } from "../../ui/Glyph";
@@ -10,7 +11,13 @@ import { StopDot } from "../Stops";
 const PROMPTS = { pickup: "Choose a pickup", dropoff: "Choose a destination" } as const;
 
 /** From or To, as a row that opens the search. */
-export function StopField({ end, label }: { end: TripEnd; label: string | undefined }) {
+export const StopField = memo(function StopField({
+  end,
+  label,
+}: {
+  end: TripEnd;
+  label: string | undefined;
+}) {
   const navigation = useNavigation();
   return (
     <Pressable
@@ -32,4 +39,4 @@ export function StopField({ end, label }: { end: TripEnd; label: string | undefi
       <Glyph icon={SearchIcon} size={18} color="stone" />
     </Pressable>
   );
-}
+});

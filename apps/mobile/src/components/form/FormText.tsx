@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
 import { TextField, type TextFieldProps } from "../../ui/TextField";
 import { useSteady } from "../../ui/useSteady";
@@ -47,7 +47,7 @@ type Props<Typed extends FieldValues, Parsed> = FieldOf<Typed, Parsed> &
 
 const TYPING_PAUSE_MS = 700;
 
-export function FormText<Typed extends FieldValues, Parsed>({
+function Field<Typed extends FieldValues, Parsed>({
   control,
   name,
   kind,
@@ -78,3 +78,6 @@ export function FormText<Typed extends FieldValues, Parsed>({
     />
   );
 }
+
+// `memo` drops the type parameters.
+export const FormText = memo(Field) as typeof Field;

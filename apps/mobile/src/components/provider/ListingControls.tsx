@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { listingChosen } from "../../state/slices/duty";
@@ -15,7 +16,7 @@ const SORT_NAMES = { nearest: "Nearest", price: "Best paid" } as const;
 /** Below this, the sort's icon would push it onto a second row. */
 const ROOMY_WIDTH = 360;
 
-export function ListingControls() {
+export const ListingControls = memo(function ListingControls() {
   const dispatch = useAppDispatch();
   const kind = useAppSelector((state) => state.duty.kind);
   const sort = useAppSelector((state) => state.duty.sort);
@@ -42,4 +43,4 @@ export function ListingControls() {
       </Pressable>
     </View>
   );
-}
+});
