@@ -225,6 +225,25 @@ describe("a driver", () => {
     expect(renders()).toEqual(before);
   });
 
+  test("keeps the rows under a finger, and the map under an offer, until they are free", async () => {
+    await makeOrder(await makeCustomer(server));
+    await launchDriver();
+    await tap("Online", "switch");
+    const count = (testId) => screen.getAllByTestId(testId, { includeHiddenElements: true }).length;
+    const row = screen.getByTestId("open-order");
+    fireEvent(row, "touchStart");
+    await makeOrder(await makeCustomer(server));
+    await wait(RHYTHM.pollMs);
+    expect(count("open-order")).toBe(1);
+
+    fireEvent(row, "touchEnd");
+    fireEvent.press(row);
+    await wait(2 * SECOND_MS);
+    expect([count("open-order"), count("order-pin")]).toEqual([2, 1]);
+    await tap("Back");
+    expect(count("order-pin")).toBe(2);
+  });
+
   test("The location request never answers: going online fails with a reason", async () => {
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
     const { link } = await launchDriver();

@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { EditProfile } from "../screens/EditProfile";
 import { ForgotPassword } from "../screens/ForgotPassword";
 import { NewPassword } from "../screens/NewPassword";
@@ -17,10 +16,8 @@ import { Welcome } from "../screens/Welcome";
 import { useAppSelector } from "../state/hooks";
 import { selectSignedIn } from "../state/selectors";
 import { colors } from "../theme";
-import type { StackRoutes } from "./routes";
+import { Stack } from "./Stack";
 import { Tabs } from "./Tabs";
-
-const Stack = createNativeStackNavigator<StackRoutes>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
 

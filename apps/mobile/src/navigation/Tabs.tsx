@@ -14,6 +14,7 @@ import { Glyph } from "../ui/Glyph";
 import { HistoryIcon, HouseIcon, UserIcon, type Icon } from "../ui/icons";
 import { HomeTab } from "./HomeTab";
 import type { ScreenProps, TabRoutes } from "./routes";
+import { screenLayout } from "./Scene";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -52,6 +53,7 @@ export function Tabs(props: ScreenProps<"Tabs">) {
 
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

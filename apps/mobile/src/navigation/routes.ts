@@ -1,4 +1,4 @@
-import type { OpenOrder, Order, Place, Role } from "@ride-cargo/core";
+import type { OpenOrder, Order, OrderKind, Place, Role } from "@ride-cargo/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { TripEnd } from "../state/slices/drafts";
@@ -15,13 +15,21 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PlaceSearch: { end: TripEnd };
   PinPlace: { end: TripEnd };
-  OrderDetails: { pickup: Place; dropoff: Place };
+  OrderDetails: { kind: OrderKind; pickup: Place; dropoff: Place };
   OrderOffer: { offer: OpenOrder };
   OrderRecord: { order: Order; side: Role };
   EditProfile: undefined;
   VehicleData: undefined;
   PermissionExplainer: { thenGoOnline: boolean };
 };
+
+type Routes = StackRoutes & TabRoutes;
+
+export type Destination = {
+  [Name in keyof Routes]: { name: Name } & (undefined extends Routes[Name]
+    ? { params?: undefined }
+    : { params: Routes[Name] });
+}[keyof Routes];
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

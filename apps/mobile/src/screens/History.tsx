@@ -6,6 +6,7 @@ import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import { HistoryCard } from "../components/HistoryCard";
+import { OnceShown } from "../navigation/OnceShown";
 import { api } from "../state/api";
 import { isCallFailure } from "../state/failures";
 import { useAppSelector } from "../state/hooks";
@@ -29,9 +30,22 @@ const NOTHING_YET = {
 } as const;
 
 export function History() {
+  const [filter, setFilter] = useState<Role | "all">("all");
+  return (
+    <Page fixed testID="history-screen" title="History">
+      <View className="px-4 pb-3 pt-1">
+        <Segments label="Show" segments={FILTERS} value={filter} onChange={setFilter} />
+      </View>
+      <OnceShown meanwhile={<ListEnd loading />}>
+        <Trips filter={filter} />
+      </OnceShown>
+    </Page>
+  );
+}
+
+function Trips({ filter }: { filter: Role | "all" }) {
   const navigation = useNavigation();
   const myId = useAppSelector((state) => selectMe(state)?.id);
-  const [filter, setFilter] = useState<Role | "all">("all");
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     api.useHistoryInfiniteQuery(filter);
   const orders = useMemo(() => currentData?.pages.flatMap(({ items }) => items), [currentData]);
@@ -42,11 +56,12 @@ export function History() {
   );
 
   return (
-    <Page fixed testID="history-screen" title="History">
-      <View className="gap-3 px-4 pb-3 pt-1">
-        <Segments label="Show" segments={FILTERS} value={filter} onChange={setFilter} />
-        <FailureBanner failure={failure} onRetry={() => void refetch()} />
-      </View>
+    <>
+      {failure && (
+        <View className="px-4 pb-3">
+          <FailureBanner failure={failure} onRetry={() => void refetch()} />
+        </View>
+      )}
       <FlashList
         key={filter}
         tabIndex={0}
@@ -66,12 +81,14 @@ export function History() {
         ListEmptyComponent={
           orders && <Blank icon={HistoryIcon} title="No trips yet" text={NOTHING_YET[filter]} />
         }
-        ListFooterComponent={
-          <View className="h-12 justify-center">
-            {isFetching && <Spinner label="Loading trips" />}
-          </View>
-        }
+        ListFooterComponent={<ListEnd loading={isFetching} />}
       />
-    </Page>
+    </>
+  );
+}
+
+function ListEnd({ loading }: { loading: boolean }) {
+  return (
+    <View className="h-12 justify-center">{loading && <Spinner label="Loading trips" />}</View>
   );
 }

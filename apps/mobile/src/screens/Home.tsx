@@ -2,35 +2,37 @@
 import { sameSpotProblem } from "@ride-cargo/core";
 import { useNavigation } from "@react-navigation/native";
 import { JobReminder } from "../components/customer/JobReminder";
+import { KindChoice } from "../components/customer/KindChoice";
 import { StopField } from "../components/customer/StopField";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
-import { KIND_SEGMENTS } from "../components/kinds";
 import { LocationBanner } from "../components/LocationBanner";
 import { MapWithSheet } from "../components/map/MapWithSheet";
 import { ModeSwitch } from "../components/ModeSwitch";
-import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { useShown } from "../navigation/opening";
+import { Preload } from "../navigation/Preload";
+import { useAppSelector } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
-import { tripEdited } from "../state/slices/drafts";
 import { useNamedPoint } from "../state/useNamedPoint";
 import { useRoute } from "../state/useRoute";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { Segments } from "../ui/Segments";
 import { Txt } from "../ui/Txt";
 
 export function Home() {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { kind, pickup: chosenPickup, dropoff } = useAppSelector((state) => state.drafts.trip);
   const me = useAppSelector(selectPointInRegion);
-  const here = useNamedPoint(chosenPickup ? null : me);
+  // Out of sight in Drive mode, it tells the server nothing of where the user is.
+  const paused = !useShown();
+  const here = useNamedPoint(chosenPickup ? null : me, paused);
   const pickup = chosenPickup ?? here.place;
   const unnamed = !chosenPickup && here.naming && !here.named;
 
   const sameSpot = pickup && dropoff && sameSpotProblem(pickup, dropoff);
-  const { path, failure, retry } = useRoute(sameSpot ? null : pickup, dropoff);
+  const { path, failure, retry } = useRoute(sameSpot ? null : pickup, dropoff, paused);
   const ready = pickup && dropoff && !unnamed && !sameSpot && failure?.code !== "no_route";
+  const trip = ready ? { kind, pickup, dropoff } : null;
 
   return (
     <MapWithSheet
@@ -53,8 +55,8 @@ export function Home() {
       footer={
         <Button
           label="Continue"
-          disabled={!ready}
-          onPress={() => ready && navigation.navigate("OrderDetails", { pickup, dropoff })}
+          disabled={!trip}
+          onPress={() => trip && navigation.navigate("OrderDetails", trip)}
         />
       }
     >
@@ -64,13 +66,10 @@ export function Home() {
       <StopField end="dropoff" label={dropoff?.label} />
       {sameSpot && <Banner tint="bad" text={sameSpot} />}
       <FailureBanner failure={failure} onRetry={retry} />
-      <Segments
-        label="Kind of trip"
-        segments={KIND_SEGMENTS}
-        value={kind}
-        onChange={(next) => dispatch(tripEdited({ kind: next }))}
-      />
+      <KindChoice />
       <Hint id={!pickup ? "choose-pickup" : !dropoff ? "choose-dropoff" : "choose-kind"} />
+      <Preload name="PlaceSearch" params={{ end: "dropoff" }} />
+      {trip && !failure && <Preload name="OrderDetails" params={trip} />}
     </MapWithSheet>
   );
 }

@@ -1,6 +1,6 @@
 /** The load, the time and the price, then Place order. */
 import { describeOfferBounds } from "@ride-cargo/core";
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { FailureBanner } from "../components/FailureBanner";
 import { FormPhoto } from "../components/form/FormPhoto";
@@ -13,7 +13,8 @@ import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
 import { Stops } from "../components/Stops";
-import type { ScreenProps } from "../navigation/routes";
+import { useOnOpening } from "../navigation/opening";
+import type { ScreenProps, StackRoutes } from "../navigation/routes";
 import { placeOrder } from "../state/commands/orders";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectOffline, selectRegion, serverTime } from "../state/selectors";
@@ -22,13 +23,20 @@ import { Card, Rule } from "../ui/Card";
 import { Fact } from "../ui/Fact";
 import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
+import { useSteadyCallback } from "../ui/useSteadyCallback";
 import { tripLength } from "../wording/orders";
 import { money } from "../wording/quantities";
 
-export function OrderDetails({ navigation, route: { params } }: ScreenProps<"OrderDetails">) {
-  const { pickup, dropoff } = params;
+export function OrderDetails({ navigation, route }: ScreenProps<"OrderDetails">) {
+  // The form reads its draft as it mounts, so a preloaded one starts afresh if that has changed.
+  const draft = useOnOpening(({ drafts }) => JSON.stringify(drafts.forms.order));
+  return <OrderForm key={draft} {...route.params} onBack={useSteadyCallback(navigation.goBack)} />;
+}
+
+type Props = StackRoutes["OrderDetails"] & { onBack(): void };
+
+const OrderForm = memo(function OrderForm({ kind, pickup, dropoff, onBack }: Props) {
   const dispatch = useAppDispatch();
-  const kind = useAppSelector((state) => state.drafts.trip.kind);
   const currency = useAppSelector((state) => selectRegion(state)?.currency);
   const offline = useAppSelector(selectOffline);
   const { route, path, failure, retry } = useRoute(pickup, dropoff);
@@ -49,7 +57,7 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
     <Page
       testID="order-details-screen"
       title={kind === "cargo" ? "Your delivery" : "Your ride"}
-      onBack={navigation.goBack}
+      onBack={onBack}
       footer={<SubmitButton form={form} label="Place order" disabled={offline || !route} />}
     >
       <MapPreview
@@ -116,4 +124,4 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
       />
     </Page>
   );
-}
+});

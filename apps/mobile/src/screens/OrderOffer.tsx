@@ -1,10 +1,10 @@
 /** Everything about an open order, with the way to its pickup, and Accept. */
-import { useState } from "react";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
 import { OrderFacts } from "../components/OrderFacts";
 import { TimeLeftTile } from "../components/Timers";
+import { useOnOpening, useShown } from "../navigation/opening";
 import type { ScreenProps } from "../navigation/routes";
 import { useAppSelector } from "../state/hooks";
 import { selectOffline, selectPoint } from "../state/selectors";
@@ -25,10 +25,11 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
   const { pickup, dropoff, scheduledAt } = offer;
   const offline = useAppSelector(selectOffline);
   // Where the driver was on opening: a moving start would ask for a new route with every fix.
-  const [me] = useState(useAppSelector(selectPoint));
-  const approach = useRoute(me, pickup);
-  const trip = useRoute(pickup, dropoff);
-  const { expiresAt, gone, accept, busy, failure } = useOffer(offer);
+  const me = useOnOpening(selectPoint);
+  const shown = useShown();
+  const approach = useRoute(me, pickup, !shown);
+  const trip = useRoute(pickup, dropoff, !shown);
+  const { expiresAt, gone, accept, busy, failure } = useOffer(offer, shown);
 
   return (
     <Page

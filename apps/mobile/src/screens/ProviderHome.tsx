@@ -13,6 +13,8 @@ import { DutySwitch } from "../components/provider/DutySwitch";
 import { ListingControls } from "../components/provider/ListingControls";
 import { NoOrders } from "../components/provider/NoOrders";
 import { OpenOrderCard } from "../components/provider/OpenOrderCard";
+import { OnceShown } from "../navigation/OnceShown";
+import { Preload } from "../navigation/Preload";
 import { useAppSelector } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
 import { useHeldUnderFinger } from "../ui/useHeldUnderFinger";
@@ -28,11 +30,8 @@ export function ProviderHome() {
   const filtered = useAppSelector((state) => state.duty.kind !== "all");
   const choice = useAppSelector((state) => state.board.listing?.choice);
   const me = useAppSelector(selectPointInRegion);
-  const {
-    shown: orders,
-    touch,
-    scroll,
-  } = useHeldUnderFinger(useAppSelector((state) => state.board.listing?.orders));
+  const { unchanged, touch, scroll } = useHeldUnderFinger();
+  const orders = useAppSelector((state) => state.board.listing?.orders, unchanged);
 
   // A filter can be the reason for an empty list, so its controls stay in reach.
   const worthShowing = online && (Boolean(orders?.length) || filtered);
@@ -82,18 +81,22 @@ export function ProviderHome() {
     >
       {worthShowing && <ListingControls />}
       <View className="flex-1" {...touch}>
-        <FlashList
-          {...scroll}
-          ref={list}
-          tabIndex={0}
-          testID="open-orders"
-          data={orders}
-          keyExtractor={({ id }) => id}
-          renderItem={renderCard}
-          maintainVisibleContentPosition={FROM_THE_TOP}
-          ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
-        />
+        <OnceShown>
+          <FlashList
+            {...scroll}
+            ref={list}
+            tabIndex={0}
+            testID="open-orders"
+            data={orders}
+            keyExtractor={({ id }) => id}
+            renderItem={renderCard}
+            maintainVisibleContentPosition={FROM_THE_TOP}
+            ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
+          />
+        </OnceShown>
       </View>
+      {/* Any offer will do: changing its text is quicker than mounting the screen. */}
+      {orders?.[0] && <Preload name="OrderOffer" params={{ offer: orders[0] }} />}
     </MapWithSheet>
   );
 }

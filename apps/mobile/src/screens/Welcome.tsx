@@ -4,14 +4,18 @@ import { StatusBar } from "expo-status-bar";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { WelcomeArt } from "../components/WelcomeArt";
+import { Preload } from "../navigation/Preload";
 import type { ScreenProps } from "../navigation/routes";
 import { BrandMark } from "../ui/BrandMark";
 import { Button } from "../ui/Button";
 import { Txt } from "../ui/Txt";
 
+function LightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 export function Welcome({ navigation }: ScreenProps<"Welcome">) {
   const insets = useSafeAreaInsets();
-  const focused = useIsFocused();
   return (
     <ScrollView
       testID="welcome-screen"
@@ -19,7 +23,7 @@ export function Welcome({ navigation }: ScreenProps<"Welcome">) {
       contentContainerClassName="grow"
       bounces={false}
     >
-      {focused && insets.top > 0 && <StatusBar style="light" />}
+      {insets.top > 0 && <LightStatusBar />}
       <View className="min-h-32 flex-1">
         <View className="absolute inset-0">
           <WelcomeArt />
@@ -42,6 +46,8 @@ export function Welcome({ navigation }: ScreenProps<"Welcome">) {
         <Button label="Register" onPress={() => navigation.navigate("RegistrationChoice")} />
         <Button kind="onDark" label="Sign in" onPress={() => navigation.navigate("SignIn")} />
       </View>
+      <Preload name="RegistrationChoice" />
+      <Preload name="SignIn" />
     </ScrollView>
   );
 }

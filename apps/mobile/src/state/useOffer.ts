@@ -14,7 +14,7 @@ const whyGone = (failure: unknown) =>
   isCallFailure(failure) && FINAL_CODES.includes(failure.code) ? failure.message : null;
 
 /** Watches an open order while its offer is on screen, and accepts it. */
-export function useOffer(offer: OpenOrder) {
+export function useOffer(offer: OpenOrder, shown: boolean) {
   const dispatch = useAppDispatch();
   const [gone, setGone] = useState<string | null>(null);
   const { data, error, isFetching } = api.useOrderQuery(
@@ -23,7 +23,7 @@ export function useOffer(offer: OpenOrder) {
       pollingInterval: RHYTHM.pollMs,
       skipPollingIfUnfocused: true,
       refetchOnMountOrArgChange: true,
-      skip: gone !== null,
+      skip: !shown || gone !== null,
     },
   );
   const { run: accept, busy, failure } = useTask(() => dispatch(acceptOrder(offer.id)));

@@ -48,7 +48,7 @@ const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => se
 function fit(map: MapLibre.Map, frame: Bounds, covered: Covered, duration: number) {
   // The canvas trails a resized container by a frame, and is fitted again when it catches up.
   const room = map.getCanvas().clientHeight - covered.top - covered.bottom;
-  // A screen under another has no height, and a raised sheet may leave no room.
+  // A raised sheet may leave no room.
   if (room <= 0) return;
   const margin = Math.min(FRAME_MARGIN, room / 4);
   const padding = {
@@ -77,6 +77,8 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
       style: roadStyle(`${serverAddress()}/tiles/{z}/{x}/{y}`),
       bounds: corners(start),
       attributionControl: false,
+      // It would measure the map after every tap, wherever on the page that lands.
+      boxZoom: false,
       dragRotate: false,
       touchPitch: false,
       maxZoom: 18,
@@ -85,10 +87,10 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
     map.touchZoomRotate.disableRotation();
     reframe(map);
     map.on("style.load", () => setLoaded({ library, map }));
-    // A screen under another has no size, and following it there and back would redraw the map twice.
     const sizes = new ResizeObserver(() => {
       const { clientWidth, clientHeight } = element;
       const canvas = map.getCanvas();
+      // Taken off the page, and about to be removed.
       if (clientHeight === 0) return;
       if (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight) map.resize();
       reframe(map);
@@ -115,8 +117,8 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
         reportFault(error);
         setFailed(true);
       });
-    // After the markers and lines have taken themselves off it.
-    return () => queueMicrotask(() => map?.remove());
+    // Once the next screen shows, by when the markers and lines have taken themselves off it.
+    return () => void afterPaint().then(() => map?.remove());
   }, []);
 
   useEffect(() => {
@@ -191,7 +193,10 @@ export function MapLine({ path, color }: LineProps) {
       layout: { "line-cap": "round", "line-join": "round" },
       paint: { "line-color": color, "line-width": LINE_WIDTH },
     });
-    return () => void map.removeLayer(id).removeSource(id);
+    return () => {
+      // A map that has left the page would be drawn once more.
+      if (map.getContainer().isConnected) map.removeLayer(id).removeSource(id);
+    };
   }, [map, id, color]);
 
   useEffect(() => {

@@ -52,34 +52,29 @@ export function MapWithSheet({ map, above, head, children, footer, fitted, list,
   const covered = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   return (
-    // A screen under another measures 0 in a browser; its sizes are kept for its return.
     <View
       testID={testID}
       className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height)}
     >
       <TripMap {...map} covered={covered} />
       <View
         className="absolute inset-x-0 top-0 items-center gap-2 px-4 pb-2"
         style={{ paddingTop: insets.top + 12, pointerEvents: "box-none" }}
-        onLayout={({ nativeEvent: { layout } }) => layout.height && setTop(layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => setTop(layout.height)}
       >
         {above}
       </View>
-      {height > 0 && (
-        <Sheet
-          head={head}
-          rests={rests}
-          rest={rest}
-          onRest={onRest}
-          onHeadHeight={(measured) => measured && setHeadHeight(measured)}
-        >
+      {/* Only a raised sheet has to wait for the screen's height. */}
+      {(height > 0 || rest === PEEK) && (
+        <Sheet head={head} rests={rests} rest={rest} onRest={onRest} onHeadHeight={setHeadHeight}>
           {list ? (
             children
           ) : (
             <ScrollView
               tabIndex={0}
               contentContainerClassName="gap-3 px-4 pb-3"
+              // A lowered sheet's body measures 0; its sizes are kept for its return.
               onContentSizeChange={(_, measured) => measured && setContentHeight(measured)}
             >
               {children}

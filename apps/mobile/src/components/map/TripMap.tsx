@@ -1,7 +1,8 @@
 /** The app's one map. It keeps `focus` in view until the user pans, and again after Recentre. */
 import type { Bounds, OpenOrder, Point } from "@ride-cargo/core";
-import { memo, useMemo, useState } from "react";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useInFront } from "../../navigation/opening";
 import { useAppSelector } from "../../state/hooks";
 import { selectRegion } from "../../state/selectors";
 import { colors } from "../../theme";
@@ -35,19 +36,26 @@ export interface TripMapProps {
 
 const UNCOVERED: Covered = { top: 0, bottom: 0 };
 
-export function TripMap({ focus, ...props }: TripMapProps) {
+/** The slowest part of any screen, so it follows a step behind the rest, and only while in front. */
+export function TripMap(props: TripMapProps) {
+  const inFront = useInFront();
+  const [lastInFront, setLastInFront] = useState(inFront ? props : null);
+  if (inFront && lastInFront !== props) setLastInFront(props);
+  const shown = useDeferredValue(lastInFront, null);
+  return (
+    <View className="flex-1 overflow-hidden bg-mist">{shown && <FocusedMap {...shown} />}</View>
+  );
+}
+
+const FocusedMap = memo(function FocusedMap({ focus, ...props }: TripMapProps) {
   const region = useAppSelector(selectRegion);
   // By value, so that a new array of the same points neither renders nor moves the map.
   const written = JSON.stringify(
     boundsAround(focus.filter((point) => point != null)) ?? region?.bounds ?? null,
   );
   const frame = useMemo(() => JSON.parse(written) as Bounds | null, [written]);
-  return (
-    <View className="flex-1 overflow-hidden bg-mist">
-      {frame && <FramedMap frame={frame} {...props} />}
-    </View>
-  );
-}
+  return frame && <FramedMap frame={frame} {...props} />;
+});
 
 const FramedMap = memo(function FramedMap(props: Omit<TripMapProps, "focus"> & { frame: Bounds }) {
   const {

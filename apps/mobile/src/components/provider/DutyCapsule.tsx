@@ -1,7 +1,9 @@
 import { MINUTE_MS } from "@ride-cargo/core";
 import clsx from "clsx";
 import dayjs from "dayjs";
+import { memo } from "react";
 import { View } from "react-native";
+import { useShown } from "../../navigation/opening";
 import { api } from "../../state/api";
 import { useNow } from "../../state/hooks";
 import { floating } from "../../theme";
@@ -9,11 +11,12 @@ import { Txt } from "../../ui/Txt";
 import { counted, money } from "../../wording/quantities";
 
 /** Online or not, and today's jobs and takings. */
-export function DutyCapsule({ online }: { online: boolean }) {
+export const DutyCapsule = memo(function DutyCapsule({ online }: { online: boolean }) {
   const since = dayjs(useNow(MINUTE_MS)).startOf("day").toISOString();
+  const shown = useShown();
   const { currentData: today } = api.useTakingsQuery(
     { query: { since } },
-    { refetchOnMountOrArgChange: true },
+    { refetchOnMountOrArgChange: true, skip: !shown },
   );
   return (
     <View
@@ -38,4 +41,4 @@ export function DutyCapsule({ online }: { online: boolean }) {
       )}
     </View>
   );
-}
+});
