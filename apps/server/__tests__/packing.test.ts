@@ -1,5 +1,6 @@
 import { brotliDecompressSync, gunzipSync } from "node:zlib";
 import { expect, test } from "vitest";
+import { gzip } from "../src/services/packing";
 import { makeCustomer, makeOrder, makeProvider } from "./support/makers";
 import { useStandIn } from "./support/useStandIn";
 
@@ -48,4 +49,9 @@ test("lists packed together each reach their own caller, from as far as the glob
   const plain = await ask("identity");
   expect(plain[0][0].pickupDistanceKm).toBeGreaterThan(19_900);
   expect(await ask("gzip")).toEqual(plain);
+});
+
+test("a body that ends the thread is an error, and the next gets a new thread", async () => {
+  await expect(gzip({ buffer: new ArrayBuffer(1) })).rejects.toThrow('The "buffer" argument');
+  expect(String(gunzipSync(await gzip(new TextEncoder().encode("Again"))))).toBe("Again");
 });

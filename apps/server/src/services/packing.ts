@@ -1,32 +1,36 @@
 /**
  * Gzip on a thread of its own, as packing open lists is a busy server's largest cost. Node's
- * asynchronous gzip costs the event loop more, and would queue behind routes and photos.
+ * asynchronous gzip costs the event loop twice as much, and would queue behind routes and photos.
  */
-import DataLoader from "dataloader";
-import { Piscina } from "piscina";
+import { Worker } from "node:worker_threads";
 
-const BODIES_IN_A_MESSAGE = 16;
+type Gzip = (body: Uint8Array<ArrayBuffer>) => Promise<Uint8Array>;
 
-// The thread starts with the first body, and doesn't keep the process alive.
-const pool = new Piscina<Uint8Array[], Uint8Array[]>({
-  filename: new URL("packWorker.js", import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: Infinity,
-  // Queued on the thread, so that it needn't wait for a busy event loop to hand it the next.
-  concurrentTasksPerWorker: 1000,
-  // Otherwise its event loop never turns, and what zlib leaves to be freed there piles up.
-  atomics: "disabled",
-  recordTiming: false,
-  resourceLimits: { maxYoungGenerationSizeMb: 2 },
-});
-// Only a failure between calls arrives here. The next body starts a new thread.
-pool.on("error", (error: Error) => process.emitWarning(error));
+let packOnThread: Gzip | null = null;
 
-const batches = new DataLoader<Uint8Array<ArrayBuffer>, Uint8Array>(
-  (bodies) => pool.run([...bodies], { transferList: bodies.map(({ buffer }) => buffer) }),
-  { cache: false, maxBatchSize: BODIES_IN_A_MESSAGE },
-);
+function startThread(): Gzip {
+  // The thread answers in the order that it was asked.
+  const waiting: { resolve(packed: Uint8Array): void; reject(error: Error): void }[] = [];
+  const thread = new Worker(new URL("packWorker.js", import.meta.url), {
+    resourceLimits: { maxYoungGenerationSizeMb: 2 },
+  });
+  thread.on("message", (packed: Uint8Array) => {
+    waiting.shift()?.resolve(packed);
+    if (waiting.length === 0) thread.unref();
+  });
+  thread.on("error", (error: Error) => {
+    packOnThread = null;
+    for (const { reject } of waiting.splice(0)) reject(error);
+  });
+  return (body) =>
+    new Promise((resolve, reject) => {
+      thread.postMessage(body, [body.buffer]);
+      if (waiting.push({ resolve, reject }) === 1) thread.ref();
+    });
+}
 
 /** Takes the memory under `body` with it, so nothing else may share that. */
-export const gzip = (body: Uint8Array<ArrayBuffer>) => batches.load(body);
+export const gzip: Gzip = async (body) => (packOnThread ??= startThread())(body);
+
+/** Starts the thread ahead of the first list, when the process may have no files left to open. */
+export const startPacking = () => gzip(new Uint8Array());
