@@ -9,6 +9,12 @@ import { useStandIn } from "./support/useStandIn";
 
 const server = useStandIn();
 
+async function dial() {
+  const phone = connect(server.app.server.address().port, "127.0.0.1");
+  await once(phone, "connect");
+  return phone;
+}
+
 test("phones that connect together are let in before the first is served, a hundred at a time", async () => {
   let accepted = 0;
   server.app.server.on("connection", () => accepted++);
@@ -20,9 +26,9 @@ test("phones that connect together are let in before the first is served, a hund
 
   const replies = await Promise.all(
     Array.from({ length: 120 }, async () => {
-      const phone = connect(server.app.server.address().port, "127.0.0.1");
-      await once(phone, "connect");
-      phone.write("GET /region HTTP/1.1\r\nhost: localhost\r\nconnection: close\r\n\r\n");
+      const phone = await dial();
+      // Closing its sending side, as a probe does, must not cost it the reply.
+      phone.end("GET /region HTTP/1.1\r\nhost: localhost\r\n\r\n");
       return (await text(phone)).split("\r\n")[0];
     }),
   );
@@ -31,20 +37,44 @@ test("phones that connect together are let in before the first is served, a hund
   expect(acceptedWhenServed[0]).toBeLessThan(120);
 });
 
-test("with every job's route to find, polls don't wait for it and the router keeps room", async () => {
+test("a guest who hangs up while waiting is no fault of the server's", async () => {
+  const tile = vi.spyOn(server.geo, "tile");
+  const phones = await Promise.all(Array.from({ length: 20 }, dial));
+  for (const phone of phones) {
+    phone.write("GET /tiles/14/8736/4958 HTTP/1.1\r\nhost: localhost\r\n\r\n");
+    phone.resetAndDestroy();
+  }
+  await vi.waitFor(() => expect(tile.mock.calls.length + server.logged.length).toBeGreaterThan(0));
+  expect(server.logged).toEqual([]);
+});
+
+/** Thirty jobs are polled while the router holds its answers back. */
+async function swampTheRouter() {
   let release;
   const released = new Promise((resolve) => (release = resolve));
   const route = vi.fn((from, to) => released.then(() => server.geo.route(from, to)));
-  const etaOf = createEtas({ route }, server.context.log);
-  const poll = (job) => etaOf(`leg ${job}`, PLACES.harbour, PLACES.station);
+  const etas = createEtas({ route }, server.context.log);
+  const poll = (job, from = PLACES.harbour) => etas.minutesLeft(`${job}`, from, PLACES.station);
+  const [first] = Array.from({ length: 30 }, (_, job) => poll(job));
+  await vi.waitFor(() => expect(route).toHaveBeenCalledTimes(4));
+  return { etas, route, poll, first, release };
+}
 
-  const early = Array.from({ length: 30 }, (_, job) => poll(job));
-  await vi.waitFor(() => expect(route).toHaveBeenCalled());
-  expect(await poll(30)).toBeNull();
-  expect(route).toHaveBeenCalledTimes(4);
-
+test("polls don't wait behind every job's route, which is found once, from the newest position", async () => {
+  const { route, poll, first, release } = await swampTheRouter();
+  for (const from of [PLACES.harbour, PLACES.farm, PLACES.market]) {
+    expect(await poll(30, from)).toBeNull();
+  }
   release();
-  expect(await early[0]).toBe(6);
-  await vi.waitFor(async () => expect(await poll(30)).toBe(6));
+  expect(await first).toBe(6);
+  await vi.waitFor(async () => expect(await poll(30, PLACES.market)).toBe(2));
   expect(route).toHaveBeenCalledTimes(31);
+});
+
+test("routes that are still queued at shutdown are never asked for", async () => {
+  const { etas, route, poll, release } = await swampTheRouter();
+  etas.dropQueued();
+  release();
+  expect(await poll(30)).toBe(6);
+  expect(route).toHaveBeenCalledTimes(5);
 });

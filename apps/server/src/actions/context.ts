@@ -25,7 +25,7 @@ export interface Parts {
 export const createContext = (parts: Parts) => ({
   ...parts,
   background: createBackground(parts.log),
-  etaOf: createEtas(parts.geo, parts.log),
+  etas: createEtas(parts.geo, parts.log),
   openListAt: createOpenList(parts.db),
   scrubFiles: createScrubber(parts.db),
   writePresence: createPresenceWriter(parts.db),

@@ -16,7 +16,7 @@ export async function trackedView(context: Context, order: OrderDetails): Promis
   const end = legTarget(status);
   const target = end && !stale ? view[end] : null;
   const legId = `${order.id} ${order.providerId} ${end}`;
-  const etaMin = target && (await context.etaOf(legId, { lat, lng }, target));
+  const etaMin = target && (await context.etas.minutesLeft(legId, { lat, lng }, target));
   view.tracking = { lat, lng, updatedAt: toTimestamp(recordedAt), stale, etaMin };
   return view;
 }

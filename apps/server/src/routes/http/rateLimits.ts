@@ -42,13 +42,16 @@ export const enableRateLimits = (app: FastifyInstance, clock: Clock) =>
     },
   });
 
+/** A client that has already hung up has no address left to read. */
+const addressOf = ({ ip }: FastifyRequest) => (ip ? normalizeIP(ip) : "gone");
+
 /** A route's setting for the plugin, whose hook runs after the route's own has found the caller. */
 export function rateOf(name: EndpointName) {
   const rate = RATES[name];
   if (!rate) return false;
   const userOf = (request: FastifyRequest) => (rate.user ? request.caller?.id : undefined);
   return {
-    keyGenerator: (request: FastifyRequest) => userOf(request) ?? normalizeIP(request.ip),
+    keyGenerator: (request: FastifyRequest) => userOf(request) ?? addressOf(request),
     max: (request: FastifyRequest) => (userOf(request) ? rate.user : rate.address) ?? 0,
   };
 }
