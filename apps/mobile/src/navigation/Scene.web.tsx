@@ -30,8 +30,8 @@ function Layer({ inSight, opened, children }: Props) {
       ref={box}
       aria-hidden={!inSight}
       // The tabs turn pointer events off above it, which would restyle all that inherits them.
-      className="pointer-events-auto absolute inset-0 flex flex-col bg-paper contain-strict"
-      style={inSight ? undefined : { contentVisibility: "hidden", zIndex: -1 }}
+      className="pointer-events-auto absolute inset-0 flex flex-col bg-paper"
+      style={{ contain: "strict", ...(!inSight && { contentVisibility: "hidden", zIndex: -1 }) }}
     >
       <OpenedContext value={opened}>
         <ShownContext value={shown}>{opened ? children : prepared}</ShownContext>
