@@ -21,6 +21,8 @@ import { useHeldUnderFinger } from "../ui/useHeldUnderFinger";
 
 /** More would zoom the map out until the nearest pins cover each other. */
 const PINS_KEPT_IN_VIEW = 5;
+/** The list's default on a phone. In a browser it is twice this. */
+const DRAW_DISTANCE = 250;
 // The list would otherwise scroll to keep its first row in place, hiding a new order above it.
 const FROM_THE_TOP = { disabled: true };
 
@@ -90,6 +92,7 @@ export function ProviderHome() {
             data={orders}
             keyExtractor={({ id }) => id}
             renderItem={renderCard}
+            drawDistance={DRAW_DISTANCE}
             maintainVisibleContentPosition={FROM_THE_TOP}
             ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
           />
