@@ -165,7 +165,7 @@ describe("a customer", () => {
 });
 
 describe("a driver", () => {
-  test("goes online and accepts; a double tap on Arrived gives arrived", async () => {
+  test("goes online and accepts; a double tap neither accepts nor takes two steps", async () => {
     const customer = await makeCustomer(server);
     const { id } = await makeOrder(customer);
     await launchDriver();
@@ -173,7 +173,10 @@ describe("a driver", () => {
     await tap("Online", "switch");
     fireEvent.press(screen.getByTestId("open-order"));
     await idle();
+    // The second half of a double tap on the row.
+    await tap("Accept");
     expectScreen("order-offer");
+    await wait(SECOND_MS);
     await tap("Accept");
     expectScreen("active-job");
 

@@ -3,11 +3,11 @@ import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
 import { OrderFacts } from "../components/OrderFacts";
+import { AcceptButton } from "../components/provider/AcceptButton";
 import { TimeLeftTile } from "../components/Timers";
 import { useOnOpening, useShown } from "../navigation/opening";
 import type { ScreenProps } from "../navigation/routes";
-import { useAppSelector } from "../state/hooks";
-import { selectOffline, selectPoint } from "../state/selectors";
+import { selectPoint } from "../state/selectors";
 import { useOffer } from "../state/useOffer";
 import { useRoute } from "../state/useRoute";
 import { Banner } from "../ui/Banner";
@@ -23,7 +23,6 @@ import { dayAndTime } from "../wording/times";
 export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
   const { offer } = route.params;
   const { pickup, dropoff, scheduledAt } = offer;
-  const offline = useAppSelector(selectOffline);
   // Where the driver was on opening: a moving start would ask for a new route with every fix.
   const me = useOnOpening(selectPoint);
   const shown = useShown();
@@ -43,7 +42,7 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
           ) : (
             <>
               <FailureBanner failure={failure} />
-              <Button label="Accept" busy={busy} disabled={offline} onPress={accept} />
+              <AcceptButton busy={busy} onPress={accept} />
             </>
           )}
           <Button kind="outline" label="Back" onPress={navigation.goBack} />
