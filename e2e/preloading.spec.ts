@@ -1,8 +1,11 @@
 /** Screens that are mounted out of sight keep to themselves, and open up to date. */
-import { RHYTHM } from "@ride-cargo/core";
+import { HOUR_MS, RHYTHM } from "@ride-cargo/core";
 import { expect, holdCalls, makeProvider, PLACES, test } from "./support";
 
-test("a prepared order form drops a price that was typed for another trip", async ({ scene }) => {
+test("a prepared order form drops another trip's price, and notices a time that has passed", async ({
+  scene,
+  time,
+}) => {
   const { phone } = await scene.customerAtHome();
   const prepared = (name: string) =>
     expect(phone.page.locator(`[aria-hidden=true] > [data-testid=${name}-screen]`)).toBeAttached();
@@ -20,6 +23,15 @@ test("a prepared order form drops a price that was typed for another trip", asyn
   await phone.tap("Continue");
   await expect(phone.field("Your price (EUR)")).toHaveValue("30.00");
   await expect(phone.field("Comment (optional)")).toHaveValue("North entrance");
+
+  await phone.fill({ "Weight (kg)": "20" });
+  await phone.choose("Schedule");
+  await expect(phone.button("Place order")).toBeEnabled();
+  await phone.tap("Go back");
+  await expect(phone.page.locator("[aria-hidden=true] input[value='20']")).toBeAttached();
+  await time.pass(2 * HOUR_MS);
+  await phone.tap("Continue");
+  await expect(phone.text("The pickup time is in the past")).toBeVisible();
 });
 
 test("Home looks up no position in Drive mode, and names no old one after it", async ({
@@ -32,10 +44,12 @@ test("Home looks up no position in Drive mode, and names no old one after it", a
     at: PLACES.harbour,
   });
   await expect(phone.id("pickup-field")).toContainText(PLACES.harbour.label);
+  await phone.choosePlace("dropoff", "airfield");
+  await expect(phone.page.getByTestId("suggested-price")).toBeAttached();
   await phone.startShift();
   const lookups: string[] = [];
   phone.page.on("request", (request) => {
-    if (request.url().includes("/places/reverse")) lookups.push(request.url());
+    if (/\/places\/reverse|\/route/.test(request.url())) lookups.push(request.url());
   });
   const release = await holdCalls(phone, /^\/places\/reverse$/);
   await phone.moveTo(PLACES.station);
@@ -44,6 +58,15 @@ test("Home looks up no position in Drive mode, and names no old one after it", a
   );
   await time.pass(RHYTHM.presenceMs);
   await reported;
+  // Returning to the tab asks again for whatever a screen is watching.
+  const refreshed = phone.page.waitForRequest(/\/me\/takings/);
+  await phone.page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+  await refreshed;
   expect(lookups).toEqual([]);
 
   await phone.choose("Order");
@@ -52,10 +75,17 @@ test("Home looks up no position in Drive mode, and names no old one after it", a
   await expect(phone.id("pickup-field")).toContainText(PLACES.station.label);
 });
 
-test("the list under an offer renders only the rows that fit", async ({ scene }) => {
+test("a covered list renders only the rows that fit, and one that has ended leaves no pins", async ({
+  scene,
+}) => {
   await Promise.all(Array.from({ length: 15 }, () => scene.openOrder()));
   const { phone } = await scene.driverOnline();
   await phone.press(phone.id("open-order").nth(1));
   await expect(phone.id("marker-pickup")).toBeVisible();
   expect(await phone.page.getByTestId("open-order").count()).toBeLessThan(15);
+
+  await phone.tap("Back");
+  await phone.choose("Order");
+  await expect(phone.page.getByTestId("order-pin")).toHaveCount(0);
+  await expect(phone.page.getByTestId("time-left")).toHaveCount(0);
 });

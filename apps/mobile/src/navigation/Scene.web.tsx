@@ -4,8 +4,20 @@
  * showing the screen would lay it out anew.
  */
 import { useIsFocused } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+} from "react";
 import { OpenedContext, ShownContext } from "./opening";
+
+// An older browser would let the keyboard reach a hidden Accept. Its own way restyles every element.
+const HIDDEN: CSSProperties = CSS.supports("content-visibility", "hidden")
+  ? { contentVisibility: "hidden" }
+  : { visibility: "hidden" };
 
 interface Props {
   inSight: boolean;
@@ -31,7 +43,7 @@ function Layer({ inSight, opened, children }: Props) {
       aria-hidden={!inSight}
       // The tabs turn pointer events off above it, which would restyle all that inherits them.
       className="pointer-events-auto absolute inset-0 flex flex-col bg-paper"
-      style={{ contain: "strict", ...(!inSight && { contentVisibility: "hidden", zIndex: -1 }) }}
+      style={{ contain: "strict", ...(!inSight && { ...HIDDEN, zIndex: -1 }) }}
     >
       <OpenedContext value={opened}>
         <ShownContext value={shown}>{opened ? children : prepared}</ShownContext>

@@ -13,7 +13,7 @@ import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
 import { Stops } from "../components/Stops";
-import { useOnOpening } from "../navigation/opening";
+import { useOnOpening, useShown } from "../navigation/opening";
 import type { ScreenProps, StackRoutes } from "../navigation/routes";
 import { placeOrder } from "../state/commands/orders";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
@@ -39,7 +39,8 @@ const OrderForm = memo(function OrderForm({ kind, pickup, dropoff, onBack }: Pro
   const dispatch = useAppDispatch();
   const currency = useAppSelector((state) => selectRegion(state)?.currency);
   const offline = useAppSelector(selectOffline);
-  const { route, path, failure, retry } = useRoute(pickup, dropoff);
+  // Being shown also renders the form again, which checks its pickup time against the present.
+  const { route, path, failure, retry } = useRoute(pickup, dropoff, !useShown());
 
   const trip = { kind, pickup, dropoff, route };
   const form = useDraftForm({

@@ -2,7 +2,7 @@
 import type { Bounds, OpenOrder, Point } from "@ride-cargo/core";
 import { memo, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
-import { useInFront } from "../../navigation/opening";
+import { useInFront, useOpened } from "../../navigation/opening";
 import { useAppSelector } from "../../state/hooks";
 import { selectRegion } from "../../state/selectors";
 import { colors } from "../../theme";
@@ -39,8 +39,11 @@ const UNCOVERED: Covered = { top: 0, bottom: 0 };
 /** The slowest part of any screen, so it follows a step behind the rest, and only while in front. */
 export function TripMap(props: TripMapProps) {
   const inFront = useInFront();
+  const opened = useOpened();
   const [lastInFront, setLastInFront] = useState(inFront ? props : null);
   if (inFront && lastInFront !== props) setLastInFront(props);
+  // Leaving Drive mode ends the list, and its pins must not greet the driver's return.
+  if (!opened && lastInFront?.offers) setLastInFront({ ...lastInFront, offers: undefined });
   const shown = useDeferredValue(lastInFront, null);
   return (
     <View className="flex-1 overflow-hidden bg-mist">{shown && <FocusedMap {...shown} />}</View>

@@ -10,14 +10,15 @@ import { floating } from "../../theme";
 import { Txt } from "../../ui/Txt";
 import { counted, money } from "../../wording/quantities";
 
+const { useQueryState, useQuerySubscription } = api.endpoints.takings;
+
 /** Online or not, and today's jobs and takings. */
 export const DutyCapsule = memo(function DutyCapsule({ online }: { online: boolean }) {
   const since = dayjs(useNow(MINUTE_MS)).startOf("day").toISOString();
-  const shown = useShown();
-  const { currentData: today } = api.useTakingsQuery(
-    { query: { since } },
-    { refetchOnMountOrArgChange: true, skip: !shown },
-  );
+  const call = { query: { since } };
+  // Known takings show at once, but asking the server waits until the screen does.
+  useQuerySubscription(call, { refetchOnMountOrArgChange: true, skip: !useShown() });
+  const { currentData: today } = useQueryState(call);
   return (
     <View
       testID="duty-capsule"
