@@ -41,8 +41,6 @@ export async function buildApp(
     },
     clientErrorHandler: refuseConnection,
   });
-  // Otherwise Node drops the reply to a client, such as a probe, that has closed its sending side.
-  Object.assign(app.server, { httpAllowHalfOpen: true });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal("not_found"), request, reply));
   letNewcomersInFirst(app);

@@ -1,4 +1,3 @@
-import { tuneHeap } from "./services/heap";
 import type { RunningServer } from "./server";
 
 function fail(error: unknown) {
@@ -10,7 +9,6 @@ const reportLostLog = (error: Error) => console.error(`Log lines are being lost.
 
 /** Runs a server as this process's job: prints its address or why it can't start, and heeds signals. */
 export async function runServer(start: () => Promise<RunningServer>) {
-  tuneHeap();
   // A log on a full disk, or one whose reader has gone, would otherwise end the process.
   process.stdout.once("error", reportLostLog).on("error", () => {});
   try {

@@ -1,4 +1,3 @@
-import { compileFunction } from "node:vm";
 import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
@@ -30,23 +29,19 @@ function reportingOutages<T>(work: () => T): T {
   }
 }
 
-type RowMaker = (values: unknown[]) => unknown;
-
-/** An object literal is made several times faster than an object that is filled in key by key. */
-function rowMaker(columns: Sqlite.ColumnDefinition[]) {
-  const fields = columns.map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
-  return compileFunction(`return { ${fields.join()} };`, ["values"]) as RowMaker;
-}
-
 /** Makes rows from bare values. better-sqlite3's own objects are slow both to make and to read. */
-function rowReader(statement: Sqlite.Statement<unknown[], unknown[]>): RowMaker {
-  let known: { width: number; toRow: RowMaker } | undefined;
-  return (values) => {
+function rowReader(statement: Sqlite.Statement<unknown[], unknown[]>) {
+  let columns: string[] = [];
+  let blank: Record<string, unknown> = {};
+  return (values: unknown[]) => {
     // At first, and after a migration has changed what `*` stands for.
-    if (values.length !== known?.width) {
-      known = { width: values.length, toRow: rowMaker(statement.columns()) };
+    if (values.length !== columns.length) {
+      columns = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(columns.map((name) => [name, null]));
     }
-    return known.toRow(values);
+    const row = { ...blank };
+    columns.forEach((name, index) => (row[name] = values[index]));
+    return row;
   };
 }
 

@@ -30,6 +30,8 @@ export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
   mjolnir: {
     tile_dir: graphDir,
     max_cache_size: GRAPH_CACHE_BYTES_PER_THREAD,
+    // The default cache indexes the whole globe, in 8 MB a thread.
+    use_simple_mem_cache: true,
     include_bicycle: false,
     include_pedestrian: false,
     data_processing: { use_admin_db: false },

@@ -26,8 +26,9 @@ export function letNewcomersInFirst(app: FastifyInstance) {
     // From the end of this turn, so that the next has a chance to bring another.
     accepting ??= nextTurn().then(untilNoneArrives);
   });
-  app.addHook("onRequest", (_request, _reply, done) => {
-    if (accepting) void accepting.then(() => done());
+  app.addHook("onRequest", (request, _reply, done) => {
+    // The load is the phones' polling. A health check has no token, and doesn't wait.
+    if (accepting && request.headers.authorization) void accepting.then(() => done());
     else done();
   });
 }
