@@ -14,7 +14,7 @@ export const buildServer = () =>
         entryPoints: {
           main: "apps/server/src/main.ts",
           cli: "apps/server/src/cli.ts",
-          packWorker: "apps/server/src/services/packWorker.js",
+          packWorker: "apps/server/src/services/packWorker.ts",
           placesWorker: "apps/server/src/geo/places/placesWorker.ts",
         },
         outdir,

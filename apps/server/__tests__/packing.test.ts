@@ -51,7 +51,7 @@ test("lists packed together each reach their own caller, from as far as the glob
   expect(await ask("gzip")).toEqual(plain);
 });
 
-test("a body that ends the thread is an error, and the next gets a new thread", async () => {
+test("a body that can't be packed is an error, and the next is packed", async () => {
   await expect(gzip({ buffer: new ArrayBuffer(1) })).rejects.toThrow('The "buffer" argument');
   expect(String(gunzipSync(await gzip(new TextEncoder().encode("Again"))))).toBe("Again");
 });

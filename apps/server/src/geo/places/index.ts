@@ -1,25 +1,17 @@
 import type { Place } from "@ride-cargo/core";
-import { Piscina } from "piscina";
+import { startThread } from "../../services/threads";
 import type { Places, ProgressListener } from "../types";
 import type { BuildSummary } from "./build/buildStore";
 import type * as tasks from "./placesWorker";
 
 type Task = keyof typeof tasks;
 
-// A bundle has the worker beside it as a second entry point; the sources need a TypeScript loader.
-const WORKER_FILE = import.meta.url.endsWith(".ts") ? "./sourceWorker.mjs" : "./placesWorker.js";
-
 function startWorker() {
-  const pool = new Piscina({
-    filename: new URL(WORKER_FILE, import.meta.url).href,
+  const pool = startThread(new URL("placesWorker", import.meta.url), {
     name: "load" satisfies Task,
-    minThreads: 1,
-    maxThreads: 1,
     // A small young generation keeps the thread's resident memory low.
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
-  // Only a failure between calls arrives here. The pool replaces the thread, which loads anew.
-  pool.on("error", (error: Error) => process.emitWarning(error));
   const run = <Result>(name: Task, input: Parameters<(typeof tasks)[Task]>[0]) =>
     pool.run(input, { name }) as Promise<Result>;
   return { pool, run };

@@ -1,0 +1,20 @@
+import { Piscina } from "piscina";
+
+type Options = ConstructorParameters<typeof Piscina>[0];
+
+// A bundle has each worker as an entry point of its own; the sources need a TypeScript loader.
+const ENDING = import.meta.url.endsWith(".ts") ? ".source.mjs" : ".js";
+
+/** One thread that runs the exports of `worker`, a module named without its ending. */
+export function startThread<Input, Result>(worker: URL, options: Options) {
+  const pool = new Piscina<Input, Result>({
+    ...options,
+    filename: worker.href + ENDING,
+    minThreads: 1,
+    maxThreads: 1,
+    recordTiming: false,
+  });
+  // Only a failure between calls arrives here. The pool replaces the thread, which loads anew.
+  pool.on("error", (error: Error) => process.emitWarning(error));
+  return pool;
+}
