@@ -151,11 +151,20 @@ describe("tracking", () => {
     expect(await poll(PLACES.harbour)).toEqual({ etaMin: 6, routed: 1 });
   });
 
-  test("a failing router costs the ETA and nothing else", async () => {
+  test("a failing router costs the ETA and nothing else, until it works again", async () => {
     const job = await makeJob(server);
-    vi.spyOn(server.geo, "route").mockRejectedValue(new Error("Out of order"));
+    const route = vi.spyOn(server.geo, "route").mockRejectedValue(new Error("Out of order"));
     await job.provider.reportAt(PLACES.market);
     expect(await trackingOf(job)).toMatchObject({ lat: PLACES.market.lat, etaMin: null });
     expect(server.logged.join()).toContain("Routing for an ETA failed");
+    route.mockRestore();
+    expect((await trackingOf(job)).etaMin).toBe(2);
+  });
+
+  test("a router that doesn't answer holds up neither a step nor a poll", async () => {
+    const job = await makeJob(server, "arrived");
+    vi.spyOn(server.geo, "route").mockReturnValue(new Promise(() => {}));
+    expect((await job.provider.step(job.id, "in_progress")).status).toBe(200);
+    expect(await trackingOf(job)).toMatchObject({ stale: false, etaMin: null });
   });
 });

@@ -1,14 +1,14 @@
+import { setTimeout as pause } from "node:timers/promises";
 import { progressOn, type Point, type Route } from "@ride-cargo/core";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { Roads } from "../geo/types";
+import { ETA_WAIT_MS } from "../limits";
 import type { Log } from "../services/log";
 
 const MAX_LEGS = 10_000;
 /** After a restart every job needs its route. A customer's own waits behind only this many. */
 const ASKED_AT_ONCE = 4;
-/** With more legs than this in the queue, a poll is answered at once with what is known. */
-const WORTH_WAITING_FOR = 20;
 
 interface Estimate {
   position: Point;
@@ -20,6 +20,7 @@ interface Leg {
   /** What the router last said, and from where. */
   found: { route: Route | null; origin: Point } | null;
   latest: Estimate;
+  /** Set until the router answers, and settled once that is no longer worth waiting for. */
   routing: Promise<void> | null;
 }
 
@@ -41,14 +42,15 @@ export function createEtas(roads: Roads, log: Log) {
   /** From where the provider is when its turn comes, so a leg is in the queue only once. */
   async function findRoute(leg: Leg, target: Point) {
     const origin = leg.latest.position;
-    const route = await roads.route(origin, target).catch((err: unknown) => {
-      // The order is still worth showing, and a step that was saved must not look failed.
+    try {
+      leg.found = { route: await roads.route(origin, target), origin };
+    } catch (err) {
+      // A step that was saved must not look failed. The next poll asks again.
       log.error({ err }, "Routing for an ETA failed");
-      return null;
-    });
-    leg.routing = null;
-    leg.found = { route, origin };
+      leg.found = null;
+    }
     leg.latest = estimateAt(leg.latest.position, leg.found);
+    leg.routing = null;
   }
 
   async function minutesLeft(legId: string, position: Point, target: Point) {
@@ -60,8 +62,8 @@ export function createEtas(roads: Roads, log: Log) {
     legs.set(legId, leg);
     if (!isSame(leg.latest.position, position)) leg.latest = estimateAt(position, leg.found);
     if (leg.latest.needsRoute) {
-      leg.routing ??= inTurn(findRoute, leg, target);
-      if (inTurn.pendingCount <= WORTH_WAITING_FOR) await leg.routing;
+      leg.routing ??= Promise.race([inTurn(findRoute, leg, target), pause(ETA_WAIT_MS)]);
+      await leg.routing;
     }
     return leg.latest.etaMin;
   }
