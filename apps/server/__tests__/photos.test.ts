@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ride-cargo/core";
 import sharp from "sharp";
-import { describe, expect, test } from "vitest";
-import { UNATTACHED_PHOTOS, UPLOAD_MB } from "../src/limits";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { LARGE_PHOTOS_WAITING, UNATTACHED_PHOTOS, UPLOAD_MB } from "../src/limits";
 import { isPhotoStored } from "../src/storage/photos";
 import * as make from "./support/makers";
 import { TINY_JPEG } from "./support/photo";
@@ -78,6 +81,37 @@ describe("uploading", () => {
       status: 413,
       message: "A photo can have at most 52 megapixels",
     });
+  });
+
+  test.each([
+    ["stated", { "content-length": 100e6 }, 0],
+    ["counted", {}, (UPLOAD_MB + 1) * 2 ** 20],
+  ])("too many bytes, once %s, are refused without the rest", async (_how, length, sent) => {
+    const headers = { "content-type": "multipart/form-data; boundary=b", ...length };
+    const upload = request(`${server.url}/uploads`, { method: "POST", headers });
+    upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+    upload.write(Buffer.alloc(sent));
+    const [response] = await once(upload, "response");
+    expect(await json(response)).toMatchObject({ message: "A photo can be at most 15 MB" });
+    upload.destroy();
+  });
+
+  test("large photos are read one at a time, from a short queue that small ones pass", async () => {
+    const large = await picture(1025, 1024).jpeg().toBuffer();
+    let release;
+    const read = vi.spyOn(sharp.prototype, "toBuffer");
+    onTestFinished(() => read.mockRestore());
+    read.mockReturnValueOnce(new Promise((resolve) => (release = resolve)));
+    const taken = LARGE_PHOTOS_WAITING + 1;
+    const uploads = Array.from({ length: taken + 1 }, () => server.guest.upload(large));
+    expect(await refusalOf(await Promise.race(uploads))).toMatchObject({
+      status: 429,
+      message: "Too many large photos are waiting. Try again soon, or send it at 1024 px",
+    });
+    expect(read).toHaveBeenCalledTimes(1);
+    expect((await server.guest.upload(TINY_JPEG)).status).toBe(201);
+    release(TINY_JPEG);
+    expect((await Promise.all(uploads)).filter(({ ok }) => ok)).toHaveLength(taken);
   });
 });
 

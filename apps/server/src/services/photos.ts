@@ -1,6 +1,7 @@
 import { LIMITS } from "@ride-cargo/core";
-import sharp from "sharp";
-import { UPLOAD_MEGAPIXELS } from "../limits";
+import pLimit from "p-limit";
+import sharp, { type Sharp } from "sharp";
+import { LARGE_PHOTOS_WAITING, UPLOAD_MEGAPIXELS } from "../limits";
 import { invalidField, Refusal } from "../refusal";
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -8,9 +9,20 @@ const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 // No photo is read twice, so the cache would only hold memory.
 sharp.cache(false);
 
+// A progressive JPEG is held whole while it is read, which takes up to 300 MB.
+const inTurn = pLimit(1);
+
 function damaged(): never {
   throw invalidField("file", "That photo is damaged. Choose another");
 }
+
+const shrink = (image: Sharp) =>
+  image
+    .autoOrient()
+    .resize(LIMITS.photoPixels, LIMITS.photoPixels, { fit: "inside", withoutEnlargement: true })
+    .jpeg()
+    .toBuffer()
+    .catch(damaged);
 
 /** Upright, small enough, and without the metadata that says where it was taken. */
 export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
@@ -26,10 +38,12 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
       message: `A photo can have at most ${UPLOAD_MEGAPIXELS} megapixels`,
     });
   }
-  return image
-    .autoOrient()
-    .resize(LIMITS.photoPixels, LIMITS.photoPixels, { fit: "inside", withoutEnlargement: true })
-    .jpeg()
-    .toBuffer()
-    .catch(damaged);
+  // The app sends its photos at this size, and those never wait behind larger ones.
+  if (width * height <= LIMITS.photoPixels ** 2) return shrink(image);
+  if (inTurn.pendingCount >= LARGE_PHOTOS_WAITING) {
+    throw new Refusal("rate_limited", {
+      message: `Too many large photos are waiting. Try again soon, or send it at ${LIMITS.photoPixels} px`,
+    });
+  }
+  return inTurn(shrink, image);
 }

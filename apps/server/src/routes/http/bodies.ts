@@ -1,9 +1,13 @@
+import { once } from "node:events";
 import multipart from "@fastify/multipart";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { UPLOAD_MB } from "../../limits";
 import { invalidField, Refusal } from "../../refusal";
 
 const JSON_TYPE = "application/json";
+const UPLOAD_BYTES = UPLOAD_MB * 2 ** 20;
+/** Room for a form's boundaries, headers and other fields. */
+const FORM_BYTES = 64 * 1024;
 const refuse = (message: string) => new Refusal("invalid", { message });
 
 /** Takes JSON, and an empty body under any content type, as clients send on a bare POST. */
@@ -28,7 +32,7 @@ export async function acceptUploads(scope: FastifyInstance) {
   await scope.register(multipart, {
     // The plugin's own check misses a file that is only just too large.
     throwFileSizeLimit: false,
-    limits: { fileSize: UPLOAD_MB * 2 ** 20, files: 1, fields: 10, fieldSize: 1024 },
+    limits: { fileSize: UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
   });
 }
 
@@ -36,12 +40,18 @@ function refuseForm(): never {
   throw invalidField("file", "Send one photo, as the multipart field named file");
 }
 
+function refuseSize(): never {
+  throw new Refusal("too_large", { message: `A photo can be at most ${UPLOAD_MB} MB` });
+}
+
+/** Refuses a file that is too large as soon as that is known, without waiting for the rest of it. */
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  if (Number(request.headers["content-length"]) > UPLOAD_BYTES + FORM_BYTES) refuseSize();
   const part = await request.file().catch(refuseForm);
   if (!part) refuseForm();
-  const bytes = await part.toBuffer().catch(refuseForm);
-  if (part.file.truncated) {
-    throw new Refusal("too_large", { message: `A photo can be at most ${UPLOAD_MB} MB` });
-  }
+  const bytes = await Promise.race([
+    once(part.file, "limit").then(refuseSize, refuseForm),
+    part.toBuffer().catch(refuseForm),
+  ]);
   return part.fieldname === "file" ? bytes : refuseForm();
 }
