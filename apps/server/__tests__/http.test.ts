@@ -145,6 +145,19 @@ describe("rate limits", () => {
   });
 });
 
+describe("behind a trusted proxy", () => {
+  const server = useStandIn({ env: { TRUST_PROXY: "loopback" } });
+
+  test("each forwarded address has its own rate", async () => {
+    const statusFrom = async (address) => {
+      const init = { method: "POST", headers: { "x-forwarded-for": address } };
+      return (await server.guest.request("/auth/forgot", init)).status;
+    };
+    for (let n = 0; n < RATES.forgotPassword.address; n++) await statusFrom("192.0.2.1");
+    expect([await statusFrom("192.0.2.1"), await statusFrom("192.0.2.2")]).toEqual([429, 400]);
+  });
+});
+
 describe("with RATE_LIMITS=off", () => {
   const server = useStandIn({ env: { RATE_LIMITS: "off" } });
 

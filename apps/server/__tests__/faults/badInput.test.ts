@@ -1,7 +1,7 @@
 import { ENDPOINTS, refusalSchema, RHYTHM, toWireRequest } from "@ride-cargo/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { makeCustomer } from "../support/makers";
+import { makeCustomer, registration, RIDE } from "../support/makers";
 import { TINY_JPEG } from "../support/photo";
 import { useStandIn } from "../support/useStandIn";
 import { sampleCalls, setScene } from "./scene";
@@ -17,6 +17,8 @@ const awkward = fc.constantFrom(
   ...["0000-01-01T00:00:00Z", "9999-12-31T23:59:59-23:59", "2027-02-30T00:00:00Z", "1,2,3"],
   ...["O'Brien\\", "%", "%00", "constructor", "__proto__", "x".repeat(5000), "999999999999999.x"],
 );
+/** What a database is most likely to choke on. Every field gets each of these. */
+const HARDEST = [null, {}, "a\0b", "\ud800", 2 ** 53, 1e308];
 const badValue = fc.oneof(
   { arbitrary: awkward, weight: 4 },
   fc.string({ unit: "binary" }),
@@ -78,7 +80,13 @@ test(
     await scene.driver.step(scene.id, "in_progress");
     await scene.driver.step(scene.id, "completed");
 
-    for (const [name, sample] of Object.entries(samples)) {
+    const { email, password, photoUrl } = await registration(server);
+    const otherShapes = [
+      ["placeOrder", { headers: {}, body: RIDE }],
+      ["changeMe", { body: { email, password, photoUrl, currentPassword: "a guess 1" } }],
+    ];
+
+    for (const [name, sample] of [...otherShapes, ...Object.entries(samples)]) {
       const endsSession = ["requestDeletion", "signOut"].includes(name);
       const usual = name === "rateTrip" ? scene.customer : scene.driver;
       const input = { query: {}, body: {}, ...sample };
@@ -93,10 +101,14 @@ test(
         }
         await expectAnswered(response);
       };
+      const examples = endsSession
+        ? []
+        : paths.flatMap((path) => HARDEST.map((value) => [path, value]));
       await fc
         .assert(fc.asyncProperty(fc.constantFrom(...paths), badValue, holds), {
           seed: SEED,
-          numRuns: (endsSession ? 2 : 8) * paths.length,
+          examples,
+          numRuns: examples.length + (endsSession ? 2 : 8) * paths.length,
         })
         .catch((cause) => Promise.reject(new Error(`${name} failed`, { cause })));
     }

@@ -1,4 +1,6 @@
+import { sql } from "kysely";
 import { expect, test, vi } from "vitest";
+import { POSTGRES } from "../support/database";
 import { actAs, makeCustomer, makeJob, makeOrder } from "../support/makers";
 import { freshEnv, openStored, spawnProcess, spawnServer, startReal } from "../support/realServer";
 import { createLoad } from "./load";
@@ -32,6 +34,13 @@ test(
     }
   },
 );
+
+// A killed process leaves the system's cache intact, so the test above would pass without it.
+test.skipIf(POSTGRES)("SQLite syncs each commit to disk", async () => {
+  const FULL = 2;
+  const { rows } = await sql`pragma synchronous`.execute(await openStored(await freshEnv()));
+  expect(rows).toEqual([{ synchronous: FULL }]);
+});
 
 test.each([
   'insert into "kysely_migration_lock"',

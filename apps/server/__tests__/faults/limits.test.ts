@@ -1,5 +1,6 @@
 import { LIMITS } from "@ride-cargo/core";
 import { expect, test } from "vitest";
+import { registration } from "../support/makers";
 import { useStandIn } from "../support/useStandIn";
 import { sampleCalls, setScene } from "./scene";
 
@@ -35,4 +36,15 @@ test("text is taken up to its limit in characters, and refused by name beyond it
   const headers = { "idempotency-key": "k".repeat(LIMITS.shortText + 1) };
   const { message } = await scene.former.send("placeOrder", { ...samples.placeOrder, headers });
   expect(message).toBe("The limit for idempotency-key is 200 characters");
+});
+
+test("a password is taken up to its limit, and refused by name beyond it", async () => {
+  const register = async (length) =>
+    server.guest.send("register", {
+      body: await registration(server, { password: "1".repeat(length) }),
+    });
+  expect((await register(LIMITS.shortText)).status).toBe(201);
+  expect((await register(LIMITS.shortText + 1)).fields).toEqual({
+    password: "A password holds at most 200 characters",
+  });
 });
