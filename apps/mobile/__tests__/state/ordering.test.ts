@@ -95,6 +95,12 @@ test("a failed upload places nothing, says so, and can be tried again", async ()
   expect(selectActiveOrder(phone.state()).cargoPhotoUrl).toMatch(/^\/uploads\//);
 });
 
+test("a photo is sent with the token, so that it counts against the account and not the address", async () => {
+  const { phone } = await customerAtHome();
+  await phone.run(placeOrder(SOFA));
+  expect(phone.link.calls("upload")).toMatchObject([{ token: phone.state().session.token }]);
+});
+
 test("expiry is pushed as a notice that lasts, and polling stops", async () => {
   const { phone } = await customerAtHome();
   await phone.run(placeOrder(RIDE));

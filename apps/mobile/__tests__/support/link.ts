@@ -17,6 +17,7 @@ export type Fault =
 interface Call {
   name: string;
   body: unknown;
+  token: string | null;
   fault?: Fault;
   /** The server's, once it has answered. */
   status?: number;
@@ -88,7 +89,7 @@ export async function openLink(serverUrl: string, beforeCall: () => void) {
           beforeCall();
           const index = planned.findIndex((plan) => plan.name === name);
           const fault = index < 0 ? link.weather(name) : planned.splice(index, 1)[0].fault;
-          const call = { name, body: input.body, fault, waiting: true };
+          const call = { name, body: input.body, token, fault, waiting: true };
           const headers = { ...input.headers, "x-call": calls.push(call) - 1 };
           try {
             return await client.call(name, { ...input, headers }, token);

@@ -25,6 +25,9 @@ interface Call {
   input: CallInput<EndpointName> & { form?: FormData };
 }
 
+/** An upload needs none, but would then share its rate with every phone behind the same address. */
+const takesToken = (name: EndpointName) => name === "upload" || !("guest" in ENDPOINTS[name]);
+
 function sampleOf(call: EndpointName, outcome: CallOutcome<unknown>) {
   if (call === "reportPerformance" || call === "health") return null;
   const durationMs = Math.min(outcome.elapsedMs, DAY_MS);
@@ -44,7 +47,7 @@ export const baseQuery: BaseQueryFn<Call, unknown, CallFailure> = async (
   { dispatch, getState, extra },
 ) => {
   const before = getState() as KnownState;
-  const token = "guest" in ENDPOINTS[name] ? null : before.session.token;
+  const token = takesToken(name) ? before.session.token : null;
   const outcome = await (extra as Services).client.call(name, input, token);
   const after = getState() as KnownState;
 
