@@ -72,6 +72,13 @@ describe("MapCanvas", () => {
     expect(fitToCoordinates).toHaveBeenCalledTimes(2);
   });
 
+  test("frames again when the map is ready anew, as after being covered", () => {
+    showReady();
+    fireEvent(map(), "mapReady");
+    pause();
+    expect(fitToCoordinates).toHaveBeenCalledTimes(2);
+  });
+
   test("never asks for a frame that has no room", () => {
     showReady();
     layOut(450);

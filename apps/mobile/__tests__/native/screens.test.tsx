@@ -36,6 +36,16 @@ async function openTab(name) {
   await idle();
 }
 
+async function expectQuietPolls(link, call) {
+  await wait(SECOND_MS);
+  const renders = () => [Stops.mock.calls.length, onMapRender.mock.calls.length];
+  const [before, polls] = [renders(), link.calls(call).length];
+  expect(before).not.toContain(0);
+  await wait(3 * RHYTHM.pollMs);
+  expect(link.calls(call)).toHaveLength(polls + 3);
+  expect(renders()).toEqual(before);
+}
+
 async function launchDriver() {
   const provider = await makeProvider(server, { at: null });
   return { provider, link: await launch(provider, modeChosen("provider")) };
@@ -153,14 +163,22 @@ describe("a customer", () => {
     expect(screen.getByRole("heading", { name: "Your driver is on the way" })).toBeOnTheScreen();
   });
 
-  test("has no map re-rendered by an unchanged poll", async () => {
+  test("has no row or map re-rendered by an unchanged poll", async () => {
     const { customer } = await makeJob(server);
-    const link = await launch(customer);
-    await wait(SECOND_MS);
-    const [renders, polls] = [onMapRender.mock.calls.length, link.calls("order").length];
+    await expectQuietPolls(await launch(customer), "order");
+  });
+
+  test("sees at once where the driver is now, on returning to the map", async () => {
+    const { customer, provider } = await makeJob(server);
+    await launch(customer);
+    await openTab("History");
+    const { lat, lng } = { ...PLACES.harbour, lng: PLACES.harbour.lng + 0.02 };
+    await provider.reportAt({ lat, lng });
     await wait(2 * RHYTHM.pollMs);
-    expect(link.calls("order").length).toBeGreaterThan(polls);
-    expect(onMapRender).toHaveBeenCalledTimes(renders);
+    await openTab("Home");
+    await wait(100);
+    const { coordinate } = screen.getByTestId("marker-moving").props;
+    expect(coordinate).toEqual({ latitude: lat, longitude: lng });
   });
 });
 
@@ -219,13 +237,7 @@ describe("a driver", () => {
     await makeOrder(await makeCustomer(server));
     const { link } = await launchDriver();
     await tap("Online", "switch");
-    await wait(SECOND_MS);
-    const renders = () => [Stops.mock.calls.length, onMapRender.mock.calls.length];
-    const before = renders();
-    expect(before).not.toContain(0);
-    await wait(3 * RHYTHM.pollMs);
-    expect(link.calls("openOrders").length).toBeGreaterThan(3);
-    expect(renders()).toEqual(before);
+    await expectQuietPolls(link, "openOrders");
   });
 
   test("keeps the rows under a finger, and the map under an offer, until they are free", async () => {

@@ -30,13 +30,16 @@ export function MapCanvas(props: CanvasProps) {
 
 function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasProps) {
   const map = useRef<MapView>(null);
-  const [ready, setReady] = useState(false);
+  // Android says so again after the screen was covered, having put the camera back where it was.
+  const [timesReady, setTimesReady] = useState(0);
+  const ready = timesReady > 0;
   const [height, setHeight] = useState(0);
   // Android stops the camera whenever the padding is set, so the move has to come after it.
   const clearHeight = useSteady(
     ready ? height - covered.top - covered.bottom : 0,
     PADDING_DELAY_MS,
   );
+  const timesPadded = useSteady(timesReady, PADDING_DELAY_MS);
 
   useEffect(() => {
     // Google's map throws when asked to fit a frame into no room.
@@ -48,7 +51,7 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
     ];
     const edgePadding = { top: margin, right: margin, bottom: margin, left: margin };
     map.current?.fitToCoordinates(corners, { edgePadding, animated: true });
-  }, [frame, clearHeight]);
+  }, [frame, clearHeight, timesPadded]);
 
   return (
     <MapView
@@ -69,7 +72,7 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      onMapReady={() => setReady(true)}
+      onMapReady={() => setTimesReady((times) => times + 1)}
       onPanDrag={onPan}
       onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
         if (isGesture) onPan();

@@ -1,5 +1,6 @@
 import { RHYTHM, straightLineKm, type Point } from "@ride-cargo/core";
 import { useEffect, useRef, useState } from "react";
+import { useInFront } from "../../navigation/opening";
 
 const FRAME_MS = 50;
 /** Further than anyone drives between two fixes. */
@@ -8,16 +9,22 @@ const JUMP_KM = 2;
 /** Slides towards `target` over the time since the previous one, so that steady fixes look like driving. */
 export function useGlide({ lat, lng }: Point): Point {
   const [shown, setShown] = useState({ lat, lng });
-  const last = useRef({ point: shown, targetAt: 0 });
+  const last = useRef({ point: shown, targetAt: 0, outdated: false });
+
+  // A covered map gets no fixes, so the first one after that is no next step.
+  const inFront = useInFront();
+  useEffect(() => {
+    if (!inFront) last.current.outdated = true;
+  }, [inFront]);
 
   useEffect(() => {
     const from = last.current.point;
     const startedAt = Date.now();
     const durationMs =
-      straightLineKm(from, { lat, lng }) > JUMP_KM
+      last.current.outdated || straightLineKm(from, { lat, lng }) > JUMP_KM
         ? 0
         : Math.min(startedAt - last.current.targetAt, RHYTHM.pollMs);
-    last.current.targetAt = startedAt;
+    last.current = { point: from, targetAt: startedAt, outdated: false };
     if (from.lat === lat && from.lng === lng) return;
 
     const timer = setInterval(() => {
