@@ -1,6 +1,6 @@
 /** Screens that are mounted out of sight keep to themselves, and open up to date. */
 import { HOUR_MS, RHYTHM } from "@ride-cargo/core";
-import { expect, holdCalls, makeProvider, PLACES, test } from "./support";
+import { expect, holdCalls, makeProvider, PLACES, test, uploadPhoto } from "./support";
 
 test("a prepared order form drops another trip's price, and notices a time that has passed", async ({
   scene,
@@ -88,4 +88,16 @@ test("a covered list renders only the rows that fit, and one that has ended leav
   await phone.choose("Order");
   await expect(phone.page.getByTestId("order-pin")).toHaveCount(0);
   await expect(phone.page.getByTestId("time-left")).toHaveCount(0);
+});
+
+test("a prepared offer fetches its cargo photo only when it opens", async ({ server, scene }) => {
+  const cargoPhotoUrl = await uploadPhoto(server);
+  await scene.openOrder({ kind: "cargo", cargoWeightKg: 20, cargoPhotoUrl });
+  const { phone } = await scene.driverOnline();
+  const photo = phone.page.locator(`img[src$="${cargoPhotoUrl}"]`);
+  await expect(phone.page.getByTestId("order-facts")).toBeAttached();
+  await expect(phone.id("order-pin")).toBeVisible();
+  await expect(photo).toHaveCount(0);
+  await phone.press(phone.id("open-order"));
+  await expect(photo).toHaveCount(1);
 });

@@ -2,6 +2,7 @@ import clsx from "clsx";
 import { useState } from "react";
 import { Image, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOpened } from "../navigation/opening";
 import { serverAddress } from "../services/serverAddress";
 import { isUploaded } from "../state/commands/photos";
 import { Glyph } from "../ui/Glyph";
@@ -20,13 +21,15 @@ interface Props {
 }
 
 export function Photo({ photo, label, size, round }: Props & { round?: boolean }) {
+  // A preloaded screen may never open, and must not spend the user's data.
+  const opened = useOpened();
+  const square = { width: size, height: size };
   return (
-    <View className={clsx("overflow-hidden bg-mist", round ? "rounded-full" : "rounded-xl")}>
-      <Image
-        source={sourceOf(photo)}
-        accessibilityLabel={label}
-        style={{ width: size, height: size }}
-      />
+    <View
+      style={square}
+      className={clsx("overflow-hidden bg-mist", round ? "rounded-full" : "rounded-xl")}
+    >
+      {opened && <Image source={sourceOf(photo)} accessibilityLabel={label} style={square} />}
     </View>
   );
 }
