@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ArrowLeftIcon } from "./icons";
@@ -22,6 +22,8 @@ interface Props {
 export function Page({ title, subtitle, onBack, footer, fixed, children, testID }: Props) {
   const insets = useSafeAreaInsets();
   const fieldInView = useFieldInView();
+  // The title and footer answer the tap, and what scrolls between them follows a render later.
+  const filled = useDeferredValue(true, false);
   return (
     <View
       testID={testID}
@@ -44,7 +46,7 @@ export function Page({ title, subtitle, onBack, footer, fixed, children, testID 
           contentContainerClassName="gap-4 px-4 pb-6 pt-2"
         >
           {subtitle && <Txt color="stone">{subtitle}</Txt>}
-          {children}
+          {filled && children}
         </ScrollView>
       )}
       {footer && <Footer>{footer}</Footer>}
