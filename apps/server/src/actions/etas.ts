@@ -31,7 +31,7 @@ function estimateAt(position: Point, found: Leg["found"]): Estimate {
     return { position, etaMin: null, needsRoute: !found || !isSame(found.origin, position) };
   }
   const { etaMin, detoured } = progressOn(found.route, found.origin, position);
-  return { position, etaMin, needsRoute: detoured };
+  return { position, etaMin: detoured ? null : etaMin, needsRoute: detoured };
 }
 
 /** Minutes by road, asking the router only for a new leg or after a detour. */
@@ -47,7 +47,6 @@ export function createEtas(roads: Roads, log: Log) {
     } catch (err) {
       // A step that was saved must not look failed. The next poll asks again.
       log.error({ err }, "Routing for an ETA failed");
-      leg.found = null;
     }
     leg.latest = estimateAt(leg.latest.position, leg.found);
     leg.routing = null;
