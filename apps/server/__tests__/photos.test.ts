@@ -5,7 +5,7 @@ import { json } from "node:stream/consumers";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@ride-cargo/core";
 import sharp from "sharp";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { LARGE_PHOTOS_WAITING, UNATTACHED_PHOTOS, UPLOAD_MB } from "../src/limits";
+import { LARGE_PHOTOS_HELD_MB, UNATTACHED_PHOTOS, UPLOAD_MB } from "../src/limits";
 import { isPhotoStored } from "../src/storage/photos";
 import * as make from "./support/makers";
 import { TINY_JPEG } from "./support/photo";
@@ -23,6 +23,13 @@ async function asServed(bytes) {
   const response = await server.guest.request(url);
   expect(response.headers.get("content-type")).toBe("image/jpeg");
   return sharp(await response.arrayBuffer()).metadata();
+}
+
+function beginUpload(more) {
+  const headers = { "content-type": "multipart/form-data; boundary=b", ...more };
+  const upload = request(`${server.url}/uploads`, { method: "POST", headers });
+  upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+  return upload;
 }
 
 describe("uploading", () => {
@@ -87,22 +94,28 @@ describe("uploading", () => {
     ["stated", { "content-length": 100e6 }, 0],
     ["counted", {}, (UPLOAD_MB + 1) * 2 ** 20],
   ])("too many bytes, once %s, are refused without the rest", async (_how, length, sent) => {
-    const headers = { "content-type": "multipart/form-data; boundary=b", ...length };
-    const upload = request(`${server.url}/uploads`, { method: "POST", headers });
-    upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+    const upload = beginUpload(length);
     upload.write(Buffer.alloc(sent));
     const [response] = await once(upload, "response");
     expect(await json(response)).toMatchObject({ message: "A photo can be at most 15 MB" });
     upload.destroy();
   });
 
+  test("a client that closes its connections may send all its bytes before it is refused", async () => {
+    const upload = beginUpload({ connection: "close" });
+    upload.write(Buffer.alloc(3 * UPLOAD_MB * 2 ** 20));
+    upload.end("\r\n--b--\r\n");
+    const [[response]] = await Promise.all([once(upload, "response"), once(upload, "finish")]);
+    expect(await json(response)).toMatchObject({ code: "too_large" });
+  });
+
   test("large photos are read one at a time, from a short queue that small ones pass", async () => {
-    const large = await picture(1025, 1024).jpeg().toBuffer();
+    const large = Buffer.concat([await picture(1025, 1024).jpeg().toBuffer()], UPLOAD_MB * 2 ** 20);
     let release;
     const read = vi.spyOn(sharp.prototype, "toBuffer");
     onTestFinished(() => read.mockRestore());
     read.mockReturnValueOnce(new Promise((resolve) => (release = resolve)));
-    const taken = LARGE_PHOTOS_WAITING + 1;
+    const taken = LARGE_PHOTOS_HELD_MB / UPLOAD_MB;
     const uploads = Array.from({ length: taken + 1 }, () => server.guest.upload(large));
     expect(await refusalOf(await Promise.race(uploads))).toMatchObject({
       status: 429,
@@ -112,6 +125,7 @@ describe("uploading", () => {
     expect((await server.guest.upload(TINY_JPEG)).status).toBe(201);
     release(TINY_JPEG);
     expect((await Promise.all(uploads)).filter(({ ok }) => ok)).toHaveLength(taken);
+    expect((await server.guest.upload(large)).status).toBe(201);
   });
 });
 

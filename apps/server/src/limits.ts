@@ -4,8 +4,8 @@ import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, SECOND_MS, type EndpointName } from
 export const JSON_BODY_KB = 32;
 export const UPLOAD_MB = 15;
 export const UPLOAD_MEGAPIXELS = 52;
-/** Of those larger than the app sends, which are shrunk one at a time. */
-export const LARGE_PHOTOS_WAITING = 8;
+/** In all, of the photos larger than the app sends, which wait to be shrunk one at a time. */
+export const LARGE_PHOTOS_HELD_MB = 120;
 /** Guests may upload, so the oldest unused photos make way. A real one is attached within seconds. */
 export const UNATTACHED_PHOTOS = 5000;
 export const HISTORY_PAGE = 20;
@@ -48,7 +48,7 @@ export const KEEP = {
 export const SWEEP_EVERY_MS = 5 * SECOND_MS;
 export const RECEIVE_REQUEST_MS = 2 * MINUTE_MS;
 export const DATABASE_WAIT_MS = 5 * SECOND_MS;
-/** Then an order is sent with the ETA that is known, or none. */
+/** Then an order is sent without its ETA. */
 export const ETA_WAIT_MS = 500;
 export const SMTP_WAIT_MS = 10 * SECOND_MS;
 export const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;

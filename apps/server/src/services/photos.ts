@@ -1,7 +1,7 @@
 import { LIMITS } from "@ride-cargo/core";
 import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
-import { LARGE_PHOTOS_WAITING, UPLOAD_MEGAPIXELS } from "../limits";
+import { LARGE_PHOTOS_HELD_MB, UPLOAD_MEGAPIXELS } from "../limits";
 import { invalidField, Refusal } from "../refusal";
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -11,6 +11,7 @@ sharp.cache(false);
 
 // A progressive JPEG is held whole while it is read, which takes up to 300 MB.
 const inTurn = pLimit(1);
+let heldBytes = 0;
 
 function damaged(): never {
   throw invalidField("file", "That photo is damaged. Choose another");
@@ -23,6 +24,16 @@ const shrink = (image: Sharp) =>
     .jpeg()
     .toBuffer()
     .catch(damaged);
+
+function shrinkInTurn(image: Sharp, bytes: number) {
+  if (heldBytes + bytes > LARGE_PHOTOS_HELD_MB * 2 ** 20) {
+    throw new Refusal("rate_limited", {
+      message: `Too many large photos are waiting. Try again soon, or send it at ${LIMITS.photoPixels} px`,
+    });
+  }
+  heldBytes += bytes;
+  return inTurn(shrink, image).finally(() => (heldBytes -= bytes));
+}
 
 /** Upright, small enough, and without the metadata that says where it was taken. */
 export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
@@ -39,11 +50,7 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
     });
   }
   // The app sends its photos at this size, and those never wait behind larger ones.
-  if (width * height <= LIMITS.photoPixels ** 2) return shrink(image);
-  if (inTurn.pendingCount >= LARGE_PHOTOS_WAITING) {
-    throw new Refusal("rate_limited", {
-      message: `Too many large photos are waiting. Try again soon, or send it at ${LIMITS.photoPixels} px`,
-    });
-  }
-  return inTurn(shrink, image);
+  return width * height <= LIMITS.photoPixels ** 2
+    ? shrink(image)
+    : shrinkInTurn(image, upload.length);
 }

@@ -44,14 +44,18 @@ function refuseSize(): never {
   throw new Refusal("too_large", { message: `A photo can be at most ${UPLOAD_MB} MB` });
 }
 
-/** Refuses a file that is too large as soon as that is known, without waiting for the rest of it. */
+/** Otherwise a reply ends the connection, and a client that is still sending would never read it. */
+const staysOpen = ({ raw, headers }: FastifyRequest) =>
+  raw.httpVersion !== "1.0" && !/close/i.test(headers.connection ?? "");
+
+/** Where it can, refuses a file that is too large without waiting for the rest of it. */
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers["content-length"]) > UPLOAD_BYTES + FORM_BYTES) refuseSize();
+  const early = staysOpen(request);
+  if (early && Number(request.headers["content-length"]) > UPLOAD_BYTES + FORM_BYTES) refuseSize();
   const part = await request.file().catch(refuseForm);
   if (!part) refuseForm();
-  const bytes = await Promise.race([
-    once(part.file, "limit").then(refuseSize, refuseForm),
-    part.toBuffer().catch(refuseForm),
-  ]);
+  const bytes = part.toBuffer();
+  await (early ? Promise.race([bytes, once(part.file, "limit")]) : bytes).catch(refuseForm);
+  if (part.file.truncated) refuseSize();
   return part.fieldname === "file" ? bytes : refuseForm();
 }
