@@ -22,6 +22,7 @@ const layers = [
   keepOut(APP, "screens", ["services"]),
   keepOut(APP, "components", ["screens"]),
   keepOut(APP, "ui", ["screens", "components", "navigation", "state", "services"]),
+  keepOut(APP, "hooks", ["screens", "components", "navigation", "ui", "state", "services"]),
   keepOut(APP, "state", ["screens", "components", "navigation", "ui"]),
   keepOut(APP, "services", ["screens", "components", "navigation", "ui", "state"]),
   keepOut(APP, "wording", ["screens", "components", "navigation", "ui", "state", "services"]),
@@ -93,7 +94,7 @@ export default defineConfig(
         "error",
         {
           selector:
-            'JSXElement[openingElement.name.name!="Txt"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+            'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
           message:
             "React Native throws on text outside a text component, which a browser lets pass.",
         },

@@ -1,5 +1,5 @@
 /** A job from the driver's seat. */
-import { MINUTE_MS, RHYTHM, toPointPair } from "@ride-cargo/core";
+import { MINUTE_MS, TIMING, toPointPair } from "@ride-cargo/core";
 import {
   expect,
   loseReplies,
@@ -61,7 +61,7 @@ test("after Complete the driver is back on the list, with no way back to Accept"
   for (const step of ["Accept", "Arrived", "Start", "Complete", "Complete job"])
     await phone.tap(step);
 
-  await expect(phone.id("duty-capsule")).toContainText(/Online.*€20.00.*1 job today/);
+  await expect(phone.id("status-capsule")).toContainText(/Online.*€20.00.*1 job today/);
   await expect(phone.heading("Waiting for orders")).toBeVisible();
   // Not even hidden under this screen, where a phone's Back would reveal it.
   await expect(phone.page.getByTestId("order-offer-screen")).toHaveCount(0);
@@ -82,7 +82,7 @@ test("Complete counts once when its reply is lost and the app restarts", async (
   await phone.page.goto("about:blank");
   await mend();
   await phone.page.goBack();
-  await expect(phone.id("duty-capsule")).toContainText(/€20.00.*1 job today/);
+  await expect(phone.id("status-capsule")).toContainText(/€20.00.*1 job today/);
 });
 
 test("cancelling needs a reason, and a no-show is one after 5 minutes", async ({ scene, time }) => {
@@ -116,7 +116,7 @@ test("the customer's cancel leaves a notice until it is read", async ({ scene, t
 });
 
 /** Records the addresses that the page hands to other apps, and opens none. */
-function catchHandOffs({ page }: Phone) {
+function catchOpenedLinks({ page }: Phone) {
   return page.evaluateHandle(() => {
     const caught: string[] = [];
     window.open = (url) => (caught.push(String(url)), null);
@@ -130,7 +130,7 @@ function catchHandOffs({ page }: Phone) {
 
 test("Navigate and Call hand over the exact stop and number", async ({ scene }) => {
   const { phone } = await scene.job("provider");
-  const handedOff = await catchHandOffs(phone);
+  const handedOff = await catchOpenedLinks(phone);
   await phone.tap("Navigate");
   await expect(phone.heading("Sharing pauses outside this app")).toBeVisible();
   await phone.tap("Open navigation");
@@ -151,7 +151,7 @@ test("Navigate and Call hand over the exact stop and number", async ({ scene }) 
 
 test("the customer can call the driver", async ({ scene }) => {
   const { phone } = await scene.job("customer");
-  const handedOff = await catchHandOffs(phone);
+  const handedOff = await catchOpenedLinks(phone);
   await phone.tap("Call");
   await expect.poll(() => handedOff.jsonValue()).toEqual(["tel:+46701740606"]);
 });
@@ -166,6 +166,6 @@ test("signing in during a job opens it at its step", async ({ server, openPhone,
   await expect(phone.id("job-distance")).toHaveText("10.3 km");
   await expect(phone.button("Cancel job")).toBeHidden();
   const reported = nextReply(phone, /^\/presence$/);
-  await time.pass(RHYTHM.presenceMs);
+  await time.pass(TIMING.presenceMs);
   expect((await reported).ok()).toBe(true);
 });

@@ -2,7 +2,7 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { RHYTHM } from "@ride-cargo/core";
+import { TIMING } from "@ride-cargo/core";
 import { expect, NEW_ACCOUNT, nextReply, restingPoint, test as base, type Phone } from "./support";
 import { makeCertificate, startRealServer } from "./support/servers";
 
@@ -40,7 +40,7 @@ async function createAccount(phone: Phone, details: Partial<typeof NEW_ACCOUNT>)
   await phone.tap("Create account");
 }
 
-const poll = ({ page }: Phone) => page.clock.fastForward(RHYTHM.pollMs);
+const poll = ({ page }: Phone) => page.clock.fastForward(TIMING.pollMs);
 
 test("a 120 kg delivery is ordered, accepted and tracked live", async ({
   realServer,
@@ -78,7 +78,7 @@ test("a 120 kg delivery is ordered, accepted and tracked live", async ({
     await driver.moveTo(point);
     await expect(async () => {
       const reported = nextReply(driver, /^\/presence$/);
-      await driver.page.clock.fastForward(RHYTHM.presenceMs);
+      await driver.page.clock.fastForward(TIMING.presenceMs);
       expect((await reported).request().postDataJSON()).toMatchObject(point);
     }).toPass();
     await poll(customer);
@@ -102,7 +102,7 @@ test("a 120 kg delivery is ordered, accepted and tracked live", async ({
 
   await driver.tap("Complete");
   await driver.tap("Complete job");
-  await expect(driver.id("duty-capsule")).toContainText(/Online.*1 job today/);
+  await expect(driver.id("status-capsule")).toContainText(/Online.*1 job today/);
   await poll(customer);
   await expect(customer.screen("rate-trip")).toContainText("Cargo delivered");
 });

@@ -5,8 +5,8 @@ import { version } from "./package.json";
 const APP_ID = "org.ridecargo.app";
 
 // Expo's loader can't import src/theme.ts, so a test holds these equal to it.
-const ACTION = "#D62828";
-const PAPER = "#FFFFFF";
+const PRIMARY = "#D62828";
+const WHITE = "#FFFFFF";
 
 const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
 
@@ -37,7 +37,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
-      backgroundColor: ACTION,
+      backgroundColor: PRIMARY,
     },
     // Expo's template asks for it.
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
@@ -46,7 +46,7 @@ const config: ExpoConfig = {
     bundler: "metro",
     output: "single",
     lang: "en",
-    themeColor: PAPER,
+    themeColor: WHITE,
     favicon: "./assets/favicon.png",
   },
   plugins: [
@@ -70,7 +70,7 @@ const config: ExpoConfig = {
     ],
     [
       "expo-splash-screen",
-      { image: "./assets/splash.png", imageWidth: 112, backgroundColor: PAPER },
+      { image: "./assets/splash.png", imageWidth: 112, backgroundColor: WHITE },
     ],
     ["react-native-maps", { iosGoogleMapsApiKey: iosKey, androidGoogleMapsApiKey: androidKey }],
   ],

@@ -1,6 +1,6 @@
 /** The tests' fixtures: an empty stand-in, phones, and the clock that they share. */
 import { test as base, expect, type BrowserContextOptions } from "@playwright/test";
-import { RHYTHM, type Point } from "@ride-cargo/core";
+import { TIMING, type Point } from "@ride-cargo/core";
 import type { Person } from "../../apps/server/__tests__/support/makers";
 import { Phone, toGeolocation } from "./phone";
 import { startStandIn, type StandIn } from "./servers";
@@ -100,6 +100,6 @@ export const test = base.extend<
       await server.advance(ms);
       await Promise.all(phones.map(({ page }) => page.clock.fastForward(ms)));
     }
-    await use({ pass, poll: () => pass(RHYTHM.pollMs) });
+    await use({ pass, poll: () => pass(TIMING.pollMs) });
   },
 });

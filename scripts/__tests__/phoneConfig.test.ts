@@ -95,8 +95,8 @@ describe("a release", () => {
   });
 
   test("has the theme's colours", () => {
-    expect(native.config.android.adaptiveIcon.backgroundColor).toBe(colors.action);
-    expect(native.config.web.themeColor).toBe(colors.paper);
+    expect(native.config.android.adaptiveIcon.backgroundColor).toBe(colors.primary);
+    expect(native.config.web.themeColor).toBe(colors.white);
   });
 });
 

@@ -1,13 +1,13 @@
 import { exportApp } from "../support/expo";
 import { ensureBuilt } from "./cached";
-import { speedUpLoading } from "./webLoading";
+import { precompress } from "./precompress";
 
 const SOURCES = [
   "apps/mobile/{src,assets,public}/**",
   "apps/mobile/{index.ts,global.css,package.json,app.config.ts,{babel,metro,tailwind}.config.js}",
   "packages/core/src",
   "package-lock.json",
-  "scripts/{build/app,build/webLoading,support/expo}.ts",
+  "scripts/{build/app,build/precompress,support/expo}.ts",
 ];
 
 export const buildWeb = () =>
@@ -16,7 +16,7 @@ export const buildWeb = () =>
     sources: SOURCES,
     async make(outDir) {
       await exportApp("web", outDir);
-      await speedUpLoading(outDir);
+      await precompress(outDir);
     },
   });
 

@@ -12,9 +12,9 @@ export const buildServer = () =>
       await build({
         absWorkingDir: ROOT,
         entryPoints: {
-          main: "apps/server/src/main.ts",
-          cli: "apps/server/src/cli.ts",
-          packWorker: "apps/server/src/services/packWorker.ts",
+          main: "apps/server/src/commands/main.ts",
+          cli: "apps/server/src/commands/cli.ts",
+          gzipWorker: "apps/server/src/services/gzipWorker.ts",
           placesWorker: "apps/server/src/geo/places/placesWorker.ts",
         },
         outdir,

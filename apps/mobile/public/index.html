@@ -19,15 +19,6 @@
       #root {
         display: flex;
       }
-      /* A click would leave a caret in the label, which the browser seeks a new place for in each
-         frame once that screen is hidden. */
-      button,
-      [role="radio"],
-      [role="switch"],
-      [role="tab"] {
-        -webkit-user-select: none;
-        user-select: none;
-      }
       /* A wide window shows a phone-width column. The transform keeps dialogs inside it. */
       @media (min-width: 600px) {
         html {

@@ -1,28 +1,27 @@
 /** Design tokens. Tailwind's classes are generated from them. */
 
 export const colors = {
-  paper: "#FFFFFF",
-  mist: "#F4F4F4",
-  line: "#E5E7EB",
-  coal: "#111111",
-  night: "#0B0B0F",
-  /** Secondary text on paper. */
-  stone: "#6B7280",
-  /** Secondary text on mist, where stone falls under 4.5:1. */
-  graphite: "#565D6B",
-  /** Secondary text on coal. */
-  silver: "#C9CDD4",
-  action: "#D62828",
-  actionWash: "#FEE2E2",
-  actionDeep: "#B01F1F",
-  go: "#16A34A",
-  goWash: "#DCFCE7",
-  goDeep: "#166534",
-  cautionWash: "#FEF3C7",
-  cautionDeep: "#92400E",
-  beacon: "#2563EB",
-  beaconWash: "#E8F0FE",
-  beaconDeep: "#1E40AF",
+  white: "#FFFFFF",
+  fill: "#F4F4F4",
+  divider: "#E5E7EB",
+  black: "#111111",
+  backdrop: "#0B0B0F",
+  /** Secondary text on white. */
+  muted: "#6B7280",
+  /** Secondary text on a fill, where `muted` falls under 4.5:1. */
+  mutedOnFill: "#565D6B",
+  mutedOnBlack: "#C9CDD4",
+  primary: "#D62828",
+  primaryTint: "#FEE2E2",
+  primaryText: "#B01F1F",
+  success: "#16A34A",
+  successTint: "#DCFCE7",
+  successText: "#166534",
+  warningTint: "#FEF3C7",
+  warningText: "#92400E",
+  info: "#2563EB",
+  infoTint: "#E8F0FE",
+  infoText: "#1E40AF",
   star: "#FF6A00",
 } as const;
 
@@ -30,12 +29,12 @@ export type ColorName = keyof typeof colors;
 
 export const mapColors = {
   land: "#EEF0F2",
-  road: colors.paper,
-  majorRoad: colors.paper,
+  road: colors.white,
+  majorRoad: colors.white,
   motorway: "#FDEBC8",
   casing: "#D5D9DF",
   label: "#5B6370",
-  halo: colors.paper,
+  halo: colors.white,
 } as const;
 
 export const fonts = {

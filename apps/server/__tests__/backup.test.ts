@@ -5,14 +5,14 @@ import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import Sqlite from "better-sqlite3";
 import { describe, expect, test } from "vitest";
-import { backUp } from "../src/backup";
+import { backUp } from "../src/commands/backup";
 import { SQLITE_FILE } from "../src/storage/sqlite";
 import { POSTGRES } from "./support/database";
 import { actAs, driveTo, makeJob, makeOrder } from "./support/makers";
 import { PLACES } from "./support/places";
 import { freshEnv, scratchFolder, startReal } from "./support/realServer";
 
-const CLI = fileURLToPath(new URL("../src/cli.ts", import.meta.url));
+const CLI = fileURLToPath(new URL("../src/commands/cli.ts", import.meta.url));
 
 describe.skipIf(POSTGRES)("a backup", () => {
   test("taken under writes restores every trip that was finished before it began", async () => {

@@ -1,7 +1,7 @@
 import { matchOrders } from "@ride-cargo/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { MatchIndex } from "../src/actions/matchIndex";
+import { MatchIndex } from "../src/actions/matching/matchIndex";
 
 const CENTERS = [
   { lat: 57.7, lng: 11.97 },

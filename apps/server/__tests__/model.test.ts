@@ -53,7 +53,7 @@ async function perform(model, people, { kind, who, which, aimed, byParty }) {
 
 async function checkViews(model, person, people) {
   const me = await person.call("me");
-  expect([me.activeOrderId, me.activeJobId]).toEqual(model.engagements(person.id));
+  expect([me.activeOrderId, me.activeJobId]).toEqual(model.activeOrders(person.id));
   const list = await person.send("openOrders", { query: PLACES.harbour });
   expect(list.result?.map(({ id }) => id).sort()).toEqual(model.openList(person.id));
 

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { expect, test, vi } from "vitest";
-import { createEtas } from "../src/actions/etas";
+import { createEtas } from "../src/actions/tracking/etas";
 import { AREA, PLACES } from "./support/places";
 import { useStandIn } from "./support/useStandIn";
 

@@ -74,7 +74,7 @@ test("a port in use is explained", async () => {
 });
 
 test("a wrong setting ends the process with its message alone", async () => {
-  const { exited, output } = spawnProcess({ PORT: "http" }, "../../src/main.ts");
+  const { exited, output } = spawnProcess({ PORT: "http" }, "../../src/commands/main.ts");
   expect([await exited, output()]).toEqual([1, "PORT must be a number from 0 to 65535\n"]);
 });
 

@@ -5,11 +5,11 @@ import { JSON_BODY_KB, RECEIVE_REQUEST_MS } from "./limits";
 import { Refusal } from "./refusal";
 import { serveApi } from "./routes/api";
 import { serveDocs } from "./routes/docs";
-import { PACK_FROM_BYTES } from "./routes/http/answers";
+import { GZIP_FROM_BYTES } from "./routes/http/answers";
 import { acceptJson } from "./routes/http/bodies";
 import { refuseConnection, sendRefusal } from "./routes/http/errors";
 import { addCommonHeaders, stampReply } from "./routes/http/headers";
-import { letNewcomersInFirst } from "./routes/http/newcomers";
+import { acceptConnectionsFirst } from "./routes/http/acceptConnectionsFirst";
 import { serveWeb } from "./routes/web";
 
 export interface AppOptions {
@@ -43,12 +43,12 @@ export async function buildApp(
   });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal("not_found"), request, reply));
-  letNewcomersInFirst(app);
+  acceptConnectionsFirst(app);
   acceptJson(app);
   await addCommonHeaders(app, context.clock);
   await app.register(compress, {
     globalDecompression: false,
-    threshold: PACK_FROM_BYTES,
+    threshold: GZIP_FROM_BYTES,
     customTypes: /^text\/|json|javascript|svg|font\/[to]tf|vector-tile/,
   });
   await serveDocs(app);

@@ -1,5 +1,5 @@
 /** The server's own limits. Those that the app shares are in core. */
-import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, SECOND_MS, type EndpointName } from "@ride-cargo/core";
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, SECOND_MS } from "@ride-cargo/core";
 
 export const JSON_BODY_KB = 32;
 export const UPLOAD_MB = 15;
@@ -9,25 +9,6 @@ export const LARGE_PHOTOS_HELD_MB = 120;
 /** Guests may upload, so the oldest unused photos make way. A real one is attached within seconds. */
 export const UNATTACHED_PHOTOS = 5000;
 export const HISTORY_PAGE = 20;
-
-/**
- * Calls a minute, counted by each process: for an account when the call is signed in, and otherwise
- * for an address, which a carrier may share among many phones. The calls of a job have no limit.
- */
-export const RATES: Partial<Record<EndpointName, { user?: number; address?: number }>> = {
-  register: { address: 600 },
-  signIn: { address: 600 },
-  forgotPassword: { address: 60 },
-  resetPassword: { address: 120 },
-  upload: { user: 30, address: 1200 },
-  searchPlaces: { user: 300 },
-  namePoint: { user: 120 },
-  route: { user: 120 },
-  // Even a refused order runs the router.
-  placeOrder: { user: 120 },
-  tile: { user: 1200, address: 12_000 },
-  reportPerformance: { user: 20, address: 600 },
-};
 
 /** Counted for an e-mail address in the database, so that they hold across processes. */
 export const ACCOUNT_RATES = {

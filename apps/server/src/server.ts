@@ -10,7 +10,7 @@ import { SHUTDOWN_GRACE_MS, WAITING_CONNECTIONS } from "./limits";
 import { systemClock } from "./services/clock";
 import { createLog, type Log } from "./services/log";
 import { createMailer } from "./services/mail";
-import { startPacking } from "./services/packing";
+import { startGzipThread } from "./services/gzip";
 import type { Settings } from "./settings";
 import { openDatabase } from "./storage/database";
 
@@ -98,7 +98,7 @@ export async function startServer(
     const mailer = createMailer(settings, systemClock);
     const context = createContext({ settings, db, geo, clock: systemClock, mailer, log, demo });
     toUndo.push(context.etas.dropQueued, context.background.finished, keepSweeping(context));
-    await startPacking();
+    await startGzipThread();
     const app = await buildApp(context, { webDir, tls });
     toUndo.push(() => drain(app));
 

@@ -27,7 +27,7 @@ const refusal = (changes) =>
   acceptRefusal({
     order: ride(3),
     vehicle: VAN,
-    sighting: HERE,
+    presence: HERE,
     withdrew: false,
     hasJob: false,
     now: NOW,
@@ -100,7 +100,7 @@ describe("a refused accept", () => {
       { withdrew: false },
       { order: ride(16, { passengers: 5 }) },
       { hasJob: false },
-      { sighting: HERE },
+      { presence: HERE },
       { order: ride(16) },
       { order: ride(3) },
     ];
@@ -108,7 +108,7 @@ describe("a refused accept", () => {
       withdrew: true,
       order: ride(16, { passengers: 5, status: "accepted" }),
       hasJob: true,
-      sighting: null,
+      presence: null,
     };
     expect(mends.map((mend) => refusal(Object.assign(attempt, mend)))).toEqual([
       "withdrawn",
@@ -132,7 +132,7 @@ describe("a refused accept", () => {
   });
 
   test("says offline when switched off, or after 90 s of silence", () => {
-    expect(refusal({ sighting: { ...HERE, online: false } })).toBe("offline");
+    expect(refusal({ presence: { ...HERE, online: false } })).toBe("offline");
     expect(refusal({ now: NOW + 89_999 })).toBeNull();
     expect(refusal({ now: NOW + 90_000 })).toBe("offline");
   });

@@ -1,5 +1,6 @@
 export * from "./limits";
 export * from "./contract/calls";
+export * from "./contract/endpoint";
 export * from "./contract/endpoints";
 export * from "./contract/refusals";
 export * from "./fields/identity";
@@ -18,4 +19,6 @@ export * from "./schemas/performance";
 export * from "./schemas/place";
 export * from "./schemas/presence";
 export * from "./schemas/rating";
+export * from "./schemas/route";
+export * from "./schemas/takings";
 export * from "./schemas/vehicle";

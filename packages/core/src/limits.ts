@@ -1,4 +1,4 @@
-/** Every bound and rhythm that the form, the server and the docs must agree on. */
+/** Every bound and interval that the form, the server and the docs must agree on. */
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -21,7 +21,7 @@ export const LIMITS = {
   performanceSamples: 50,
 } as const;
 
-export const RHYTHM = {
+export const TIMING = {
   pollMs: 5 * SECOND_MS,
   presenceMs: 10 * SECOND_MS,
   requestTimeoutMs: 15 * SECOND_MS,

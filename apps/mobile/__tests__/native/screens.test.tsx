@@ -1,4 +1,4 @@
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { fireEvent } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import * as Location from "expo-location";
@@ -41,7 +41,7 @@ async function expectQuietPolls(link, call) {
   const renders = () => [Stops.mock.calls.length, onMapRender.mock.calls.length];
   const [before, polls] = [renders(), link.calls(call).length];
   expect(before).not.toContain(0);
-  await wait(3 * RHYTHM.pollMs);
+  await wait(3 * TIMING.pollMs);
   expect(link.calls(call)).toHaveLength(polls + 3);
   expect(renders()).toEqual(before);
 }
@@ -113,7 +113,7 @@ describe("a customer", () => {
       (await customer.call("me")).activeOrderId,
       "completed",
     );
-    await wait(RHYTHM.pollMs);
+    await wait(TIMING.pollMs);
     expectScreen("rate-trip");
     await openTab("History");
     expectScreen("history");
@@ -174,7 +174,7 @@ describe("a customer", () => {
     await openTab("History");
     const { lat, lng } = { ...PLACES.harbour, lng: PLACES.harbour.lng + 0.02 };
     await provider.reportAt({ lat, lng });
-    await wait(2 * RHYTHM.pollMs);
+    await wait(2 * TIMING.pollMs);
     await openTab("Home");
     await wait(100);
     const { coordinate } = screen.getByTestId("marker-moving").props;
@@ -214,11 +214,11 @@ describe("a driver", () => {
     await tap("Online", "switch");
     fireEvent.press(screen.getByTestId("open-order"));
     Location.getCurrentPositionAsync.mockRejectedValue(new Error("In a tunnel"));
-    await wait(RHYTHM.unavailableAfterMs + 2 * RHYTHM.pollMs);
+    await wait(TIMING.unavailableAfterMs + 2 * TIMING.pollMs);
     expect(screen.getByTestId("offer-gone")).toHaveTextContent(/out of your reach/);
 
     Location.getCurrentPositionAsync.mockResolvedValue(positionAt(PLACES.harbour));
-    await wait(2 * RHYTHM.presenceMs);
+    await wait(2 * TIMING.presenceMs);
     await tap("Accept");
     expectScreen("active-job");
   });
@@ -227,7 +227,7 @@ describe("a driver", () => {
     const { customer, provider, id } = await makeJob(server);
     await launch(provider);
     await customer.step(id, "cancelled");
-    await wait(RHYTHM.pollMs);
+    await wait(TIMING.pollMs);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       expect.stringMatching(/^The customer cancelled/),
     );
@@ -248,7 +248,7 @@ describe("a driver", () => {
     const row = screen.getByTestId("open-order");
     fireEvent(row, "touchStart");
     await makeOrder(await makeCustomer(server));
-    await wait(RHYTHM.pollMs);
+    await wait(TIMING.pollMs);
     expect(count("open-order")).toBe(1);
 
     fireEvent(row, "touchEnd");

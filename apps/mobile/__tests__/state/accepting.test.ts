@@ -1,5 +1,5 @@
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
-import { acceptOrder } from "../../src/state/commands/orders";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
+import { acceptOrder } from "../../src/state/thunks/trips";
 import { selectJob } from "../../src/state/selectors";
 import { driverOnJob, driverOnline, phoneOf } from "../support/phone";
 import { makeCustomer, makeOrder, makeProvider, pass, server } from "../support/world";
@@ -30,7 +30,7 @@ describe("The reply to Accept is lost", () => {
     const { phone, id } = await offered();
     phone.link.next("acceptOrder", { hold: "reply" });
     const accepting = phone.run(acceptOrder(id));
-    await pass(RHYTHM.requestTimeoutMs - SECOND_MS);
+    await pass(TIMING.requestTimeoutMs - SECOND_MS);
     expect(selectJob(phone.state())).toBeNull();
     await pass(2 * SECOND_MS);
     await accepting;

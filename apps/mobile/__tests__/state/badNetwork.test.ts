@@ -1,7 +1,8 @@
 import { MINUTE_MS, NEXT_STEP, SECOND_MS } from "@ride-cargo/core";
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
-import { acceptOrder, placeOrder, rateTrip, takeStep } from "../../src/state/commands/orders";
+import { placeOrder, rateTrip } from "../../src/state/thunks/orders";
+import { acceptOrder, takeStep } from "../../src/state/thunks/trips";
 import { isCallFailure } from "../../src/state/failures";
 import { selectJob, selectOffline, selectShownOrder } from "../../src/state/selectors";
 import { driverOnline, phoneOf } from "../support/phone";
@@ -56,7 +57,7 @@ test("with 30% of calls dropped, delayed or repeated, twenty trips each end once
   const drive = user(driverPhone, (state) => {
     const job = selectJob(state);
     if (job) return !state.trips.pending.provider && takeStep("provider", NEXT_STEP[job.status]);
-    const offer = state.board.listing?.orders[0];
+    const offer = state.openOrders.listing?.orders[0];
     return offer && acceptOrder(offer.id);
   });
 

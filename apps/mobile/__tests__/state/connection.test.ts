@@ -1,5 +1,5 @@
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
-import { takeStep } from "../../src/state/commands/orders";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
+import { takeStep } from "../../src/state/thunks/trips";
 import { selectJob, selectOffline, selectSignedIn } from "../../src/state/selectors";
 import { sampled } from "../../src/state/slices/diagnostics";
 import { driverOnJob, driverOnline, newPhone } from "../support/phone";
@@ -18,10 +18,10 @@ test("netinfo says unreachable while the API answers: the buttons come back", as
 test("one lost call is not being offline, but a silent server is", async () => {
   const { phone } = await driverOnJob();
   phone.link.next("order", { lose: "request" });
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   expect(selectOffline(phone.state())).toBe(false);
   phone.link.cut();
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   expect(selectOffline(phone.state())).toBe(true);
 });
 
@@ -33,7 +33,7 @@ test("calls that hung in a dead spot don't take the app offline once it is back"
   await phone.reconnect();
 
   const probes = phone.link.calls("health").length;
-  await pass(RHYTHM.requestTimeoutMs);
+  await pass(TIMING.requestTimeoutMs);
   expect(phone.link.calls("health")).toHaveLength(probes);
   expect(phone.state().connection.link).toBe("online");
 });
@@ -43,7 +43,7 @@ test("starting offline stays signed in, with the job as last known", async () =>
   phone.link.cut();
   await phone.launch();
   await customer.step(id, "cancelled");
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   expect([selectSignedIn(phone.state()), selectOffline(phone.state())]).toEqual([true, true]);
   expect(selectJob(phone.state()).id).toBe(id);
 

@@ -1,6 +1,6 @@
-import { RHYTHM, SECOND_MS, straightLineKm } from "@ride-cargo/core";
-import { takeStep } from "../../src/state/commands/orders";
-import { simulatePosition } from "../../src/state/commands/position";
+import { TIMING, SECOND_MS, straightLineKm } from "@ride-cargo/core";
+import { takeStep } from "../../src/state/thunks/trips";
+import { simulatePosition } from "../../src/state/thunks/position";
 import { selectLeg, selectLegProgress, selectPoint } from "../../src/state/selectors";
 import { driverOnJob, driverOnline, pointOf } from "../support/phone";
 import { spawnStandIn } from "../support/spawnStandIn";
@@ -12,12 +12,12 @@ const routesAsked = (phone) => phone.link.calls("route").length;
 test("the leg is routed again only after a detour", async () => {
   const { phone } = await driverOnJob();
   await phone.moveTo({ lat: harbour.lat, lng: (harbour.lng + station.lng) / 2 });
-  await pass(3 * RHYTHM.pollMs);
+  await pass(3 * TIMING.pollMs);
   expect(routesAsked(phone)).toBe(1);
   expect(selectLegProgress(phone.state())).toMatchObject({ distanceKm: 1.5, etaMin: 3 });
 
   await phone.moveTo(market);
-  await pass(3 * RHYTHM.pollMs);
+  await pass(3 * TIMING.pollMs);
   expect(routesAsked(phone)).toBe(2);
   expect(selectLegProgress(phone.state()).distanceKm).toBe(1);
 });
@@ -29,14 +29,14 @@ test("there is no leg while waiting, and Start routes to the drop-off", async ()
   expect(selectLeg(phone.state())).toBeNull();
   phone.link.next("route", { lose: "reply" });
   await phone.run(takeStep("provider", "in_progress"));
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   expect(selectLegProgress(phone.state())).toMatchObject({ distanceKm: 10.29, etaMin: 21 });
 });
 
 test("a spot with no route is asked about once", async () => {
   const { phone } = await driverOnJob();
   await phone.moveTo(island);
-  await pass(3 * RHYTHM.pollMs);
+  await pass(3 * TIMING.pollMs);
   expect([routesAsked(phone), selectLegProgress(phone.state())]).toEqual([2, null]);
 });
 
@@ -44,7 +44,7 @@ describe("a simulated position", () => {
   test("is refused on a real server", async () => {
     const { phone } = await driverOnline();
     await phone.run(simulatePosition(true));
-    await pass(RHYTHM.presenceMs);
+    await pass(TIMING.presenceMs);
     expect(phone.state().phone.simulatedPoint).toBeNull();
     expect(selectPoint(phone.state())).toEqual(pointOf(harbour));
   });
@@ -57,7 +57,7 @@ describe("a simulated position", () => {
     saved.state.phone.simulatedPoint = pointOf(market);
     phone.saved = JSON.stringify(saved);
     await phone.launch();
-    await pass(RHYTHM.presenceMs);
+    await pass(TIMING.presenceMs);
     expect(phone.link.calls("reportPresence").at(-1).body).toMatchObject(pointOf(harbour));
   });
 

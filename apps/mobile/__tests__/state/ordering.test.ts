@@ -1,5 +1,6 @@
-import { MINUTE_MS, RHYTHM, SECOND_MS } from "@ride-cargo/core";
-import { placeOrder, rateTrip, takeStep } from "../../src/state/commands/orders";
+import { MINUTE_MS, TIMING, SECOND_MS } from "@ride-cargo/core";
+import { placeOrder, rateTrip } from "../../src/state/thunks/orders";
+import { takeStep } from "../../src/state/thunks/trips";
 import { selectActiveOrder, selectShownOrder } from "../../src/state/selectors";
 import { tripEdited } from "../../src/state/slices/drafts";
 import { orderClosed } from "../../src/state/slices/trips";
@@ -105,10 +106,10 @@ test("expiry is pushed as a notice that lasts, and polling stops", async () => {
   const { phone } = await customerAtHome();
   await phone.run(placeOrder(RIDE));
   await skip(10 * MINUTE_MS);
-  await pass(2 * RHYTHM.pollMs);
+  await pass(2 * TIMING.pollMs);
   expect(phone.state().notices).toMatchObject([{ title: "Your order expired", lasting: true }]);
   const polls = phone.link.calls("order").length;
-  await pass(2 * RHYTHM.pollMs);
+  await pass(2 * TIMING.pollMs);
   expect(phone.link.calls("order")).toHaveLength(polls);
 });
 

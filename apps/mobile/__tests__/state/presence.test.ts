@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS, RHYTHM, SECOND_MS } from "@ride-cargo/core";
-import { signOut } from "../../src/state/commands/account";
+import { HOUR_MS, MINUTE_MS, TIMING, SECOND_MS } from "@ride-cargo/core";
+import { signOut } from "../../src/state/thunks/account";
 import { modeChosen } from "../../src/state/slices/session";
-import { takeStep } from "../../src/state/commands/orders";
-import { startDuty } from "../../src/state/commands/position";
+import { takeStep } from "../../src/state/thunks/trips";
+import { switchOnline } from "../../src/state/thunks/position";
 import { selectJob, serverTime } from "../../src/state/selectors";
-import { onlineSet } from "../../src/state/slices/duty";
+import { onlineSet } from "../../src/state/slices/availability";
 import { driverOnJob, driverOnline, phoneOf, pointOf } from "../support/phone";
 import {
   actAs,
@@ -44,28 +44,28 @@ test.each([
 ])("An older fix arrives after a newer one, %s: the marker stays", async (_, side, name, hold) => {
   const { phone, customer } = await driverOnJob();
   const phones = { provider: phone, customer: await phoneOf(customer) };
-  await pass(RHYTHM.presenceMs - SECOND_MS);
+  await pass(TIMING.presenceMs - SECOND_MS);
   phones[side].link.next(name, { hold });
   await pass(2 * SECOND_MS);
   await phone.moveTo(PLACES.market);
-  await pass(RHYTHM.presenceMs - SECOND_MS);
-  if (side === "customer") await phones.customer.setInFront(false);
-  await phones.customer.setInFront(true);
+  await pass(TIMING.presenceMs - SECOND_MS);
+  if (side === "customer") await phones.customer.setForeground(false);
+  await phones.customer.setForeground(true);
 
   phones[side].link.release();
-  await (side === "provider" ? pass(RHYTHM.pollMs) : settle());
+  await (side === "provider" ? pass(TIMING.pollMs) : settle());
   expect(phones.customer.state().trips.latest.customer.tracking).toMatchObject(phone.point);
 });
 
 test("the position goes at once on return to the foreground, and never from behind", async () => {
   const { phone, customer, id } = await driverOnJob();
-  await phone.setInFront(false);
+  await phone.setForeground(false);
   const before = positionsSent(phone);
   await pass(25 * SECOND_MS);
   expect([positionsSent(phone), phone.awake(), phone.watching()]).toEqual([before, false, false]);
 
   await phone.moveTo(PLACES.market);
-  await phone.setInFront(true);
+  await phone.setForeground(true);
   expect((await customer.read(id)).tracking).toMatchObject(phone.point);
 });
 
@@ -82,7 +82,7 @@ test.each(["no_signal", "switched_off", "denied"])(
     expect(await customer.read(id)).toMatchObject({ status: "arrived", tracking: { stale: true } });
 
     phone.locationProblem = null;
-    await pass(RHYTHM.presenceMs);
+    await pass(TIMING.presenceMs);
     expect((await customer.read(id)).tracking.stale).toBe(false);
     expect([phone.state().position.problem, phone.watching()]).toEqual([null, true]);
   },
@@ -91,7 +91,7 @@ test.each(["no_signal", "switched_off", "denied"])(
 test("a request that times out while the watcher finds the phone is no lost location", async () => {
   const { phone, customer, id } = await driverOnJob();
   phone.locate = () => new Promise((end) => setTimeout(end, 9000, { problem: "no_signal" }));
-  await pass(RHYTHM.presenceMs + 7 * SECOND_MS);
+  await pass(TIMING.presenceMs + 7 * SECOND_MS);
   await phone.moveTo(PLACES.market);
   await pass(2 * SECOND_MS);
   expect(phone.state().position.problem).toBeNull();
@@ -101,7 +101,7 @@ test("a request that times out while the watcher finds the phone is no lost loca
 test("location switched back on is picked up without a connection", async () => {
   const { phone } = await driverOnJob();
   phone.locationProblem = "switched_off";
-  await pass(RHYTHM.presenceMs);
+  await pass(TIMING.presenceMs);
   await phone.disconnect();
   phone.locationProblem = null;
   await pass(30 * SECOND_MS);
@@ -112,10 +112,10 @@ test("going online without a position is refused with the reason", async () => {
   const { phone } = await driverOnline();
   await phone.run(onlineSet(false));
   phone.locationProblem = "switched_off";
-  await phone.run(startDuty());
+  await phone.run(switchOnline());
   expect(phone.state()).toMatchObject({
-    duty: { online: false },
-    position: { problem: "switched_off", startingDuty: false },
+    availability: { online: false },
+    position: { problem: "switched_off", goingOnline: false },
   });
 });
 
@@ -166,7 +166,7 @@ test("a position delayed past going offline doesn't put the driver back online",
   const { phone, provider } = await driverOnline();
   const standing = await watchOnServer(provider);
   phone.link.next("reportPresence", { hold: "request" });
-  await pass(RHYTHM.presenceMs + 2 * SECOND_MS);
+  await pass(TIMING.presenceMs + 2 * SECOND_MS);
   await phone.run(onlineSet(false));
   phone.link.release();
   await settle();
@@ -176,7 +176,7 @@ test("a position delayed past going offline doesn't put the driver back online",
 test.each([-HOUR_MS, HOUR_MS])("a phone clock %i ms off doesn't freeze the marker", async (off) => {
   setPhoneClocks(off);
   const { phone, customer, id } = await driverOnJob();
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   await phone.moveTo(PLACES.market);
   await phone.launch();
   expect((await customer.read(id)).tracking).toMatchObject({ ...phone.point, stale: false });

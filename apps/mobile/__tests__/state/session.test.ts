@@ -1,7 +1,7 @@
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { createLocalPush } from "../../src/services/push";
-import * as account from "../../src/state/commands/account";
-import { takeStep } from "../../src/state/commands/orders";
+import * as account from "../../src/state/thunks/account";
+import { takeStep } from "../../src/state/thunks/trips";
 import { selectCanProvide, selectJob, selectSignedIn } from "../../src/state/selectors";
 import { formEdited } from "../../src/state/slices/drafts";
 import { driverOnJob, newPhone, phoneOf } from "../support/phone";
@@ -38,7 +38,7 @@ describe("a 401", () => {
   test("leaves nothing of them for another user", async () => {
     const { phone, provider, customer, id } = await expiredWithWorkLeft();
     await phone.run(signInAs(await makeCustomer(server)));
-    await pass(RHYTHM.pollMs);
+    await pass(TIMING.pollMs);
     for (const trace of ["Ring twice", id, provider.user.email])
       expect(JSON.stringify(phone.state()) + phone.saved).not.toContain(trace);
     expect((await customer.read(id)).status).toBe("accepted");
@@ -48,8 +48,8 @@ describe("a 401", () => {
 test("an answer for an account that has signed out doesn't reach the next", async () => {
   const { phone, id } = await driverOnJob();
   phone.link.weather = () => ({ hold: "reply" });
-  await phone.setInFront(false);
-  await phone.setInFront(true);
+  await phone.setForeground(false);
+  await phone.setForeground(true);
   phone.link.mend();
   await phone.run(account.signOut());
   const next = await makeCustomer(server);
@@ -136,7 +136,7 @@ describe("PushService", () => {
     const phone = await (await newPhone()).launch();
     phone.link.next("changeMe", { lose: "request" });
     await phone.run(signInAs(customer));
-    await pass(3 * RHYTHM.pollMs);
+    await pass(3 * TIMING.pollMs);
     expect((await customer.call("me")).pushToken).toMatch(/^local:/);
     expect(phone.link.calls("changeMe")).toHaveLength(2);
   });

@@ -1,6 +1,6 @@
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { modeChosen } from "../../src/state/slices/session";
-import { takeStep } from "../../src/state/commands/orders";
+import { takeStep } from "../../src/state/thunks/trips";
 import { selectJob, selectLooking } from "../../src/state/selectors";
 import { noticeRead } from "../../src/state/slices/notices";
 import { driverOnJob, phoneOf } from "../support/phone";
@@ -23,7 +23,7 @@ async function bothAtPickup() {
       phones[role].link.release();
       await settle();
     }
-    await pass(RHYTHM.pollMs);
+    await pass(TIMING.pollMs);
     expect(phones.provider.state().trips.pending).toEqual(NOTHING_PENDING);
     expect(phones.customer.state().trips.pending).toEqual(NOTHING_PENDING);
     return [
@@ -78,7 +78,7 @@ describe("Start and the customer's cancel cross", () => {
     await customer.step(id, "cancelled");
     phone.link.next("order", { lose: "reply" });
     await phone.run(takeStep("provider", "in_progress"));
-    await pass(RHYTHM.pollMs);
+    await pass(TIMING.pollMs);
     expect(phone.notices()).toEqual(["The customer cancelled"]);
   });
 });
@@ -92,9 +92,9 @@ test.each(["provider", "customer"])("Both sides cancel, the %s first: cancelled"
 test("a withdrawal tells the customer that a new driver is being sought", async () => {
   const { phones } = await bothAtPickup();
   await phones.provider.run(takeStep("provider", "cancelled", "Flat tyre"));
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   expect(phones.customer.notices()).toEqual(["Finding a new driver"]);
-  expect(phones.provider.state().board.listing.orders).toEqual([]);
+  expect(phones.provider.state().openOrders.listing.orders).toEqual([]);
 });
 
 test("Accept, switch mode, restart: same job, same step, position still sent", async () => {
@@ -115,7 +115,7 @@ test("a job that ends in customer mode leaves the driver offline", async () => {
   const { phone, customer, id } = await driverOnJob();
   await phone.run(modeChosen("customer"));
   await customer.step(id, "cancelled");
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   await phone.run(modeChosen("provider"));
   expect(selectLooking(phone.state())).toBe(false);
 });
@@ -123,9 +123,9 @@ test("a job that ends in customer mode leaves the driver offline", async () => {
 test("a customer's cancel leaves a notice that outlasts a restart, until it is read", async () => {
   const { phone, customer, id } = await driverOnJob();
   await customer.step(id, "cancelled");
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   await phone.launch();
-  await pass(RHYTHM.pollMs);
+  await pass(TIMING.pollMs);
   expect(phone.notices()).toEqual(["The customer cancelled"]);
   expect(phone.buzzes).toBe(1);
 
@@ -139,8 +139,8 @@ test("a step is delivered from the background, and through a 503", async () => {
   const text = JSON.stringify({ code: "unavailable", message: "Try again" });
   phone.link.next("changeStatus", { status: 503, type: "application/json", text });
   await phone.run(takeStep("provider", "arrived"));
-  await phone.setInFront(false);
-  await pass(RHYTHM.pollMs);
+  await phone.setForeground(false);
+  await pass(TIMING.pollMs);
   expect((await customer.read(id)).status).toBe("arrived");
 });
 
@@ -156,7 +156,7 @@ test.each(["arrived", "cancelled"])(
   async (step) => {
     const { phone } = await driverOnJob();
     phone.link.next("order", { hold: "reply" });
-    await pass(RHYTHM.pollMs);
+    await pass(TIMING.pollMs);
     await phone.run(takeStep("provider", step, "Flat tyre"));
     phone.link.release();
     await settle();

@@ -5,10 +5,10 @@ import { TINY_JPEG } from "../../../server/__tests__/support/photo";
 import { createLocalPush } from "../../src/services/push";
 import type { LocationProblem, Services } from "../../src/services/types";
 import { modeChosen } from "../../src/state/slices/session";
-import { acceptOrder } from "../../src/state/commands/orders";
-import { startDuty } from "../../src/state/commands/position";
+import { acceptOrder } from "../../src/state/thunks/trips";
+import { switchOnline } from "../../src/state/thunks/position";
 import { signedIn } from "../../src/state/events";
-import { startRhythms } from "../../src/state/rhythms";
+import { startTasks } from "../../src/state/tasks";
 import { openStore, type AppStore } from "../../src/state/store";
 import {
   atEnd,
@@ -107,7 +107,7 @@ export async function newPhone() {
       return settle();
     },
     netinfoSays: (connected: boolean) => (network.tell(connected), settle()),
-    setInFront: (inFront: boolean) => (foreground.tell(inFront), settle()),
+    setForeground: (isForeground: boolean) => (foreground.tell(isForeground), settle()),
     disconnect: () => (link.cut(), phone.netinfoSays(false)),
     reconnect: () => (link.mend(), phone.netinfoSays(true)),
 
@@ -117,7 +117,7 @@ export async function newPhone() {
       end();
       let ended = false;
       store = await openStore(servicesUntil(() => ended));
-      const stop = startRhythms(store);
+      const stop = startTasks(store);
       end = () => {
         ended = true;
         stop();
@@ -143,7 +143,7 @@ export async function driverOnline() {
   const provider = await makeProvider(server, { at: null });
   const phone = await phoneOf(provider);
   await phone.run(modeChosen("provider"));
-  await phone.run(startDuty());
+  await phone.run(switchOnline());
   return { provider, phone };
 }
 

@@ -74,7 +74,7 @@ export async function pass(ms: number) {
   }
 }
 
-/** Moves the clocks on without the beats in between. */
+/** Moves the clocks on without the timers in between. */
 export async function skip(ms: number) {
   await settle();
   await advanceServer(ms);

@@ -1,5 +1,5 @@
-import { deleteMyData, signOut } from "../state/commands/account";
-import { useAppDispatch, useAppSelector, useTask } from "../state/hooks";
+import { deleteMyData, signOut } from "../state/thunks/account";
+import { useAppDispatch, useAppSelector, useAsyncAction } from "../state/hooks";
 import type { RootState } from "../state/reducer";
 import { selectActiveOrder, selectJob } from "../state/selectors";
 import { Button } from "../ui/Button";
@@ -32,7 +32,7 @@ export function SignOutDialog({ onClose }: { onClose(): void }) {
 
 export function DeletionDialog({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
-  const { run, busy, failure } = useTask(() => dispatch(deleteMyData()));
+  const { run, busy, failure } = useAsyncAction(() => dispatch(deleteMyData()));
   return (
     <Dialog
       title="Delete your data?"

@@ -1,17 +1,17 @@
 import { dial } from "../services/otherApps";
 import { Button } from "../ui/Button";
 import { PhoneIcon } from "../ui/icons";
-import { useHandOff } from "./useHandOff";
+import { useOpenOtherApp } from "./useOpenOtherApp";
 
 export function CallButton({ phone, className }: { phone: string; className?: string }) {
-  const handOff = useHandOff();
+  const openOtherApp = useOpenOtherApp();
   return (
     <Button
       kind="solid"
       icon={PhoneIcon}
       label="Call"
       className={className}
-      onPress={() => handOff(dial(phone), `The number is ${phone}.`)}
+      onPress={() => openOtherApp(dial(phone), `The number is ${phone}.`)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { isPassing, type CallFailure } from "../state/failures";
+import { isRetryable, type CallFailure } from "../state/failures";
 import { Banner } from "../ui/Banner";
 
 /** A failed call's message, with a retry if trying again can help. */
@@ -10,6 +10,6 @@ export function FailureBanner({
   onRetry?(): void;
 }) {
   if (!failure) return null;
-  const action = onRetry && isPassing(failure) ? { label: "Retry", onPress: onRetry } : null;
+  const action = onRetry && isRetryable(failure) ? { label: "Retry", onPress: onRetry } : null;
   return <Banner tint="bad" text={failure.message} action={action} testID="failure" />;
 }

@@ -1,10 +1,10 @@
 import type { Order, Role } from "@ride-cargo/core";
 import { memo } from "react";
 import { View } from "react-native";
-import { PressableCard, Rule } from "../ui/Card";
-import { Glyph } from "../ui/Glyph";
+import { PressableCard, Divider } from "../ui/Card";
+import { Icon } from "../ui/Icon";
 import { ChevronRightIcon } from "../ui/icons";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 import { fare, kindAndLoad, STATUS_NAMES } from "../wording/orders";
 import { dateAndTime } from "../wording/times";
 import { StatusBadge } from "./StatusBadge";
@@ -37,20 +37,20 @@ export const HistoryCard = memo(function HistoryCard({ order, side, onPress }: P
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <StatusBadge status={order.status} />
-        <Txt look="caption" color="stone">
+        <Text look="caption" color="muted">
           {date}
-        </Txt>
+        </Text>
       </View>
       <Stops brief pickup={order.pickup} dropoff={order.dropoff} />
-      <Rule />
+      <Divider />
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <View className="min-w-28 flex-1">
-          <Txt look="caption" color="stone">
+          <Text look="caption" color="muted">
             {ROLE_NAMES[side]} · {kindAndLoad(order)}
-          </Txt>
+          </Text>
         </View>
-        <Txt look="section">{fare(order)}</Txt>
-        <Glyph icon={ChevronRightIcon} size={18} color="stone" />
+        <Text look="section">{fare(order)}</Text>
+        <Icon icon={ChevronRightIcon} size={18} color="muted" />
       </View>
     </PressableCard>
   );

@@ -1,6 +1,6 @@
 /** Says why the user's position can't be used, what that means here, and how to mend it. */
 import { useNavigation } from "@react-navigation/native";
-import { simulatePosition } from "../state/commands/position";
+import { simulatePosition } from "../state/thunks/position";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectOutsideRegion, selectRegion } from "../state/selectors";
 import { Banner } from "../ui/Banner";

@@ -1,20 +1,20 @@
 import type { Order } from "@ride-cargo/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Rule } from "../ui/Card";
+import { Card, Divider } from "../ui/Card";
 import { Fact } from "../ui/Fact";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 import { fare, kindAndLoad, tripLength } from "../wording/orders";
 import { pickupTime } from "../wording/times";
 import { ZoomablePhoto } from "./Photo";
 import { Stops } from "./Stops";
 
-export function Remark({ label, text }: { label: string; text: string | null | undefined }) {
+export function QuotedText({ label, text }: { label: string; text: string | null | undefined }) {
   if (!text) return null;
   return (
     <View>
-      <Txt color="stone">{label}</Txt>
-      <Txt>{text}</Txt>
+      <Text color="muted">{label}</Text>
+      <Text>{text}</Text>
     </View>
   );
 }
@@ -30,12 +30,12 @@ export function OrderFacts({ order, children }: { order: Order; children?: React
             <ZoomablePhoto photo={order.cargoPhotoUrl} label="Cargo photo" size={64} />
           )}
           <View className="flex-1">
-            <Remark label="Cargo" text={order.cargoDescription} />
+            <QuotedText label="Cargo" text={order.cargoDescription} />
           </View>
         </View>
       )}
-      <Remark label="Comment" text={order.comment} />
-      <Rule />
+      <QuotedText label="Comment" text={order.comment} />
+      <Divider />
       {children}
       <Fact label="Trip" value={tripLength(order)} />
       <Fact label="Load" value={kindAndLoad(order)} />

@@ -2,10 +2,9 @@ import clsx from "clsx";
 import { useState } from "react";
 import { Image, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useOpened } from "../navigation/opening";
 import { serverAddress } from "../services/serverAddress";
-import { isUploaded } from "../state/commands/photos";
-import { Glyph } from "../ui/Glyph";
+import { isUploaded } from "../state/thunks/photos";
+import { Icon } from "../ui/Icon";
 import { UserIcon, XIcon } from "../ui/icons";
 import { RoundButton } from "../ui/RoundButton";
 
@@ -21,15 +20,13 @@ interface Props {
 }
 
 export function Photo({ photo, label, size, round }: Props & { round?: boolean }) {
-  // A preloaded screen may never open, and must not spend the user's data.
-  const opened = useOpened();
   const square = { width: size, height: size };
   return (
     <View
       style={square}
-      className={clsx("overflow-hidden bg-mist", round ? "rounded-full" : "rounded-xl")}
+      className={clsx("overflow-hidden bg-fill", round ? "rounded-full" : "rounded-xl")}
     >
-      {opened && <Image source={sourceOf(photo)} accessibilityLabel={label} style={square} />}
+      <Image source={sourceOf(photo)} accessibilityLabel={label} style={square} />
     </View>
   );
 }
@@ -46,10 +43,10 @@ export function Avatar({
   if (photo) return <Photo round photo={photo} label={`Photo of ${name}`} size={size} />;
   return (
     <View
-      className="items-center justify-center rounded-full bg-mist"
+      className="items-center justify-center rounded-full bg-fill"
       style={{ width: size, height: size }}
     >
-      <Glyph icon={UserIcon} color="graphite" />
+      <Icon icon={UserIcon} color="mutedOnFill" />
     </View>
   );
 }
@@ -71,7 +68,7 @@ export function ZoomablePhoto(props: Props) {
       </Pressable>
       {open && (
         <Modal statusBarTranslucent aria-label={props.label} onRequestClose={close}>
-          <View className="flex-1 bg-night" testID="photo-viewer">
+          <View className="flex-1 bg-backdrop" testID="photo-viewer">
             <Image
               source={sourceOf(props.photo)}
               accessibilityLabel={props.label}

@@ -2,11 +2,13 @@ import type { Place } from "@ride-cargo/core";
 import clsx from "clsx";
 import { View } from "react-native";
 import type { TripEnd } from "../state/slices/drafts";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 
 export function StopDot({ end }: { end: TripEnd }) {
   return (
-    <View className={clsx("size-2.5 rounded-full", end === "pickup" ? "bg-go" : "bg-action")} />
+    <View
+      className={clsx("size-2.5 rounded-full", end === "pickup" ? "bg-success" : "bg-primary")}
+    />
   );
 }
 
@@ -26,17 +28,17 @@ export function Stops({ notes, brief, ...places }: Props) {
       {(["pickup", "dropoff"] as const).map((end) => (
         <View key={end} className="flex-row items-center gap-2.5">
           <StopDot end={end} />
-          <Txt
+          <Text
             className="flex-1"
             numberOfLines={brief ? 2 : undefined}
-            color={places[end] ? "coal" : "stone"}
+            color={places[end] ? "black" : "muted"}
           >
             {places[end]?.label ?? "Address removed"}
-          </Txt>
+          </Text>
           {notes && (
-            <Txt look="caption" color="stone" className="max-w-[40%] text-right">
+            <Text look="caption" color="muted" className="max-w-[40%] text-right">
               {notes[end]}
-            </Txt>
+            </Text>
           )}
         </View>
       ))}

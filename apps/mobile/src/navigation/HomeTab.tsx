@@ -4,38 +4,15 @@ import { OrderTracking } from "../screens/OrderTracking";
 import { ProviderHome } from "../screens/ProviderHome";
 import { RateTrip } from "../screens/RateTrip";
 import { useAppSelector } from "../state/hooks";
-import { selectCanProvide, selectJob, selectMode, selectShownOrder } from "../state/selectors";
-import { Preload } from "./Preload";
-import { Turn } from "./Scene";
-
-// Made once, so that a change of mode renders neither again.
-const HOME = <Home />;
-const PROVIDER_HOME = <ProviderHome />;
-
-export function HomeTab() {
-  return (
-    <>
-      <CurrentStep />
-      <Preload name="History" />
-      <Preload name="Profile" />
-    </>
-  );
-}
+import { selectJob, selectMode, selectShownOrder } from "../state/selectors";
 
 /** The state picks the screen, so a restart, a sign-in or Back can never show a step that is over. */
-function CurrentStep() {
-  const driving = useAppSelector(selectMode) === "provider";
-  const canDrive = useAppSelector(selectCanProvide);
+export function HomeTab() {
+  const mode = useAppSelector(selectMode);
   const job = useAppSelector(selectJob);
   const order = useAppSelector(selectShownOrder);
 
-  if (driving && job) return <ActiveJob key={job.id} job={job} />;
-  if (!driving && order?.status === "completed") return <RateTrip order={order} />;
-  if (!driving && order) return <OrderTracking key={order.id} order={order} />;
-  return (
-    <>
-      <Turn taken={!driving}>{HOME}</Turn>
-      {canDrive && <Turn taken={driving}>{PROVIDER_HOME}</Turn>}
-    </>
-  );
+  if (mode === "provider") return job ? <ActiveJob key={job.id} job={job} /> : <ProviderHome />;
+  if (order?.status === "completed") return <RateTrip order={order} />;
+  return order ? <OrderTracking key={order.id} order={order} /> : <Home />;
 }

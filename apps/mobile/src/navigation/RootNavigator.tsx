@@ -1,4 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { screenLayout } from "../components/ErrorBoundary";
 import { EditProfile } from "../screens/EditProfile";
 import { ForgotPassword } from "../screens/ForgotPassword";
 import { NewPassword } from "../screens/NewPassword";
@@ -16,10 +18,15 @@ import { Welcome } from "../screens/Welcome";
 import { useAppSelector } from "../state/hooks";
 import { selectSignedIn } from "../state/selectors";
 import { colors } from "../theme";
-import { Stack } from "./Stack";
+import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+// From iOS 26 a drag to the right anywhere goes back by default, as one on a map would.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
 
 export function RootNavigator({ onReady }: { onReady(): void }) {
   const signedIn = useAppSelector(selectSignedIn);
@@ -28,7 +35,7 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
   const signIn = <Stack.Screen name="SignIn" component={SignIn} />;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onReady={onReady}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -4,22 +4,22 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { useEffect, useRef } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { screenLayout } from "../components/ErrorBoundary";
 import { History } from "../screens/History";
 import { Profile } from "../screens/Profile";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectShownOrder, selectJob } from "../state/selectors";
 import { vehicleWantedSet } from "../state/slices/session";
 import { colors, fonts } from "../theme";
-import { Glyph } from "../ui/Glyph";
-import { HistoryIcon, HouseIcon, UserIcon, type Icon } from "../ui/icons";
+import { Icon } from "../ui/Icon";
+import { HistoryIcon, HouseIcon, UserIcon, type LucideIcon } from "../ui/icons";
 import { HomeTab } from "./HomeTab";
 import type { ScreenProps, TabRoutes } from "./routes";
-import { screenLayout } from "./Scene";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const withIcon = (icon: Icon): BottomTabNavigationOptions => ({
-  tabBarIcon: ({ focused }) => <Glyph icon={icon} size={24} color={focused ? "action" : "stone"} />,
+const withIcon = (icon: LucideIcon): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? "primary" : "muted"} />,
 });
 
 /** Brings the user to Home when an order or job begins, however the app learnt of it. */
@@ -58,15 +58,15 @@ export function Tabs(props: ScreenProps<"Tabs">) {
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: "below-icon",
-        tabBarActiveTintColor: colors.action,
-        tabBarInactiveTintColor: colors.stone,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: {
           fontFamily: fonts.semibold,
           fontWeight: "normal",
           fontSize: 11,
           lineHeight: 16,
         },
-        tabBarStyle: { height: 58 + bottom, borderTopColor: colors.line },
+        tabBarStyle: { height: 58 + bottom, borderTopColor: colors.divider },
       }}
     >
       <Tab.Screen name="Home" component={HomeTab} options={withIcon(HouseIcon)} />

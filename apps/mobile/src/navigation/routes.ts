@@ -23,14 +23,6 @@ export type StackRoutes = {
   PermissionExplainer: { thenGoOnline: boolean };
 };
 
-type Routes = StackRoutes & TabRoutes;
-
-export type Destination = {
-  [Name in keyof Routes]: { name: Name } & (undefined extends Routes[Name]
-    ? { params?: undefined }
-    : { params: Routes[Name] });
-}[keyof Routes];
-
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
 declare global {

@@ -14,7 +14,7 @@ import { StepButton } from "../components/provider/StepButton";
 import type { Job } from "../state/selectors";
 import { floating } from "../theme";
 import { Footer } from "../ui/Page";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 import { fare, kindAndLoad } from "../wording/orders";
 
 const PHASES = {
@@ -28,30 +28,30 @@ export function ActiveJob({ job }: { job: Job }) {
   const stop = status === "in_progress" ? job.dropoff : job.pickup;
 
   return (
-    <View testID="active-job-screen" className="flex-1 bg-paper">
+    <View testID="active-job-screen" className="flex-1 bg-white">
       {/* On a short screen the map gives way, so that the address and figures stay in view. */}
       <View className="h-[45%] shrink">
         <JobMap job={job} />
       </View>
-      <View style={floating} className="-mt-5 min-h-[340px] flex-1 rounded-t-3xl bg-paper pt-4">
+      <View style={floating} className="-mt-5 min-h-[340px] flex-1 rounded-t-3xl bg-white pt-4">
         <ScrollView key={status} contentContainerClassName="gap-3 px-4 pb-4">
           <View className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Txt look="overline" color="stone" testID="job-phase">
+              <Text look="overline" color="muted" testID="job-phase">
                 {PHASES[status]}
-              </Txt>
+              </Text>
               <View className="flex-row items-center gap-2">
-                <Txt look="overline" color="stone">
+                <Text look="overline" color="muted">
                   Collect
-                </Txt>
-                <Txt look="lead" testID="job-fare">
+                </Text>
+                <Text look="lead" testID="job-fare">
                   {fare(job)}
-                </Txt>
+                </Text>
               </View>
             </View>
-            <Txt look="section" role="heading" numberOfLines={2}>
+            <Text look="section" role="heading" numberOfLines={2}>
               {stop.label}
-            </Txt>
+            </Text>
           </View>
           <LocationBanner situation="job" />
           <JobFigures job={job} />

@@ -6,7 +6,7 @@ import { SubmitButton } from "../components/form/SubmitButton";
 import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import type { ScreenProps } from "../navigation/routes";
-import { changeProfile } from "../state/commands/account";
+import { changeProfile } from "../state/thunks/account";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectMe } from "../state/selectors";
 import { formCleared } from "../state/slices/drafts";

@@ -4,7 +4,7 @@ import { FormText } from "../components/form/FormText";
 import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
 import type { ScreenProps } from "../navigation/routes";
-import { mailResetCode } from "../state/commands/account";
+import { mailResetCode } from "../state/thunks/account";
 import { useAppDispatch } from "../state/hooks";
 import { Page } from "../ui/Page";
 

@@ -6,12 +6,11 @@ import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import { HistoryCard } from "../components/HistoryCard";
-import { OnceShown } from "../navigation/OnceShown";
 import { api } from "../state/api";
 import { isCallFailure } from "../state/failures";
 import { useAppSelector } from "../state/hooks";
 import { selectMe } from "../state/selectors";
-import { Blank } from "../ui/Blank";
+import { EmptyNotice } from "../ui/EmptyNotice";
 import { HistoryIcon } from "../ui/icons";
 import { Page } from "../ui/Page";
 import { Segments } from "../ui/Segments";
@@ -36,9 +35,7 @@ export function History() {
       <View className="px-4 pb-3 pt-1">
         <Segments label="Show" segments={FILTERS} value={filter} onChange={setFilter} />
       </View>
-      <OnceShown meanwhile={<ListEnd loading />}>
-        <Trips filter={filter} />
-      </OnceShown>
+      <Trips filter={filter} />
     </Page>
   );
 }
@@ -79,7 +76,9 @@ function Trips({ filter }: { filter: Role | "all" }) {
         onEndReachedThreshold={1}
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
         ListEmptyComponent={
-          orders && <Blank icon={HistoryIcon} title="No trips yet" text={NOTHING_YET[filter]} />
+          orders && (
+            <EmptyNotice icon={HistoryIcon} title="No trips yet" text={NOTHING_YET[filter]} />
+          )
         }
         ListFooterComponent={<ListEnd loading={isFetching} />}
       />

@@ -9,28 +9,24 @@ import { Hint } from "../components/Hint";
 import { LocationBanner } from "../components/LocationBanner";
 import { MapWithSheet } from "../components/map/MapWithSheet";
 import { ModeSwitch } from "../components/ModeSwitch";
-import { useShown } from "../navigation/opening";
-import { Preload } from "../navigation/Preload";
 import { useAppSelector } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
 import { useNamedPoint } from "../state/useNamedPoint";
 import { useRoute } from "../state/useRoute";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 
 export function Home() {
   const navigation = useNavigation();
   const { kind, pickup: chosenPickup, dropoff } = useAppSelector((state) => state.drafts.trip);
   const me = useAppSelector(selectPointInRegion);
-  // Out of sight in Drive mode, it tells the server nothing of where the user is.
-  const paused = !useShown();
-  const here = useNamedPoint(chosenPickup ? null : me, paused);
+  const here = useNamedPoint(chosenPickup ? null : me);
   const pickup = chosenPickup ?? here.place;
   const unnamed = !chosenPickup && here.naming && !here.named;
 
   const sameSpot = pickup && dropoff && sameSpotProblem(pickup, dropoff);
-  const { path, failure, retry } = useRoute(sameSpot ? null : pickup, dropoff, paused);
+  const { path, failure, retry } = useRoute(sameSpot ? null : pickup, dropoff);
   const ready = pickup && dropoff && !unnamed && !sameSpot && failure?.code !== "no_route";
   const trip = ready ? { kind, pickup, dropoff } : null;
 
@@ -48,9 +44,9 @@ export function Home() {
       }}
       above={<ModeSwitch overMap />}
       head={
-        <Txt look="section" role="heading">
+        <Text look="section" role="heading">
           Where to?
-        </Txt>
+        </Text>
       }
       footer={
         <Button
@@ -68,8 +64,6 @@ export function Home() {
       <FailureBanner failure={failure} onRetry={retry} />
       <KindChoice />
       <Hint id={!pickup ? "choose-pickup" : !dropoff ? "choose-dropoff" : "choose-kind"} />
-      <Preload name="PlaceSearch" params={{ end: "dropoff" }} />
-      {trip && !failure && <Preload name="OrderDetails" params={trip} />}
     </MapWithSheet>
   );
 }

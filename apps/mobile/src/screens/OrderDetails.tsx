@@ -1,6 +1,6 @@
 /** The load, the time and the price, then Place order. */
 import { describeOfferBounds } from "@ride-cargo/core";
-import { memo, useEffect } from "react";
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { FailureBanner } from "../components/FailureBanner";
 import { FormPhoto } from "../components/form/FormPhoto";
@@ -13,34 +13,24 @@ import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
 import { Stops } from "../components/Stops";
-import { useOnOpening, useShown } from "../navigation/opening";
-import type { ScreenProps, StackRoutes } from "../navigation/routes";
-import { placeOrder } from "../state/commands/orders";
+import type { ScreenProps } from "../navigation/routes";
+import { placeOrder } from "../state/thunks/orders";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectOffline, selectRegion, serverTime } from "../state/selectors";
 import { useRoute } from "../state/useRoute";
-import { Card, Rule } from "../ui/Card";
+import { Card, Divider } from "../ui/Card";
 import { Fact } from "../ui/Fact";
 import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
-import { useSteadyCallback } from "../ui/useSteadyCallback";
 import { tripLength } from "../wording/orders";
 import { money } from "../wording/quantities";
 
-export function OrderDetails({ navigation, route }: ScreenProps<"OrderDetails">) {
-  // The form reads its draft as it mounts, so a preloaded one starts afresh if that has changed.
-  const draft = useOnOpening(({ drafts }) => JSON.stringify(drafts.forms.order));
-  return <OrderForm key={draft} {...route.params} onBack={useSteadyCallback(navigation.goBack)} />;
-}
-
-type Props = StackRoutes["OrderDetails"] & { onBack(): void };
-
-const OrderForm = memo(function OrderForm({ kind, pickup, dropoff, onBack }: Props) {
+export function OrderDetails({ navigation, route: { params } }: ScreenProps<"OrderDetails">) {
+  const { kind, pickup, dropoff } = params;
   const dispatch = useAppDispatch();
   const currency = useAppSelector((state) => selectRegion(state)?.currency);
   const offline = useAppSelector(selectOffline);
-  // Being shown also renders the form again, which checks its pickup time against the present.
-  const { route, path, failure, retry } = useRoute(pickup, dropoff, !useShown());
+  const { route, path, failure, retry } = useRoute(pickup, dropoff);
 
   const trip = { kind, pickup, dropoff, route };
   const form = useDraftForm({
@@ -58,7 +48,7 @@ const OrderForm = memo(function OrderForm({ kind, pickup, dropoff, onBack }: Pro
     <Page
       testID="order-details-screen"
       title={kind === "cargo" ? "Your delivery" : "Your ride"}
-      onBack={onBack}
+      onBack={navigation.goBack}
       footer={<SubmitButton form={form} label="Place order" disabled={offline || !route} />}
     >
       <MapPreview
@@ -71,7 +61,7 @@ const OrderForm = memo(function OrderForm({ kind, pickup, dropoff, onBack }: Pro
       <FailureBanner failure={failure} onRetry={retry} />
       <Card>
         <Stops pickup={pickup} dropoff={dropoff} />
-        {!failure && <Rule />}
+        {!failure && <Divider />}
         {!route && !failure && <Spinner label="Finding the route" />}
         {route && <Fact label="Trip" value={tripLength(route)} testID="trip-length" />}
         {suggestion !== undefined && (
@@ -125,4 +115,4 @@ const OrderForm = memo(function OrderForm({ kind, pickup, dropoff, onBack }: Pro
       />
     </Page>
   );
-});
+}

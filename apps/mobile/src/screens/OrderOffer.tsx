@@ -5,8 +5,8 @@ import { MapPreview } from "../components/map/MapPreview";
 import { OrderFacts } from "../components/OrderFacts";
 import { AcceptButton } from "../components/provider/AcceptButton";
 import { TimeLeftTile } from "../components/Timers";
-import { useOnOpening, useShown } from "../navigation/opening";
 import type { ScreenProps } from "../navigation/routes";
+import { useSelectorOnce } from "../state/hooks";
 import { selectPoint } from "../state/selectors";
 import { useOffer } from "../state/useOffer";
 import { useRoute } from "../state/useRoute";
@@ -24,11 +24,10 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
   const { offer } = route.params;
   const { pickup, dropoff, scheduledAt } = offer;
   // Where the driver was on opening: a moving start would ask for a new route with every fix.
-  const me = useOnOpening(selectPoint);
-  const shown = useShown();
-  const approach = useRoute(me, pickup, !shown);
-  const trip = useRoute(pickup, dropoff, !shown);
-  const { expiresAt, gone, accept, busy, failure } = useOffer(offer, shown);
+  const me = useSelectorOnce(selectPoint);
+  const approach = useRoute(me, pickup);
+  const trip = useRoute(pickup, dropoff);
+  const { expiresAt, gone, accept, busy, failure } = useOffer(offer);
 
   return (
     <Page

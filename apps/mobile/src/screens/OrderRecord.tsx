@@ -2,7 +2,7 @@
 import { View } from "react-native";
 import { DriverCard } from "../components/customer/DriverCard";
 import { MapPreview } from "../components/map/MapPreview";
-import { OrderFacts, Remark } from "../components/OrderFacts";
+import { OrderFacts, QuotedText } from "../components/OrderFacts";
 import { PartyRow } from "../components/PartyRow";
 import { StatusBadge } from "../components/StatusBadge";
 import type { ScreenProps } from "../navigation/routes";
@@ -10,7 +10,7 @@ import { useRoute } from "../state/useRoute";
 import { Card } from "../ui/Card";
 import { Fact } from "../ui/Fact";
 import { Page } from "../ui/Page";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 import { counted } from "../wording/quantities";
 import { dateAndTime } from "../wording/times";
 
@@ -33,9 +33,9 @@ export function OrderRecord({ navigation, route }: ScreenProps<"OrderRecord">) {
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <StatusBadge status={order.status} />
-        <Txt look="caption" color="stone">
+        <Text look="caption" color="muted">
           Placed {dateAndTime(order.createdAt)}
-        </Txt>
+        </Text>
       </View>
       {pickup && (
         <MapPreview
@@ -59,13 +59,13 @@ export function OrderRecord({ navigation, route }: ScreenProps<"OrderRecord">) {
             label="Cancelled by"
             value={cancelledBy === side ? "You" : CANCELLERS[cancelledBy]}
           />
-          <Remark label="Reason" text={order.cancelReason} />
+          <QuotedText label="Reason" text={order.cancelReason} />
         </Card>
       )}
       {rating && (
         <Card>
           <Fact label="Rating" value={counted(rating.stars, "star")} />
-          <Remark label="Comment" text={rating.comment} />
+          <QuotedText label="Comment" text={rating.comment} />
         </Card>
       )}
     </Page>

@@ -16,7 +16,7 @@ import { orderClosed } from "../state/slices/trips";
 import { useRoute } from "../state/useRoute";
 import { Button } from "../ui/Button";
 import { Tile, TileRow } from "../ui/Tile";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 import { fare } from "../wording/orders";
 import { customerNews } from "../wording/statusNews";
 
@@ -43,14 +43,14 @@ export function OrderTracking({ order }: { order: RoutedOrder }) {
       above={<ModeSwitch overMap />}
       head={
         <View className="gap-1">
-          <Txt look="section" role="heading">
+          <Text look="section" role="heading">
             {title}
-          </Txt>
+          </Text>
           <View className="flex-row items-center gap-2">
             <StatusBadge status={status} />
-            <Txt look="caption" color="stone" className="flex-1">
+            <Text look="caption" color="muted" className="flex-1">
               {body}
-            </Txt>
+            </Text>
           </View>
         </View>
       }

@@ -1,15 +1,15 @@
 /** Comes before the phone's location prompt: who sees the position, and what else is collected. */
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import type { ScreenProps } from "../navigation/routes";
-import { askForLocation, startDuty } from "../state/commands/position";
-import { useAppDispatch, useTask } from "../state/hooks";
+import { askForLocation, switchOnline } from "../state/thunks/position";
+import { useAppDispatch, useAsyncAction } from "../state/hooks";
 import { Button } from "../ui/Button";
-import { Glyph } from "../ui/Glyph";
+import { Icon } from "../ui/Icon";
 import { ChartIcon, MapPinIcon, ShieldCheckIcon, TruckIcon } from "../ui/icons";
 import { Page } from "../ui/Page";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 
 const POINTS = [
   {
@@ -20,7 +20,7 @@ const POINTS = [
   {
     icon: TruckIcon,
     title: "When you drive",
-    text: `Your position goes to our server every ${RHYTHM.presenceMs / SECOND_MS} seconds while you are online. Only the customer of your current job sees it.`,
+    text: `Your position goes to our server every ${TIMING.presenceMs / SECOND_MS} seconds while you are online. Only the customer of your current job sees it.`,
   },
   {
     icon: ShieldCheckIcon,
@@ -36,11 +36,11 @@ const POINTS = [
 
 export function PermissionExplainer({ navigation, route }: ScreenProps<"PermissionExplainer">) {
   const dispatch = useAppDispatch();
-  const { run, busy, failure } = useTask(async () => {
+  const { run, busy, failure } = useAsyncAction(async () => {
     await dispatch(askForLocation());
     if (!navigation.isFocused()) return;
     navigation.goBack();
-    if (route.params.thenGoOnline) await dispatch(startDuty());
+    if (route.params.thenGoOnline) await dispatch(switchOnline());
   });
 
   return (
@@ -59,12 +59,12 @@ export function PermissionExplainer({ navigation, route }: ScreenProps<"Permissi
     >
       {POINTS.map(({ icon, title, text }) => (
         <View key={title} className="flex-row gap-4 py-1">
-          <View className="size-11 items-center justify-center rounded-full bg-mist">
-            <Glyph icon={icon} />
+          <View className="size-11 items-center justify-center rounded-full bg-fill">
+            <Icon icon={icon} />
           </View>
           <View className="flex-1 gap-0.5">
-            <Txt look="lead">{title}</Txt>
-            <Txt color="stone">{text}</Txt>
+            <Text look="lead">{title}</Text>
+            <Text color="muted">{text}</Text>
           </View>
         </View>
       ))}

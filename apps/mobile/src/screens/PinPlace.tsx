@@ -12,8 +12,8 @@ import { tripEdited } from "../state/slices/drafts";
 import { useNamedPoint } from "../state/useNamedPoint";
 import { Button } from "../ui/Button";
 import { Page } from "../ui/Page";
-import { Txt } from "../ui/Txt";
-import { useSteady } from "../ui/useSteady";
+import { Text } from "../ui/Text";
+import { useDebouncedValue } from "../hooks/useDebouncedValue";
 
 const TITLES = { pickup: "Pin the pickup", dropoff: "Pin the drop-off" } as const;
 
@@ -31,8 +31,8 @@ export function PinPlace({ navigation, route }: ScreenProps<"PinPlace">) {
   const [start] = useState(likely && { lat: likely.lat, lng: likely.lng });
   const [centre, setCentre] = useState(start);
   const [moving, setMoving] = useState(false);
-  const steady = useSteady(centre, 200);
-  const { place, naming } = useNamedPoint(steady);
+  const debounced = useDebouncedValue(centre, 200);
+  const { place, naming } = useNamedPoint(debounced);
 
   function settle(point: Point) {
     setMoving(false);
@@ -53,13 +53,19 @@ export function PinPlace({ navigation, route }: ScreenProps<"PinPlace">) {
       footer={
         <>
           <Hint id="pin-place" />
-          <Txt look="lead" numberOfLines={1} aria-live="polite" className="py-1" testID="pin-label">
+          <Text
+            look="lead"
+            numberOfLines={1}
+            aria-live="polite"
+            className="py-1"
+            testID="pin-label"
+          >
             {place?.label ?? "The map isn't loaded yet"}
-          </Txt>
+          </Text>
           <Button
             label="Use this spot"
             disabled={!place}
-            busy={moving || naming || steady !== centre}
+            busy={moving || naming || debounced !== centre}
             onPress={confirm}
           />
         </>

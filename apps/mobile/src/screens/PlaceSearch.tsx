@@ -1,25 +1,23 @@
 /** Full-screen search for either end of the trip. */
-import type { Place, Point } from "@ride-cargo/core";
+import type { Place } from "@ride-cargo/core";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
-import { useFocusOnOpening, useOnOpening } from "../navigation/opening";
 import type { ScreenProps } from "../navigation/routes";
 import { api } from "../state/api";
 import { isCallFailure } from "../state/failures";
-import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { useAppDispatch, useAppSelector, useSelectorOnce } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
 import { tripEdited, type TripEnd } from "../state/slices/drafts";
-import { Blank } from "../ui/Blank";
+import { EmptyNotice } from "../ui/EmptyNotice";
 import { LocateFixedIcon, MapIcon, MapPinIcon, SearchIcon } from "../ui/icons";
 import { LinkRow, RowGroup } from "../ui/LinkRow";
 import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
 import { TextField } from "../ui/TextField";
-import { useSteady } from "../ui/useSteady";
-import { useSteadyCallback } from "../ui/useSteadyCallback";
+import { useDebouncedValue } from "../hooks/useDebouncedValue";
 
 const TITLES = { pickup: "Where from?", dropoff: "Where to?" } as const;
 const TYPING_PAUSE_MS = 150;
@@ -27,53 +25,30 @@ const TYPING_PAUSE_MS = 150;
 export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
   const { end } = route.params;
   const dispatch = useAppDispatch();
-  const focus = useFocusOnOpening();
   // Fixed on opening, so that results don't reorder as the position drifts.
-  const near = useOnOpening((state) => {
+  const near = useSelectorOnce((state) => {
     const [me, { pickup, dropoff }] = [selectPointInRegion(state), state.drafts.trip];
     return end === "pickup" ? (me ?? dropoff) : (pickup ?? me);
   });
-  const back = useSteadyCallback(navigation.goBack);
-  const pin = useSteadyCallback(() => navigation.navigate("PinPlace", { end }));
-  const choose = useSteadyCallback((place: Place | null) => {
-    dispatch(tripEdited({ [end]: place }));
-    navigation.popTo("Tabs");
-  });
-  return <Search {...focus} end={end} near={near} onBack={back} onPin={pin} onChoose={choose} />;
-}
-
-interface Props extends ReturnType<typeof useFocusOnOpening> {
-  end: TripEnd;
-  near: Point | null;
-  onBack(): void;
-  onPin(): void;
-  onChoose(place: Place | null): void;
-}
-
-const Search = memo(function Search({
-  end,
-  near,
-  field,
-  autoFocus,
-  onBack,
-  onPin,
-  onChoose,
-}: Props) {
   const located = useAppSelector((state) => selectPointInRegion(state) !== null);
   const [typed, setTyped] = useState("");
-  const q = useSteady(typed.trim(), TYPING_PAUSE_MS);
+  const q = useDebouncedValue(typed.trim(), TYPING_PAUSE_MS);
   const { data, error, isFetching, refetch } = api.useSearchPlacesQuery(
     q ? { query: { q, lat: near?.lat, lng: near?.lng } } : skipToken,
   );
   const failure = !isFetching && isCallFailure(error) ? error : null;
   const places = q && !failure ? data : undefined;
 
+  function choose(place: Place | null) {
+    dispatch(tripEdited({ [end]: place }));
+    navigation.popTo("Tabs");
+  }
+
   return (
-    <Page fixed testID="place-search-screen" title={TITLES[end]} onBack={onBack}>
+    <Page fixed testID="place-search-screen" title={TITLES[end]} onBack={navigation.goBack}>
       <View className="px-4 pb-3 pt-2">
         <TextField
-          ref={field}
-          autoFocus={autoFocus}
+          autoFocus
           label="Address or place"
           inputMode="search"
           autoComplete="street-address"
@@ -87,7 +62,7 @@ const Search = memo(function Search({
         <FailureBanner failure={failure} onRetry={() => void refetch()} />
         {isFetching && !places?.length && <Spinner label="Searching" />}
         {places?.length === 0 && !isFetching && (
-          <Blank
+          <EmptyNotice
             icon={SearchIcon}
             title="Nothing found"
             text="Check the spelling, or pin the place on the map."
@@ -103,16 +78,20 @@ const Search = memo(function Search({
                 icon={MapPinIcon}
                 label={name}
                 detail={rest.join(", ")}
-                onPress={() => onChoose(place)}
+                onPress={() => choose(place)}
               />
             );
           })}
           {end === "pickup" && located && !q && (
-            <LinkRow icon={LocateFixedIcon} label="Where I am" onPress={() => onChoose(null)} />
+            <LinkRow icon={LocateFixedIcon} label="Where I am" onPress={() => choose(null)} />
           )}
-          <LinkRow icon={MapIcon} label="Pin on the map" onPress={onPin} />
+          <LinkRow
+            icon={MapIcon}
+            label="Pin on the map"
+            onPress={() => navigation.navigate("PinPlace", { end })}
+          />
         </RowGroup>
       </ScrollView>
     </Page>
   );
-});
+}

@@ -6,15 +6,15 @@ import { DeletionDialog, SignOutDialog } from "../components/AccountDialogs";
 import { RatingLine } from "../components/customer/DriverCard";
 import { ModeSwitch } from "../components/ModeSwitch";
 import { Avatar } from "../components/Photo";
-import { api, REFETCH } from "../state/api";
-import { simulatePosition } from "../state/commands/position";
+import { refreshProfile } from "../state/thunks/account";
+import { simulatePosition } from "../state/thunks/position";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectMe, selectRegion } from "../state/selectors";
 import { Card } from "../ui/Card";
 import { CarIcon, FlaskConicalIcon, LogOutIcon, TrashIcon, UserIcon } from "../ui/icons";
 import { LinkRow, RowGroup } from "../ui/LinkRow";
 import { Page } from "../ui/Page";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 import { vehicleName } from "../wording/orders";
 
 export function Profile() {
@@ -24,9 +24,7 @@ export function Profile() {
   const demo = useAppSelector((state) => selectRegion(state)?.demo);
   const simulating = useAppSelector((state) => state.phone.simulatedPoint !== null);
   const [dialog, setDialog] = useState<"signOut" | "deletion" | null>(null);
-  useFocusEffect(
-    useCallback(() => void dispatch(api.endpoints.me.initiate({}, REFETCH)), [dispatch]),
-  );
+  useFocusEffect(useCallback(() => void dispatch(refreshProfile()), [dispatch]));
   if (!me) return null;
 
   const { vehicle } = me;
@@ -35,15 +33,15 @@ export function Profile() {
       <Card className="flex-row items-center">
         <Avatar photo={me.photoUrl} name={me.name} size={64} />
         <View className="flex-1">
-          <Txt look="section" numberOfLines={2}>
+          <Text look="section" numberOfLines={2}>
             {me.name}
-          </Txt>
-          <Txt look="caption" color="stone">
+          </Text>
+          <Text look="caption" color="muted">
             {me.email}
-          </Txt>
-          <Txt look="caption" color="stone">
+          </Text>
+          <Text look="caption" color="muted">
             {me.phone}
-          </Txt>
+          </Text>
           {vehicle && <RatingLine of={me} />}
         </View>
       </Card>
@@ -78,9 +76,9 @@ export function Profile() {
           onPress={() => setDialog("deletion")}
         />
       </RowGroup>
-      <Txt look="caption" color="stone" className="text-center">
+      <Text look="caption" color="muted" className="text-center">
         Roads and places © OpenStreetMap contributors, ODbL
-      </Txt>
+      </Text>
       {dialog === "signOut" && <SignOutDialog onClose={() => setDialog(null)} />}
       {dialog === "deletion" && <DeletionDialog onClose={() => setDialog(null)} />}
     </Page>

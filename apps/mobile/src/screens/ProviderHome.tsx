@@ -8,16 +8,14 @@ import { Hint } from "../components/Hint";
 import { LocationBanner } from "../components/LocationBanner";
 import { HALF, MapWithSheet, PEEK } from "../components/map/MapWithSheet";
 import { ModeSwitch } from "../components/ModeSwitch";
-import { DutyCapsule } from "../components/provider/DutyCapsule";
-import { DutySwitch } from "../components/provider/DutySwitch";
+import { StatusCapsule } from "../components/provider/StatusCapsule";
+import { OnlineSwitch } from "../components/provider/OnlineSwitch";
 import { ListingControls } from "../components/provider/ListingControls";
 import { NoOrders } from "../components/provider/NoOrders";
 import { OpenOrderCard } from "../components/provider/OpenOrderCard";
-import { OnceShown } from "../navigation/OnceShown";
-import { Preload } from "../navigation/Preload";
 import { useAppSelector } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
-import { useHeldUnderFinger } from "../ui/useHeldUnderFinger";
+import { useFrozenWhileTouched } from "../hooks/useFrozenWhileTouched";
 
 /** More would zoom the map out until the nearest pins cover each other. */
 const PINS_KEPT_IN_VIEW = 5;
@@ -28,12 +26,12 @@ const FROM_THE_TOP = { disabled: true };
 
 export function ProviderHome() {
   const navigation = useNavigation();
-  const online = useAppSelector((state) => state.duty.online);
-  const filtered = useAppSelector((state) => state.duty.kind !== "all");
-  const choice = useAppSelector((state) => state.board.listing?.choice);
+  const online = useAppSelector((state) => state.availability.online);
+  const filtered = useAppSelector((state) => state.availability.kind !== "all");
+  const choice = useAppSelector((state) => state.openOrders.listing?.choice);
   const me = useAppSelector(selectPointInRegion);
-  const { unchanged, touch, scroll } = useHeldUnderFinger();
-  const orders = useAppSelector((state) => state.board.listing?.orders, unchanged);
+  const { unchanged, touch, scroll } = useFrozenWhileTouched();
+  const orders = useAppSelector((state) => state.openOrders.listing?.orders, unchanged);
 
   // A filter can be the reason for an empty list, so its controls stay in reach.
   const worthShowing = online && (Boolean(orders?.length) || filtered);
@@ -69,12 +67,12 @@ export function ProviderHome() {
       above={
         <>
           <ModeSwitch overMap />
-          <DutyCapsule online={online} />
+          <StatusCapsule online={online} />
         </>
       }
       head={
         <View className="gap-3">
-          <DutySwitch count={orders?.length} />
+          <OnlineSwitch count={orders?.length} />
           <LocationBanner situation={online ? "online" : "offline"} />
           <Hint id={!online ? "go-online" : orders?.length ? "pick-order" : "await-orders"} />
         </View>
@@ -83,23 +81,19 @@ export function ProviderHome() {
     >
       {worthShowing && <ListingControls />}
       <View className="flex-1" {...touch}>
-        <OnceShown>
-          <FlashList
-            {...scroll}
-            ref={list}
-            tabIndex={0}
-            testID="open-orders"
-            data={orders}
-            keyExtractor={({ id }) => id}
-            renderItem={renderCard}
-            drawDistance={DRAW_DISTANCE}
-            maintainVisibleContentPosition={FROM_THE_TOP}
-            ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
-          />
-        </OnceShown>
+        <FlashList
+          {...scroll}
+          ref={list}
+          tabIndex={0}
+          testID="open-orders"
+          data={orders}
+          keyExtractor={({ id }) => id}
+          renderItem={renderCard}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
+        />
       </View>
-      {/* Any offer will do: changing its text is quicker than mounting the screen. */}
-      {orders?.[0] && <Preload name="OrderOffer" params={{ offer: orders[0] }} />}
     </MapWithSheet>
   );
 }

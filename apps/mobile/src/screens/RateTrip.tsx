@@ -8,7 +8,7 @@ import { ratingForm } from "../components/form/schemas";
 import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
-import { rateTrip } from "../state/commands/orders";
+import { rateTrip } from "../state/thunks/orders";
 import { useAppDispatch } from "../state/hooks";
 import { orderClosed } from "../state/slices/trips";
 import { Button } from "../ui/Button";

@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { Hint } from "../components/Hint";
 import type { ScreenProps } from "../navigation/routes";
 import { PressableCard } from "../ui/Card";
-import { Glyph } from "../ui/Glyph";
+import { Icon } from "../ui/Icon";
 import { ChevronRightIcon, TruckIcon, UserIcon } from "../ui/icons";
 import { Page } from "../ui/Page";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 
 const CHOICES = [
   { withVehicle: false, icon: UserIcon, title: "Order only", text: "Book rides and deliveries." },
@@ -33,14 +33,14 @@ export function RegistrationChoice({ navigation }: ScreenProps<"RegistrationChoi
           className="flex-row items-center py-6"
           onPress={() => navigation.navigate("UserData", { withVehicle })}
         >
-          <View className="size-14 items-center justify-center rounded-full bg-actionWash">
-            <Glyph icon={icon} size={26} color="action" />
+          <View className="size-14 items-center justify-center rounded-full bg-primaryTint">
+            <Icon icon={icon} size={26} color="primary" />
           </View>
           <View className="flex-1 gap-0.5">
-            <Txt look="section">{title}</Txt>
-            <Txt color="stone">{text}</Txt>
+            <Text look="section">{title}</Text>
+            <Text color="muted">{text}</Text>
           </View>
-          <Glyph icon={ChevronRightIcon} color="stone" />
+          <Icon icon={ChevronRightIcon} color="muted" />
         </PressableCard>
       ))}
       <Hint id="registration-choice" />

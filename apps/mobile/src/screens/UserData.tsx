@@ -6,7 +6,7 @@ import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import type { ScreenProps } from "../navigation/routes";
-import { register } from "../state/commands/account";
+import { register } from "../state/thunks/account";
 import { useAppDispatch } from "../state/hooks";
 import { Page } from "../ui/Page";
 

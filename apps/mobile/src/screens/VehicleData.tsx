@@ -10,7 +10,7 @@ import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import type { ScreenProps } from "../navigation/routes";
-import { submitVehicle } from "../state/commands/account";
+import { submitVehicle } from "../state/thunks/account";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectJob, selectMe } from "../state/selectors";
 import { formCleared } from "../state/slices/drafts";

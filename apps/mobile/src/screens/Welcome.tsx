@@ -4,11 +4,10 @@ import { StatusBar } from "expo-status-bar";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { WelcomeArt } from "../components/WelcomeArt";
-import { Preload } from "../navigation/Preload";
 import type { ScreenProps } from "../navigation/routes";
 import { BrandMark } from "../ui/BrandMark";
 import { Button } from "../ui/Button";
-import { Txt } from "../ui/Txt";
+import { Text } from "../ui/Text";
 
 function LightStatusBar() {
   return useIsFocused() && <StatusBar style="light" />;
@@ -19,7 +18,7 @@ export function Welcome({ navigation }: ScreenProps<"Welcome">) {
   return (
     <ScrollView
       testID="welcome-screen"
-      className="bg-night"
+      className="bg-backdrop"
       contentContainerClassName="grow"
       bounces={false}
     >
@@ -32,22 +31,20 @@ export function Welcome({ navigation }: ScreenProps<"Welcome">) {
       <View className="gap-3 px-6" style={{ paddingBottom: insets.bottom + 24 }}>
         <View className="flex-row items-center gap-3">
           <BrandMark size={48} />
-          <Txt look="section" color="paper">
+          <Text look="section" color="white">
             Ride Cargo
-          </Txt>
+          </Text>
         </View>
-        <Txt look="hero" color="paper" role="heading" className="mt-2">
+        <Text look="hero" color="white" role="heading" className="mt-2">
           {"Get a ride.\nMove anything."}
-        </Txt>
-        <Txt color="silver" className="mb-4">
+        </Text>
+        <Text color="mutedOnBlack" className="mb-4">
           Order a ride or a delivery in a few taps and follow it live, or drive for others. One
           account does both.
-        </Txt>
+        </Text>
         <Button label="Register" onPress={() => navigation.navigate("RegistrationChoice")} />
         <Button kind="onDark" label="Sign in" onPress={() => navigation.navigate("SignIn")} />
       </View>
-      <Preload name="RegistrationChoice" />
-      <Preload name="SignIn" />
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@
 import {
   ENDPOINTS,
   refusalSchema,
-  RHYTHM,
+  TIMING,
   toWireRequest,
   type CallInput,
   type CallResult,
@@ -11,11 +11,12 @@ import {
   type WireRequest,
 } from "@ride-cargo/core";
 import axios, { isAxiosError, type AxiosResponse } from "axios";
+import { z } from "zod";
 
 export interface CallFailure {
   /** Null when no answer came. */
   httpStatus: number | null;
-  code: RefusalCode | "unreachable";
+  code: RefusalCode | "unknown" | "unreachable";
   message: string;
   fields: Record<string, string>;
 }
@@ -42,23 +43,28 @@ export const UNREACHABLE: CallFailure = {
 };
 
 /** The call may or may not have taken effect, and the same call may work later. */
-export const isPassing = ({ httpStatus }: CallFailure) =>
+export const isRetryable = ({ httpStatus }: CallFailure) =>
   httpStatus === null || httpStatus >= 500 || httpStatus === 429 || httpStatus === 408;
 
+/** A newer server may refuse with a code that this app lacks. Its message still says why. */
+const anyRefusal = refusalSchema.extend({
+  code: refusalSchema.shape.code.or(z.string().transform(() => "unknown" as const)),
+});
+
 function readFailure({ status, data }: AxiosResponse<unknown>): CallFailure {
-  const refusal = refusalSchema.safeParse(data).data;
+  const refusal = anyRefusal.safeParse(data).data;
   return refusal ? { httpStatus: status, ...refusal, fields: refusal.fields ?? {} } : UNREACHABLE;
 }
 
 /** What a proxy or a Wi-Fi sign-in page answers, or half a reply, says nothing about the call. */
 function isFromServer(name: EndpointName, { status, data }: AxiosResponse<unknown>): boolean {
   if (status === 304) return true;
-  if (status >= 300) return refusalSchema.safeParse(data).success;
+  if (status >= 300) return anyRefusal.safeParse(data).success;
   return "response" in ENDPOINTS[name] ? typeof data === "object" : !data;
 }
 
 export function createApiClient(baseURL: string): ApiClient {
-  const http = axios.create({ baseURL, timeout: RHYTHM.requestTimeoutMs, validateStatus: null });
+  const http = axios.create({ baseURL, timeout: TIMING.requestTimeoutMs, validateStatus: null });
   // One answer an endpoint is enough for polling, and keeps private data out of the disk cache.
   const lastAnswers = new Map<EndpointName, { etag: string; data: unknown }>();
 

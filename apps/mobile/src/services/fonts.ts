@@ -3,16 +3,12 @@ import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { loadAsync } from "expo-font";
-import { Platform } from "react-native";
 import { reportFault } from "./faults";
 
-/** Resolves once text may be drawn. A browser redraws it as the fonts arrive; a phone doesn't. */
-export async function loadFonts() {
-  const loading = loadAsync({
+export const loadFonts = () =>
+  loadAsync({
     Inter_400Regular,
     Inter_500Medium,
     Inter_600SemiBold,
     Inter_700Bold,
   }).catch(reportFault);
-  if (Platform.OS !== "web") await loading;
-}

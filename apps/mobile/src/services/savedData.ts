@@ -1,7 +1,8 @@
 /** Owns what is saved on the phone: one versioned document, so that it is never half-written. */
 
+import { FORMAT_VERSION, migrate } from "./savedDataMigrations";
+
 const KEY = "ride-cargo/state";
-const FORMAT_VERSION = 1;
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -30,8 +31,7 @@ export function createSavedData<T>(disk: KeyValueStore): SavedData<T> {
       const text = await disk.getItem(KEY);
       if (text === null) return null;
       const { version, state } = JSON.parse(text) as { version: number; state: unknown };
-      if (version !== FORMAT_VERSION) throw new Error(`Saved data has unknown format ${version}`);
-      return state;
+      return migrate(version, state);
     },
     save(value) {
       latest = value;

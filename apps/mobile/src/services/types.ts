@@ -32,7 +32,7 @@ export interface DeviceService {
   platform: "ios" | "android" | "web" | "macos" | "windows";
   newId(): string;
   onNetworkChange(listener: (connected: boolean) => void): Stop;
-  onForegroundChange(listener: (inFront: boolean) => void): Stop;
+  onForegroundChange(listener: (isForeground: boolean) => void): Stop;
   buzz(): void;
   keepAwake(): Stop;
 }

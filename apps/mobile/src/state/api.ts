@@ -18,8 +18,6 @@ export const api = createApi({
       build.mutation<CallResult<N>, CallInput<N>>({ query: (input) => ({ name, input }) });
 
     return {
-      region: read("region"),
-      me: read("me"),
       takings: read("takings", ["Trips"]),
       searchPlaces: read("searchPlaces"),
       namePoint: read("namePoint"),
@@ -42,9 +40,10 @@ export const api = createApi({
         providesTags: ["Trips"],
       }),
 
-      // Reads, but never cached or merged: a call that hangs must not hold up the next.
+      // Reads that a slice holds. Never merged: a call that hangs must not hold up the next.
       health: write("health"),
-      pollMe: write("me"),
+      region: write("region"),
+      me: write("me"),
       openOrders: write("openOrders"),
       pollOrder: write("order"),
 

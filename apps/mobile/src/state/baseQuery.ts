@@ -1,5 +1,12 @@
 /** Every call passes through here, for its token, the connection's state and a 401. */
-import { DAY_MS, ENDPOINTS, SECOND_MS, type CallInput, type EndpointName } from "@ride-cargo/core";
+import {
+  DAY_MS,
+  ENDPOINTS,
+  SECOND_MS,
+  type CallInput,
+  type Endpoint,
+  type EndpointName,
+} from "@ride-cargo/core";
 import type { BaseQueryFn } from "@reduxjs/toolkit/query";
 import { UNREACHABLE, type CallFailure, type CallOutcome } from "../services/apiClient";
 import type { Services } from "../services/types";
@@ -25,8 +32,8 @@ interface Call {
   input: CallInput<EndpointName> & { form?: FormData };
 }
 
-/** An upload needs none, but would then share its rate with every phone behind the same address. */
-const takesToken = (name: EndpointName) => name === "upload" || !("guest" in ENDPOINTS[name]);
+/** Without one, a guest route's rate would be shared with every phone behind the same address. */
+const takesToken = ({ guest, rate, anonymous }: Endpoint) => !guest || (rate?.user && !anonymous);
 
 function sampleOf(call: EndpointName, outcome: CallOutcome<unknown>) {
   if (call === "reportPerformance" || call === "health") return null;
@@ -47,7 +54,7 @@ export const baseQuery: BaseQueryFn<Call, unknown, CallFailure> = async (
   { dispatch, getState, extra },
 ) => {
   const before = getState() as KnownState;
-  const token = takesToken(name) ? before.session.token : null;
+  const token = takesToken(ENDPOINTS[name]) ? before.session.token : null;
   const outcome = await (extra as Services).client.call(name, input, token);
   const after = getState() as KnownState;
 

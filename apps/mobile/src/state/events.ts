@@ -1,5 +1,5 @@
 /** Actions that several slices answer to. */
-import type { Order, Session } from "@ride-cargo/core";
+import type { Order, Role, RoutedOrder, Session } from "@ride-cargo/core";
 import { createAction } from "@reduxjs/toolkit";
 
 export const signedIn = createAction<Session>("signedIn");
@@ -10,3 +10,8 @@ export const sessionExpired = createAction("sessionExpired");
 
 /** Any answer that held an order, with the account that asked for it. */
 export const orderReceived = createAction<{ order: Order; userId: string }>("orderReceived");
+
+/** The account's order or job is a new one, has a new status, or has lost its provider. */
+export const orderChanged = createAction<{ role: Role; before: Order | null; after: RoutedOrder }>(
+  "orderChanged",
+);

@@ -2,7 +2,7 @@ import { miniSerializeError } from "@reduxjs/toolkit";
 import { UNREACHABLE, type CallFailure } from "../services/apiClient";
 import { reportFault } from "../services/faults";
 
-export { isPassing, type CallFailure } from "../services/apiClient";
+export { isRetryable, type CallFailure } from "../services/apiClient";
 
 export const isCallFailure = (error: unknown): error is CallFailure =>
   typeof error === "object" && error !== null && "httpStatus" in error;
@@ -14,7 +14,7 @@ const UNEXPECTED: CallFailure = {
   fields: {},
 };
 
-/** Whatever a command threw, in a form fit to show. */
+/** Whatever a thunk threw, in a form fit to show. */
 export function toFailure(error: unknown): CallFailure {
   if (isCallFailure(error)) return error;
   // RTK Query drops the calls under way when a session ends.

@@ -7,6 +7,10 @@ import type { AppStore } from "./store";
 export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
+/** A part of the state as it was when the component mounted. Later changes render nothing. */
+export const useSelectorOnce = <T>(select: (state: RootState) => T) =>
+  useAppSelector(select, () => true);
+
 /** The server's time, refreshed every `intervalMs`. Keep it in small components. */
 export function useNow(intervalMs: number): number {
   const skew = useAppSelector((state) => Math.round(state.connection.clockSkewMs / 1000) * 1000);
@@ -19,7 +23,7 @@ export function useNow(intervalMs: number): number {
 }
 
 /** Runs one piece of work at a time, and keeps its spinner and its failure for the screen. */
-export function useTask<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
+export function useAsyncAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>) {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<CallFailure | null>(null);

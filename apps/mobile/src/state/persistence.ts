@@ -1,16 +1,16 @@
-/** Which state outlives the app. Changing its shape needs a new format in `savedData`. */
+/** Which state outlives the app. Changing or removing a field needs a migration. */
 import { shallowEqual } from "react-redux";
 import { z } from "zod";
 import { reportFault } from "../services/faults";
 import type { SavedData } from "../services/savedData";
-import type { RootState } from "./reducer";
+import { reducer, type RootState } from "./reducer";
 import type { Notice } from "./slices/notices";
 
-const pickSaved = ({ phone, session, trips, duty, drafts, notices }: RootState) => ({
+const pickSaved = ({ phone, session, trips, availability, drafts, notices }: RootState) => ({
   phone,
   session,
   trips,
-  duty,
+  availability,
   drafts,
   notices,
 });
@@ -23,7 +23,7 @@ const outline = z.object({
   phone: part,
   session: part,
   trips: part,
-  duty: part,
+  availability: part,
   drafts: part,
   notices: z.array(part),
 });
@@ -42,6 +42,14 @@ const UNSAVED: Notice = {
   lasting: false,
 };
 
+/** A field that was added after the state was saved starts at its initial value. */
+function withAddedFields(saved: SavedState) {
+  const { notices, ...initial } = pickSaved(reducer(undefined, { type: "" }));
+  const names = Object.keys(initial) as (keyof typeof initial)[];
+  const slices = names.map((name) => [name, { ...initial[name], ...saved[name] }]);
+  return Object.fromEntries(slices) as typeof initial;
+}
+
 /** Starts afresh if the data is unreadable: signing in brings back everything but drafts. */
 export async function loadState(saved: SavedData<SavedState>): Promise<Partial<SavedState>> {
   try {
@@ -49,7 +57,7 @@ export async function loadState(saved: SavedData<SavedState>): Promise<Partial<S
     if (found === null) return {};
     outline.parse(found);
     const state = found as SavedState;
-    return { ...state, notices: state.notices.filter(({ lasting }) => lasting) };
+    return { ...withAddedFields(state), notices: state.notices.filter(({ lasting }) => lasting) };
   } catch (fault) {
     reportFault(fault);
     return { notices: [UNREADABLE] };

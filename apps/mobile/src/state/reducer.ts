@@ -1,11 +1,11 @@
 import { combineSlices, type Action } from "@reduxjs/toolkit";
 import { api } from "./api";
 import { signedIn, signedOut } from "./events";
-import { board } from "./slices/board";
+import { openOrders } from "./slices/openOrders";
 import { connection } from "./slices/connection";
 import { diagnostics } from "./slices/diagnostics";
 import { drafts } from "./slices/drafts";
-import { duty } from "./slices/duty";
+import { availability } from "./slices/availability";
 import { notices } from "./slices/notices";
 import { phone } from "./slices/phone";
 import { position } from "./slices/position";
@@ -20,8 +20,8 @@ const slices = combineSlices(
   position,
   session,
   trips,
-  duty,
-  board,
+  availability,
+  openOrders,
   drafts,
   notices,
 );

@@ -63,7 +63,7 @@ const isUnderWayAt = ({ status, scheduledAt }: Order, now: number) =>
 
 /** Online, and free to take an order. */
 export const selectLooking = (state: RootState) =>
-  state.duty.online && selectMode(state) === "provider" && !selectJob(state);
+  state.availability.online && selectMode(state) === "provider" && !selectJob(state);
 
 /** Whether the position should be going to the server. A job decides alone, whatever the mode. */
 export function selectSharing(state: RootState): boolean {

@@ -3,7 +3,7 @@ import { createSavedData } from "../services/savedData";
 import type { Services } from "../services/types";
 import { api } from "./api";
 import { createSaver, loadState, type SavedState } from "./persistence";
-import { createReactions } from "./reactions";
+import { createListeners } from "./listeners";
 import { reducer, type RootState } from "./reducer";
 import { noticeRaised } from "./slices/notices";
 
@@ -13,8 +13,9 @@ interface Tools extends Services {
 }
 
 export type AppThunk<T = void> = ThunkAction<T, RootState, Tools, UnknownAction>;
+export type AsyncThunk<T = void> = AppThunk<Promise<T>>;
 
-/** The store, holding whatever was saved. Nothing runs by itself until `startRhythms`. */
+/** The store, holding whatever was saved. Nothing runs by itself until `startTasks`. */
 export async function openStore(services: Services) {
   const saved = createSavedData<SavedState>(services.disk);
   const save = createSaver(saved, (notice) => void store.dispatch(noticeRaised(notice)));
@@ -24,7 +25,7 @@ export async function openStore(services: Services) {
     preloadedState: await loadState(saved),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: tools } })
-        .prepend(createReactions(services))
+        .prepend(createListeners(services))
         .concat(api.middleware),
     // The default waits for a frame, and there are none in the background.
     enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),

@@ -1,9 +1,9 @@
-import { RHYTHM, type OpenOrder } from "@ride-cargo/core";
+import { TIMING, type OpenOrder } from "@ride-cargo/core";
 import { useState } from "react";
 import { api } from "./api";
-import { acceptOrder } from "./commands/orders";
+import { acceptOrder } from "./thunks/trips";
 import { isCallFailure, type CallFailure } from "./failures";
-import { useAppDispatch, useTask } from "./hooks";
+import { useAppDispatch, useAsyncAction } from "./hooks";
 
 const FINAL_CODES: CallFailure["code"][] = ["already_taken", "cancelled", "expired", "withdrawn"];
 
@@ -14,19 +14,19 @@ const whyGone = (failure: unknown) =>
   isCallFailure(failure) && FINAL_CODES.includes(failure.code) ? failure.message : null;
 
 /** Watches an open order while its offer is on screen, and accepts it. */
-export function useOffer(offer: OpenOrder, shown: boolean) {
+export function useOffer(offer: OpenOrder) {
   const dispatch = useAppDispatch();
   const [gone, setGone] = useState<string | null>(null);
   const { data, error, isFetching } = api.useOrderQuery(
     { params: { id: offer.id } },
     {
-      pollingInterval: RHYTHM.pollMs,
+      pollingInterval: TIMING.pollMs,
       skipPollingIfUnfocused: true,
       refetchOnMountOrArgChange: true,
-      skip: !shown || gone !== null,
+      skip: gone !== null,
     },
   );
-  const { run: accept, busy, failure } = useTask(() => dispatch(acceptOrder(offer.id)));
+  const { run: accept, busy, failure } = useAsyncAction(() => dispatch(acceptOrder(offer.id)));
 
   const reason = whyGone(failure) ?? (isFetching ? null : whyGone(error));
   if (reason && !gone) setGone(reason);

@@ -1,11 +1,11 @@
 import clsx from "clsx";
 import { Pressable, View } from "react-native";
-import { Glyph } from "./Glyph";
-import { CircleAlertIcon, XIcon, type Icon } from "./icons";
+import { Icon } from "./Icon";
+import { CircleAlertIcon, XIcon, type LucideIcon } from "./icons";
 import { RoundButton } from "./RoundButton";
 import { TINTS, type Tint } from "./tints";
-import { Txt } from "./Txt";
-import { useSpoken } from "./useSpoken";
+import { Text } from "./Text";
+import { useAccessibilityAnnouncement } from "../hooks/useAccessibilityAnnouncement";
 
 export interface BannerAction {
   label: string;
@@ -16,7 +16,7 @@ interface Props {
   tint: Tint;
   text: string;
   title?: string;
-  icon?: Icon;
+  icon?: LucideIcon;
   action?: BannerAction | null;
   dismiss?: BannerAction;
   testID?: string;
@@ -32,7 +32,9 @@ export function Banner({
   testID,
 }: Props) {
   const { fill, color } = TINTS[tint];
-  useSpoken((tint === "bad" || tint === "caution") && (title ? `${title}. ${text}` : text));
+  useAccessibilityAnnouncement(
+    (tint === "bad" || tint === "caution") && (title ? `${title}. ${text}` : text),
+  );
   return (
     <View
       role={tint === "bad" ? "alert" : undefined}
@@ -43,16 +45,16 @@ export function Banner({
         fill,
       )}
     >
-      <Glyph icon={icon} size={18} color={color} />
+      <Icon icon={icon} size={18} color={color} />
       <View className="flex-1 py-2 pl-2.5">
         {title && (
-          <Txt look="strong" color={color}>
+          <Text look="strong" color={color}>
             {title}
-          </Txt>
+          </Text>
         )}
-        <Txt look="caption" color={color}>
+        <Text look="caption" color={color}>
           {text}
-        </Txt>
+        </Text>
       </View>
       {action && (
         <Pressable
@@ -61,9 +63,9 @@ export function Banner({
           onPress={() => action.onPress()}
           className="min-h-11 min-w-11 max-w-[40%] justify-center px-3 active:opacity-60"
         >
-          <Txt look="label" color={color} className="text-center underline">
+          <Text look="label" color={color} className="text-center underline">
             {action.label}
-          </Txt>
+          </Text>
         </Pressable>
       )}
       {dismiss && <RoundButton {...dismiss} icon={XIcon} fill="bare" color={color} />}

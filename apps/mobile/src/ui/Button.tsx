@@ -1,27 +1,27 @@
 import clsx from "clsx";
 import { Pressable } from "react-native";
-import { Glyph } from "./Glyph";
-import type { Icon } from "./icons";
+import { Icon } from "./Icon";
+import type { LucideIcon } from "./icons";
 import { Spinner } from "./Spinner";
-import { Txt } from "./Txt";
+import { Text } from "./Text";
 
 const KINDS = {
-  main: { box: "bg-action", color: "paper" },
-  solid: { box: "bg-coal", color: "paper" },
-  outline: { box: "border border-coal", color: "coal" },
-  onDark: { box: "border border-silver", color: "paper" },
-  destructive: { box: "bg-actionWash", color: "actionDeep" },
-  quiet: { box: "", color: "coal" },
+  main: { box: "bg-primary", color: "white" },
+  solid: { box: "bg-black", color: "white" },
+  outline: { box: "border border-black", color: "black" },
+  onDark: { box: "border border-mutedOnBlack", color: "white" },
+  destructive: { box: "bg-primaryTint", color: "primaryText" },
+  quiet: { box: "", color: "black" },
 } as const;
 
-const DISABLED = { box: "bg-line", color: "graphite" } as const;
+const DISABLED = { box: "bg-divider", color: "mutedOnFill" } as const;
 
 interface Props {
   /** Shown, and read by screen readers. */
   label: string;
   onPress(): void;
   kind?: keyof typeof KINDS;
-  icon?: Icon;
+  icon?: LucideIcon;
   large?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -59,11 +59,11 @@ export function Button({
       {busy ? (
         <Spinner label="Working" color={color} />
       ) : (
-        icon && <Glyph icon={icon} size={18} color={color} />
+        icon && <Icon icon={icon} size={18} color={color} />
       )}
-      <Txt look={large ? "section" : "lead"} color={color} className="shrink text-center">
+      <Text look={large ? "section" : "lead"} color={color} className="shrink text-center">
         {label}
-      </Txt>
+      </Text>
     </Pressable>
   );
 }

@@ -2,7 +2,7 @@ import clsx from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
-const BOX = "gap-3 rounded-xl border border-line bg-paper p-4";
+const BOX = "gap-3 rounded-xl border border-divider bg-white p-4";
 
 interface Props {
   children: ReactNode;
@@ -25,12 +25,12 @@ export function PressableCard({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className={clsx(BOX, "active:bg-mist", className)}
+      className={clsx(BOX, "active:bg-fill", className)}
       {...props}
     />
   );
 }
 
-export function Rule() {
-  return <View className="h-px bg-line" />;
+export function Divider() {
+  return <View className="h-px bg-divider" />;
 }

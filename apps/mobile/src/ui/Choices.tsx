@@ -1,6 +1,6 @@
 import clsx from "clsx";
 import { Pressable, View } from "react-native";
-import { Txt } from "./Txt";
+import { Text } from "./Text";
 
 interface Props {
   label: string;
@@ -22,12 +22,12 @@ export function Choices({ label, options, value, onChange }: Props) {
           onPress={() => onChange(option)}
           className={clsx(
             "min-h-12 justify-center rounded-xl border px-3.5 py-2 active:opacity-70",
-            option === value ? "border-coal bg-coal" : "border-line",
+            option === value ? "border-black bg-black" : "border-divider",
           )}
         >
-          <Txt look="strong" color={option === value ? "paper" : "coal"}>
+          <Text look="strong" color={option === value ? "white" : "black"}>
             {option}
-          </Txt>
+          </Text>
         </Pressable>
       ))}
     </View>

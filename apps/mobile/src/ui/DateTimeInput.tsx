@@ -17,7 +17,7 @@ export function DateTimeInput({ label, value, shown, earliest, latest, onChange 
           mode="datetime"
           display="compact"
           themeVariant="light"
-          accentColor={colors.action}
+          accentColor={colors.primary}
           // A native view: nothing turns `aria-label` into this for it.
           accessibilityLabel={label}
           onValueChange={choose}

@@ -13,7 +13,7 @@ export function DateTimeInput({ label, value, earliest, latest, onChange }: Date
       min={local(earliest)}
       max={local(latest)}
       onChange={({ target }) => onChange(target.value && new Date(target.value).toISOString())}
-      className="min-h-12 min-w-0 rounded-xl border border-solid border-line bg-paper px-3.5 font-regular text-[16px] text-coal"
+      className="min-h-12 min-w-0 rounded-xl border border-solid border-divider bg-white px-3.5 font-regular text-[16px] text-black"
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { Button } from "./Button";
-import { Txt } from "./Txt";
+import { Text } from "./Text";
 
 interface Props {
   title: string;
@@ -21,18 +21,18 @@ export function Dialog({ title, text, closeLabel, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View className="flex-1 items-center justify-center bg-night/60 px-5 py-14">
+      <View className="flex-1 items-center justify-center bg-backdrop/60 px-5 py-14">
         <ScrollView
-          className="w-full max-w-[400px] grow-0 rounded-3xl bg-paper"
+          className="w-full max-w-[400px] grow-0 rounded-3xl bg-white"
           contentContainerClassName="gap-3 p-5 pb-3"
         >
-          <Txt look="section" role="heading">
+          <Text look="section" role="heading">
             {title}
-          </Txt>
+          </Text>
           {text && (
-            <Txt color="stone" className="mb-1">
+            <Text color="muted" className="mb-1">
               {text}
-            </Txt>
+            </Text>
           )}
           {children}
           <Button kind="quiet" label={closeLabel} onPress={onClose} />

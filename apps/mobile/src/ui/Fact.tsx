@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Txt } from "./Txt";
+import { Text } from "./Text";
 
 /** A label and its value on one line, or nothing when there is no value. */
 export function Fact({
@@ -14,12 +14,12 @@ export function Fact({
   if (!value) return null;
   return (
     <View className="flex-row justify-between gap-4">
-      <Txt color="stone" className="max-w-[50%]">
+      <Text color="muted" className="max-w-[50%]">
         {label}
-      </Txt>
-      <Txt look="strong" className="flex-1 text-right" testID={testID}>
+      </Text>
+      <Text look="strong" className="flex-1 text-right" testID={testID}>
         {value}
-      </Txt>
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Txt } from "./Txt";
-import { useSpoken } from "./useSpoken";
+import { Text } from "./Text";
+import { useAccessibilityAnnouncement } from "../hooks/useAccessibilityAnnouncement";
 
 export interface FieldNotes {
   label: string;
@@ -11,19 +11,19 @@ export interface FieldNotes {
 
 /** A control with its label above, and its error or help below. */
 export function Labelled({ label, help, error, children }: FieldNotes & { children: ReactNode }) {
-  useSpoken(error);
+  useAccessibilityAnnouncement(error);
   return (
     <View className="gap-1.5">
-      <Txt look="label">{label}</Txt>
+      <Text look="label">{label}</Text>
       {children}
       {error ? (
-        <Txt look="caption" color="actionDeep" role="alert">
+        <Text look="caption" color="primaryText" role="alert">
           {error}
-        </Txt>
+        </Text>
       ) : help ? (
-        <Txt look="caption" color="stone">
+        <Text look="caption" color="muted">
           {help}
-        </Txt>
+        </Text>
       ) : null}
     </View>
   );

@@ -1,12 +1,12 @@
 import { Children, Fragment, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Rule } from "./Card";
-import { Glyph } from "./Glyph";
-import { ChevronRightIcon, type Icon } from "./icons";
-import { Txt } from "./Txt";
+import { Divider } from "./Card";
+import { Icon } from "./Icon";
+import { ChevronRightIcon, type LucideIcon } from "./icons";
+import { Text } from "./Text";
 
 interface Props {
-  icon: Icon;
+  icon: LucideIcon;
   label: string;
   detail?: string;
   destructive?: boolean;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function LinkRow({ icon, label, detail, destructive, onPress, testID }: Props) {
-  const color = destructive ? "action" : "coal";
+  const color = destructive ? "primary" : "black";
   return (
     <Pressable
       role="button"
@@ -24,28 +24,28 @@ export function LinkRow({ icon, label, detail, destructive, onPress, testID }: P
       testID={testID}
       className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
     >
-      <Glyph icon={icon} color={color} />
+      <Icon icon={icon} color={color} />
       <View className="flex-1">
-        <Txt look="strong" color={color}>
+        <Text look="strong" color={color}>
           {label}
-        </Txt>
+        </Text>
         {detail ? (
-          <Txt look="caption" color="stone">
+          <Text look="caption" color="muted">
             {detail}
-          </Txt>
+          </Text>
         ) : null}
       </View>
-      <Glyph icon={ChevronRightIcon} size={18} color="stone" />
+      <Icon icon={ChevronRightIcon} size={18} color="muted" />
     </Pressable>
   );
 }
 
 export function RowGroup({ children }: { children: ReactNode }) {
   return (
-    <View className="overflow-hidden rounded-xl border border-line">
+    <View className="overflow-hidden rounded-xl border border-divider">
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <Rule />}
+          {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}

@@ -1,10 +1,10 @@
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ArrowLeftIcon } from "./icons";
 import { RoundButton } from "./RoundButton";
-import { Txt } from "./Txt";
-import { useFieldInView } from "./useFieldInView";
+import { Text } from "./Text";
+import { useFieldInView } from "../hooks/useFieldInView";
 
 interface Props {
   title: string;
@@ -22,19 +22,17 @@ interface Props {
 export function Page({ title, subtitle, onBack, footer, fixed, children, testID }: Props) {
   const insets = useSafeAreaInsets();
   const fieldInView = useFieldInView();
-  // The title and footer answer the tap, and what scrolls between them follows a render later.
-  const filled = useDeferredValue(true, false);
   return (
     <View
       testID={testID}
-      className="flex-1 bg-paper"
+      className="flex-1 bg-white"
       style={{ paddingTop: insets.top, paddingBottom: onBack ? insets.bottom : 0 }}
     >
       <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
         {onBack && <RoundButton label="Go back" icon={ArrowLeftIcon} onPress={onBack} />}
-        <Txt look="title" role="heading" className="flex-1">
+        <Text look="title" role="heading" className="flex-1">
           {title}
-        </Txt>
+        </Text>
       </View>
       {fixed ? (
         <View className="flex-1">{children}</View>
@@ -45,8 +43,8 @@ export function Page({ title, subtitle, onBack, footer, fixed, children, testID 
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-4 px-4 pb-6 pt-2"
         >
-          {subtitle && <Txt color="stone">{subtitle}</Txt>}
-          {filled && children}
+          {subtitle && <Text color="muted">{subtitle}</Text>}
+          {children}
         </ScrollView>
       )}
       {footer && <Footer>{footer}</Footer>}
@@ -55,5 +53,5 @@ export function Page({ title, subtitle, onBack, footer, fixed, children, testID 
 }
 
 export function Footer({ children }: { children: ReactNode }) {
-  return <View className="gap-2 border-t border-line bg-paper px-4 py-3">{children}</View>;
+  return <View className="gap-2 border-t border-divider bg-white px-4 py-3">{children}</View>;
 }

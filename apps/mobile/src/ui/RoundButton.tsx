@@ -1,14 +1,14 @@
 import clsx from "clsx";
 import { Pressable } from "react-native";
 import { floating, type ColorName } from "../theme";
-import { Glyph } from "./Glyph";
-import type { Icon } from "./icons";
+import { Icon } from "./Icon";
+import type { LucideIcon } from "./icons";
 
-const FILLS = { soft: "bg-mist", floating: "bg-paper", bare: "" } as const;
+const FILLS = { soft: "bg-fill", floating: "bg-white", bare: "" } as const;
 
 interface Props {
   label: string;
-  icon: Icon;
+  icon: LucideIcon;
   onPress(): void;
   fill?: keyof typeof FILLS;
   color?: ColorName;
@@ -39,7 +39,7 @@ export function RoundButton({
         disabled && "opacity-40",
       )}
     >
-      <Glyph icon={icon} color={color} />
+      <Icon icon={icon} color={color} />
     </Pressable>
   );
 }

@@ -1,13 +1,13 @@
 import clsx from "clsx";
 import { Pressable, View } from "react-native";
-import { Glyph } from "./Glyph";
-import type { Icon } from "./icons";
-import { Txt } from "./Txt";
+import { Icon } from "./Icon";
+import type { LucideIcon } from "./icons";
+import { Text } from "./Text";
 
 interface Segment<T> {
   value: T;
   label: string;
-  icon?: Icon;
+  icon?: LucideIcon;
 }
 
 interface Props<T> {
@@ -29,11 +29,11 @@ export function Segments<T extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={clsx("flex-row rounded-full bg-mist", className)}
+      className={clsx("flex-row rounded-full bg-fill", className)}
     >
       {segments.map((segment) => {
         const chosen = segment.value === value;
-        const color = chosen ? "paper" : "graphite";
+        const color = chosen ? "white" : "mutedOnFill";
         return (
           <Pressable
             key={segment.value}
@@ -48,13 +48,13 @@ export function Segments<T extends string>({
               collapsable={false}
               className={clsx(
                 "grow flex-row items-center justify-center gap-1.5 rounded-full px-2 py-1",
-                chosen && "bg-coal",
+                chosen && "bg-black",
               )}
             >
-              {segment.icon && <Glyph icon={segment.icon} size={16} color={color} />}
-              <Txt look="label" color={color} className="shrink text-center">
+              {segment.icon && <Icon icon={segment.icon} size={16} color={color} />}
+              <Text look="label" color={color} className="shrink text-center">
                 {segment.label}
-              </Txt>
+              </Text>
             </View>
           </Pressable>
         );

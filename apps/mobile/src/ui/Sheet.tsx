@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { floating } from "../theme";
-import { Sliding } from "./Sliding";
+import { SheetDrag } from "./SheetDrag";
 
 interface Props {
   head: ReactNode;
@@ -33,7 +33,7 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
   const atTop = rest === rests.length - 1;
   const lowered = rest === 0 && !dragging;
 
-  const grip = (
+  const handle = (
     <View
       collapsable={false}
       className="px-4 pb-3 pt-6"
@@ -45,7 +45,7 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
         onPress={() => onRest(atTop ? 0 : rest + 1)}
         className="absolute top-0 z-10 h-11 w-20 items-center self-center pt-2 active:opacity-60"
       >
-        <View className="h-1 w-10 rounded-full bg-silver" />
+        <View className="h-1 w-10 rounded-full bg-mutedOnBlack" />
       </Pressable>
       {head}
     </View>
@@ -55,10 +55,10 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
     <View
       testID="sheet"
       style={floating}
-      className="absolute inset-x-0 bottom-0 rounded-t-3xl bg-paper"
+      className="absolute inset-x-0 bottom-0 rounded-t-3xl bg-white"
     >
-      <Sliding
-        grip={grip}
+      <SheetDrag
+        handle={handle}
         resting={resting}
         tallest={tallest}
         dragging={dragging}
@@ -69,7 +69,7 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
         <View style={{ height: dragging ? tallest : resting, display: lowered ? "none" : "flex" }}>
           {children}
         </View>
-      </Sliding>
+      </SheetDrag>
     </View>
   );
 }

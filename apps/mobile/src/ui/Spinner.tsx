@@ -1,6 +1,6 @@
 import { ActivityIndicator } from "react-native";
 import { colors, type ColorName } from "../theme";
 
-export function Spinner({ label, color = "stone" }: { label: string; color?: ColorName }) {
+export function Spinner({ label, color = "muted" }: { label: string; color?: ColorName }) {
   return <ActivityIndicator aria-label={label} color={colors[color]} />;
 }

@@ -1,5 +1,5 @@
 import { Pressable, View } from "react-native";
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 import { StarIcon } from "./icons";
 
 const STARS = [1, 2, 3, 4, 5];
@@ -16,10 +16,10 @@ export function StarPicker({ value, onChange }: { value: number; onChange(stars:
           onPress={() => onChange(stars)}
           className="size-[52px] items-center justify-center active:opacity-60"
         >
-          <Glyph
+          <Icon
             icon={StarIcon}
             size={36}
-            color={stars <= value ? "star" : "stone"}
+            color={stars <= value ? "star" : "muted"}
             filled={stars <= value}
           />
         </Pressable>

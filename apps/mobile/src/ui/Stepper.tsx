@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { MinusIcon, PlusIcon } from "./icons";
 import { RoundButton } from "./RoundButton";
-import { Txt } from "./Txt";
+import { Text } from "./Text";
 
 interface Props {
   label: string;
@@ -15,13 +15,13 @@ interface Props {
 export function Stepper({ label, help, value, min, max, onChange }: Props) {
   const noun = label.toLowerCase();
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-xl border border-line py-2 pl-3.5 pr-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-xl border border-divider py-2 pl-3.5 pr-2">
       <View className="shrink grow">
-        <Txt look="strong">{label}</Txt>
+        <Text look="strong">{label}</Text>
         {help && (
-          <Txt look="caption" color="stone">
+          <Text look="caption" color="muted">
             {help}
-          </Txt>
+          </Text>
         )}
       </View>
       <View className="flex-row items-center gap-2">
@@ -32,9 +32,9 @@ export function Stepper({ label, help, value, min, max, onChange }: Props) {
           onPress={() => onChange(value - 1)}
         />
         <View className="min-w-7">
-          <Txt look="section" aria-live="polite" className="text-center" testID={`${noun}-count`}>
+          <Text look="section" aria-live="polite" className="text-center" testID={`${noun}-count`}>
             {value}
-          </Txt>
+          </Text>
         </View>
         <RoundButton
           label={`More ${noun}`}

@@ -24,13 +24,13 @@ export function TextField({
       <View
         className={clsx(
           "flex-row items-center rounded-xl border",
-          error ? "border-action" : focused ? "border-coal" : "border-line",
+          error ? "border-primary" : focused ? "border-black" : "border-divider",
         )}
       >
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          placeholderTextColor={colors.stone}
+          placeholderTextColor={colors.muted}
           secureTextEntry={secureTextEntry && !revealed}
           textAlignVertical={input.multiline ? "top" : "center"}
           onFocus={(event) => {
@@ -42,7 +42,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            "min-w-0 flex-1 px-3.5 py-3 font-regular text-[16px] text-coal web:outline-none",
+            "min-w-0 flex-1 px-3.5 py-3 font-regular text-[16px] text-black web:outline-none",
             input.multiline ? "min-h-20" : "min-h-12",
           )}
           {...input}
@@ -52,7 +52,7 @@ export function TextField({
             label={revealed ? "Hide what is typed" : "Show what is typed"}
             icon={revealed ? EyeOffIcon : EyeIcon}
             fill="bare"
-            color="stone"
+            color="muted"
             onPress={() => setRevealed(!revealed)}
           />
         )}

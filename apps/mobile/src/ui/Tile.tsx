@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Txt } from "./Txt";
+import { Text } from "./Text";
 
 /** Side by side, or one under the other when a figure needs the width. */
 export function TileRow({ children }: { children: ReactNode }) {
@@ -10,13 +10,13 @@ export function TileRow({ children }: { children: ReactNode }) {
 /** A figure to be read at a glance. */
 export function Tile({ label, value, testID }: { label: string; value: string; testID?: string }) {
   return (
-    <View className="min-w-[47%] shrink grow rounded-xl bg-mist px-3 py-2">
-      <Txt look="overline" color="graphite">
+    <View className="min-w-[47%] shrink grow rounded-xl bg-fill px-3 py-2">
+      <Text look="overline" color="mutedOnFill">
         {label}
-      </Txt>
-      <Txt look="section" testID={testID}>
+      </Text>
+      <Text look="section" testID={testID}>
         {value}
-      </Txt>
+      </Text>
     </View>
   );
 }

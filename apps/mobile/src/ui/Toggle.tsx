@@ -21,11 +21,11 @@ export function Toggle({ label, on, busy, disabled, onChange }: Props) {
       onPress={() => onChange(!on)}
       className={clsx(
         "h-11 w-[76px] justify-center rounded-full px-1 active:opacity-70",
-        on ? "items-end bg-go" : "items-start bg-stone",
+        on ? "items-end bg-success" : "items-start bg-muted",
         disabled && "opacity-40",
       )}
     >
-      <View className="size-9 items-center justify-center rounded-full bg-paper">
+      <View className="size-9 items-center justify-center rounded-full bg-white">
         {busy && <Spinner label="Working" />}
       </View>
     </Pressable>

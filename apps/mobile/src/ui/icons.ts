@@ -1,5 +1,5 @@
 // One by one: the package's barrel would add megabytes to the bundle.
-export type { LucideIcon as Icon } from "lucide-react-native";
+export type { LucideIcon } from "lucide-react-native";
 export { default as ArrowLeftIcon } from "lucide-react-native/icons/arrow-left";
 export { default as ArrowUpDownIcon } from "lucide-react-native/icons/arrow-up-down";
 export { default as BellIcon } from "lucide-react-native/icons/bell";

@@ -1,10 +1,10 @@
 /** A pale fill with the text colour that keeps 4.5:1 on it. */
 export const TINTS = {
-  neutral: { fill: "bg-mist", dot: "bg-graphite", color: "graphite" },
-  info: { fill: "bg-beaconWash", dot: "bg-beaconDeep", color: "beaconDeep" },
-  good: { fill: "bg-goWash", dot: "bg-goDeep", color: "goDeep" },
-  caution: { fill: "bg-cautionWash", dot: "bg-cautionDeep", color: "cautionDeep" },
-  bad: { fill: "bg-actionWash", dot: "bg-actionDeep", color: "actionDeep" },
+  neutral: { fill: "bg-fill", dot: "bg-mutedOnFill", color: "mutedOnFill" },
+  info: { fill: "bg-infoTint", dot: "bg-infoText", color: "infoText" },
+  good: { fill: "bg-successTint", dot: "bg-successText", color: "successText" },
+  caution: { fill: "bg-warningTint", dot: "bg-warningText", color: "warningText" },
+  bad: { fill: "bg-primaryTint", dot: "bg-primaryText", color: "primaryText" },
 } as const;
 
 export type Tint = keyof typeof TINTS;

@@ -1,5 +1,5 @@
 /** An order's status in plain words, for the tracking screen and for notices. */
-import { HOUR_MS, RHYTHM, type Order } from "@ride-cargo/core";
+import { HOUR_MS, TIMING, type Order } from "@ride-cargo/core";
 import { fare } from "./orders";
 import { dayAndTime } from "./times";
 
@@ -8,7 +8,7 @@ interface News {
   body: string;
 }
 
-const ABANDONED = `Nothing happened for ${RHYTHM.abandonedAfterMs / HOUR_MS} hours, so it was closed.`;
+const ABANDONED = `Nothing happened for ${TIMING.abandonedAfterMs / HOUR_MS} hours, so it was closed.`;
 
 export function customerNews(order: Order): News {
   const { scheduledAt } = order;

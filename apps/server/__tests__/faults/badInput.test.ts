@@ -1,4 +1,4 @@
-import { ENDPOINTS, refusalSchema, RHYTHM, toWireRequest } from "@ride-cargo/core";
+import { ENDPOINTS, refusalSchema, TIMING, toWireRequest } from "@ride-cargo/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { makeCustomer, registration, RIDE } from "../support/makers";
@@ -8,7 +8,7 @@ import { sampleCalls, setScene } from "./scene";
 
 const server = useStandIn({ env: { RATE_LIMITS: "off" } });
 const SEED = 20_260;
-/** Blank, or the validator's own words. */
+/** EmptyNotice, or the validator's own words. */
 const UNFIT = /^$|^Invalid|^Too (big|small)/;
 
 const awkward = fc.constantFrom(
@@ -60,7 +60,7 @@ function send(client, name, { params, query, headers, body }) {
     method: wire.method,
     headers: { ...wire.headers, "content-type": "application/json" },
     body: wire.method === "GET" ? undefined : JSON.stringify(body),
-    signal: AbortSignal.timeout(RHYTHM.requestTimeoutMs),
+    signal: AbortSignal.timeout(TIMING.requestTimeoutMs),
   });
 }
 

@@ -22,7 +22,7 @@ export class OrderModel {
 
   available = (id) => this.now - this.seen.get(id) < 90_000;
 
-  engagements = (id) => [
+  activeOrders = (id) => [
     this.orders.find((order) => order.customerId === id && active(order))?.id ?? null,
     this.orders.find((order) => order.providerId === id && onJob(order))?.id ?? null,
   ];
@@ -48,7 +48,7 @@ export class OrderModel {
   }
 
   place(customerId, id) {
-    if (this.engagements(customerId)[0]) return "active_order";
+    if (this.activeOrders(customerId)[0]) return "active_order";
     this.orders.push({ id, customerId, status: "open", since: this.now, withdrawn: [] });
     return "ok";
   }
@@ -58,7 +58,7 @@ export class OrderModel {
     if (order.withdrawn.includes(id)) return "withdrawn";
     if (order.providerId === id && order.status !== "cancelled") return "ok";
     if (order.status !== "open") return gone(order);
-    if (this.engagements(id)[1]) return "active_job";
+    if (this.activeOrders(id)[1]) return "active_job";
     return this.available(id) ? this.move(order, "accepted", { providerId: id }) : "offline";
   }
 

@@ -12,7 +12,7 @@ import { parseArgs } from "node:util";
 import { fastify } from "fastify";
 import { z } from "zod";
 import { acceptJson } from "../../src/routes/http/bodies";
-import { runServer } from "../../src/runServer";
+import { runServer } from "../../src/commands/runServer";
 import { buildStandIn } from "./standIn";
 
 const { values } = parseArgs({ options: { web: { type: "string" }, demo: { type: "boolean" } } });

@@ -5,10 +5,10 @@ import type { Log } from "../services/log";
 import type { Mailer } from "../services/mail";
 import type { Settings } from "../settings";
 import { createPresenceWriter } from "../storage/presenceWriter";
-import { createScrubber } from "../storage/scrubber";
+import { createErasedDataOverwriter } from "../storage/overwriteErasedData";
 import type { Db } from "../storage/tables";
-import { createEtas } from "./etas";
-import { createOpenList } from "./openList";
+import { createEtas } from "./tracking/etas";
+import { createOpenList } from "./matching/openList";
 
 export interface Parts {
   settings: Settings;
@@ -27,7 +27,7 @@ export const createContext = (parts: Parts) => ({
   background: createBackground(parts.log),
   etas: createEtas(parts.geo, parts.log),
   openListAt: createOpenList(parts.db),
-  scrubFiles: createScrubber(parts.db),
+  overwriteErasedData: createErasedDataOverwriter(parts.db),
   writePresence: createPresenceWriter(parts.db),
 });
 

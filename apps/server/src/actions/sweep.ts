@@ -7,7 +7,7 @@ import { deletePhotoUnlessShown, markSurplusForReview, photosToReview } from "..
 import { eraseIdlePositions, switchOffSilent } from "../storage/presence";
 import { deleteOldResetCodes } from "../storage/resetCodes";
 import type { Context } from "./context";
-import { endIfOverdue } from "./expire";
+import { endIfOverdue } from "./orders/expire";
 
 /** SQLite works on the main thread, so a backlog gives way to requests between its items. */
 async function oneByOne<T>(items: Promise<T[]>, work: (item: T) => Promise<unknown>) {
@@ -31,7 +31,7 @@ export async function sweep(context: Context) {
   await eraseIdlePositions(db);
   await deleteOldResetCodes(db, now);
   await deleteOldAttempts(db, now);
-  await context.scrubFiles(now);
+  await context.overwriteErasedData(now);
 }
 
 /** Sweeps now and then at intervals, one sweep at a time. Gives the function that stops it. */

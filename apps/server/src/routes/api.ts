@@ -2,8 +2,7 @@
 import { ENDPOINTS, type Endpoint, type EndpointName } from "@ride-cargo/core";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Context } from "../actions/context";
-import { identify, type Caller } from "../actions/sessions";
-import { RATES } from "../limits";
+import { identify, type Caller } from "../actions/accounts/sessions";
 import { Refusal } from "../refusal";
 import { accountHandlers } from "./account";
 import { authHandlers } from "./auth";
@@ -15,6 +14,7 @@ import { queryValidator, validate } from "./http/validate";
 import { mapHandlers } from "./map";
 import { monitoringHandlers } from "./monitoring";
 import { orderHandlers } from "./orders";
+import { routingHandlers } from "./routing";
 import { uploadHandlers } from "./uploads";
 
 declare module "fastify" {
@@ -32,6 +32,7 @@ const HANDLERS: Handlers = {
   ...mapHandlers,
   ...monitoringHandlers,
   ...orderHandlers,
+  ...routingHandlers,
   ...uploadHandlers,
 };
 
@@ -52,10 +53,10 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
   app.route({
     method: endpoint.method,
     url: endpoint.path,
-    config: { endpoint: name, rateLimit: rateOf(name) },
+    config: { endpoint: name, rateLimit: rateOf(endpoint) },
     // A guest route looks at a token only to count the call against its owner.
-    onRequest: endpoint.guest && !RATES[name]?.user ? [] : [findCaller],
-    compress: compressionOf(name, endpoint),
+    onRequest: endpoint.guest && !endpoint.rate?.user ? [] : [findCaller],
+    compress: compressionOf(endpoint),
     async handler(request, reply) {
       const answer = await handle(context, {
         caller: request.caller,
@@ -65,7 +66,7 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
         body: validate(endpoint.body, request.body),
         file: endpoint.multipart && (await readUpload(request)),
       });
-      return sendAnswer(reply, name, endpoint, answer);
+      return sendAnswer(reply, endpoint, answer);
     },
   });
 }

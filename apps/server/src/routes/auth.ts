@@ -1,7 +1,7 @@
-import { register } from "../actions/register";
-import { mailResetCode, resetPassword } from "../actions/resetPassword";
-import { signOut } from "../actions/sessions";
-import { signIn } from "../actions/signIn";
+import { register } from "../actions/accounts/register";
+import { mailResetCode, resetPassword } from "../actions/accounts/resetPassword";
+import { signOut } from "../actions/accounts/sessions";
+import { signIn } from "../actions/accounts/signIn";
 import type { Handlers } from "./handlers";
 
 export const authHandlers = {

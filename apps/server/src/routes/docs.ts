@@ -12,31 +12,28 @@ import {
 import type { FastifyInstance, FastifySchema } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { RATES } from "../limits";
 
 const bytes = z.string().meta({ format: "binary" });
 const empty = (description: string) => z.undefined().describe(description);
 
 const UNCHANGED = { 304: empty("Unchanged since the ETag in If-None-Match") };
 
-function successes(name: EndpointName, { status, response, media }: Endpoint) {
+function successes({ status, response, media, etag, repeatable }: Endpoint) {
   if (media) return { [status]: { description: "Done", content: { [media]: { schema: bytes } } } };
   return {
     [status]: response?.describe("Done") ?? empty("Done"),
-    ...(name === "order" || name === "openOrders" ? UNCHANGED : {}),
-    ...(name === "placeOrder" || name === "rateTrip"
-      ? { 200: response?.describe("Already done") }
-      : {}),
+    ...(etag ? UNCHANGED : {}),
+    ...(repeatable ? { 200: response?.describe("Already done") } : {}),
   };
 }
 
-function refusals(name: EndpointName, endpoint: Endpoint) {
+function refusals(endpoint: Endpoint) {
   const takesBody = endpoint.body ?? endpoint.multipart;
   const possible: (RefusalCode | undefined)[] = [
     (takesBody ?? endpoint.query ?? endpoint.params) && "invalid",
     endpoint.guest ? undefined : "unauthorized",
     takesBody && "too_large",
-    RATES[name] && "rate_limited",
+    endpoint.rate && "rate_limited",
     ...(endpoint.refusals ?? []),
     "unavailable",
   ];
@@ -44,7 +41,7 @@ function refusals(name: EndpointName, endpoint: Endpoint) {
   for (const code of possible) {
     if (!code) continue;
     const [usual] = REFUSALS[code];
-    (byStatus[name === "order" && usual === 409 ? 410 : usual] ??= []).push(code);
+    (byStatus[usual === 409 ? (endpoint.conflictStatus ?? usual) : usual] ??= []).push(code);
   }
   return Object.fromEntries(
     Object.entries(byStatus).map(([status, codes]) => [
@@ -66,7 +63,7 @@ function describe(name: EndpointName): FastifySchema {
     headers: endpoint.headers,
     body: endpoint.multipart ? z.object({ file: bytes }) : endpoint.body,
     consumes: endpoint.multipart && ["multipart/form-data"],
-    response: { ...successes(name, endpoint), ...refusals(name, endpoint) },
+    response: { ...successes(endpoint), ...refusals(endpoint) },
   };
 }
 

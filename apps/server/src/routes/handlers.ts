@@ -1,15 +1,15 @@
 /** What a handler takes and gives, derived from core's endpoint table. */
 import type { CallResult, EndpointName, ENDPOINTS, ParsedCall } from "@ride-cargo/core";
 import type { Context } from "../actions/context";
-import type { Caller } from "../actions/sessions";
+import type { Caller } from "../actions/accounts/sessions";
 
 /** The result of a write that had already been made. It is sent with 200 in place of 201. */
 export class Repeated<T> {
   constructor(readonly result: T) {}
 }
 
-/** JSON that clients poll. It is sent with an ETag, or as 304 to a client that has it. */
-export class Polled<T> {
+/** For a route with an ETag: JSON that is written out only if the client lacks this version. */
+export class VersionedJson<T> {
   /** Ties the text to the type that it holds. */
   declare readonly holds: T;
 
@@ -20,7 +20,7 @@ export class Polled<T> {
 
   static of<T>(result: T) {
     const json = JSON.stringify(result);
-    return new Polled<T>({ version: json, json: () => json });
+    return new VersionedJson<T>({ version: json, json: () => json });
   }
 }
 
@@ -30,8 +30,11 @@ type Call<N extends EndpointName> = ParsedCall<N> &
   (Entry<N> extends { guest: true } ? unknown : { caller: Caller }) &
   (Entry<N> extends { multipart: true } ? { file: Buffer } : unknown);
 
-type Answer<T> = [T] extends [undefined] ? void : T | Repeated<T> | Polled<T>;
+type Answer<N extends EndpointName, T = CallResult<N>> =
+  | ([T] extends [undefined] ? void : T)
+  | (Entry<N> extends { repeatable: true } ? Repeated<T> : never)
+  | (Entry<N> extends { etag: true } ? VersionedJson<T> : never);
 
 export type Handlers = {
-  [N in EndpointName]: (context: Context, call: Call<N>) => Promise<Answer<CallResult<N>>>;
+  [N in EndpointName]: (context: Context, call: Call<N>) => Promise<Answer<N>>;
 };

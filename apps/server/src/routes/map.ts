@@ -1,4 +1,3 @@
-import { findRoute } from "../actions/findRoute";
 import type { Handlers } from "./handlers";
 
 export const mapHandlers = {
@@ -7,5 +6,4 @@ export const mapHandlers = {
   searchPlaces: async ({ geo }, { query: { q, lat, lng } }) =>
     q ? geo.search(q, lat === undefined || lng === undefined ? null : { lat, lng }) : [],
   namePoint: ({ geo }, { query }) => geo.reverse(query),
-  route: (context, { query }) => findRoute(context, query.from, query.to),
 } satisfies Partial<Handlers>;

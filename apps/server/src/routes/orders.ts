@@ -1,12 +1,14 @@
 import type { OpenOrder } from "@ride-cargo/core";
-import { acceptOrder } from "../actions/acceptOrder";
-import { changeStatus } from "../actions/changeStatus";
-import { listOpenOrders } from "../actions/listOpenOrders";
-import { placeOrder } from "../actions/placeOrder";
-import { rateTrip } from "../actions/rateTrip";
-import { readHistory } from "../actions/readHistory";
-import { readOrder } from "../actions/readOrder";
-import { Polled, Repeated, type Handlers } from "./handlers";
+import { acceptOrder } from "../actions/matching/acceptOrder";
+import { changeStatus } from "../actions/orders/changeStatus";
+import { listOpenOrders } from "../actions/matching/listOpenOrders";
+import { placeOrder } from "../actions/orders/placeOrder";
+import { rateTrip } from "../actions/orders/rateTrip";
+import { readHistory } from "../actions/orders/readHistory";
+import { readOrder } from "../actions/orders/readOrder";
+import { readTakings } from "../actions/orders/readTakings";
+import { reportPresence } from "../actions/tracking/reportPresence";
+import { VersionedJson, Repeated, type Handlers } from "./handlers";
 
 export const orderHandlers = {
   async placeOrder(context, { caller, body, headers }) {
@@ -18,10 +20,9 @@ export const orderHandlers = {
   history: (context, { caller, query }) => readHistory(context, caller.id, query),
 
   openOrders: async (context, { caller, query }) =>
-    new Polled<OpenOrder[]>(await listOpenOrders(context, caller, query)),
+    new VersionedJson<OpenOrder[]>(await listOpenOrders(context, caller, query)),
 
-  order: async (context, { caller, params }) =>
-    Polled.of(await readOrder(context, caller, params.id)),
+  order: (context, { caller, params }) => readOrder(context, caller, params.id),
 
   async acceptOrder(context, { caller, params }) {
     await acceptOrder(context, caller.id, params.id);
@@ -37,4 +38,8 @@ export const orderHandlers = {
     const { rating, repeated } = await rateTrip(context, caller.id, body);
     return repeated ? new Repeated(rating) : rating;
   },
+
+  reportPresence: (context, { caller, body }) => reportPresence(context, caller, body),
+
+  takings: (context, { caller, query }) => readTakings(context, caller.id, query.since),
 } satisfies Partial<Handlers>;

@@ -77,7 +77,7 @@ const activeOrdersOf = preparedQuery((db, userId) => {
 });
 
 /** The user's active order and active job. */
-export async function findEngagements(db: Db, userId: string) {
+export async function findActiveOrders(db: Db, userId: string) {
   const rows = await activeOrdersOf(db, userId);
   return {
     order: rows.find((row) => row.customerId === userId),

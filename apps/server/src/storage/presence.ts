@@ -1,4 +1,4 @@
-import { JOB_STATUSES, type Point, type Sighting } from "@ride-cargo/core";
+import { JOB_STATUSES, type Point, type Presence } from "@ride-cargo/core";
 import { sql } from "kysely";
 import geohash from "ngeohash";
 import { sharedLookup } from "./prepared";
@@ -84,10 +84,10 @@ const lookUpPresence = sharedLookup(
 );
 
 /** Brings the open list's revision along, which saves the list's poll a query. */
-export async function findSighting(
+export async function findPresence(
   db: Db,
   providerId: string,
-): Promise<(Sighting & { listRevision: number }) | null> {
+): Promise<(Presence & { listRevision: number }) | null> {
   const row = await lookUpPresence(db, providerId);
   if (!row || row.lat === null || row.lng === null || row.recordedAt === null) return null;
   const { lat, lng, recordedAt } = row;

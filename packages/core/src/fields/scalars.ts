@@ -11,7 +11,7 @@ export const clientTime = z.iso.datetime({
 export const wholeNumber = (min: number, max: number, message: string) =>
   z.int(message).min(min, message).max(max, message);
 
-/** A number in a query string. Blank is refused, where coercion would read it as 0. */
+/** A number in a query string. EmptyNotice is refused, where coercion would read it as 0. */
 export const urlNumber = (rule: z.ZodType<number, number>) =>
   z
     .union([z.string().trim().min(1, "Give a number"), z.number()], "Give a number")

@@ -1,4 +1,4 @@
-import { LIMITS, RHYTHM } from "../limits";
+import { LIMITS, TIMING } from "../limits";
 import type { OrderKind, OrderStatus } from "../schemas/order";
 import type { OpenOrderSort, OpenOrdersQuery } from "../schemas/orderRequests";
 import type { Point } from "../schemas/place";
@@ -15,7 +15,7 @@ export interface Load {
   cargoWeightKg: number | null;
 }
 
-export interface Sighting extends Point {
+export interface Presence extends Point {
   online: boolean;
   recordedAt: number;
 }
@@ -36,8 +36,8 @@ export const fits = (vehicle: Capacity, load: Load) =>
     ? (load.passengers ?? 0) <= vehicle.seats
     : (load.cargoWeightKg ?? 0) <= vehicle.capacityKg;
 
-export const isAvailable = (sighting: Sighting, now: number) =>
-  sighting.online && now - sighting.recordedAt < RHYTHM.unavailableAfterMs;
+export const isAvailable = (presence: Presence, now: number) =>
+  presence.online && now - presence.recordedAt < TIMING.unavailableAfterMs;
 
 export const isWithinReach = (position: Point, pickup: Point) =>
   straightLineKm(position, pickup) <= LIMITS.matchRadiusKm;
@@ -51,21 +51,21 @@ export function whyGone(status: OrderStatus) {
 export interface AcceptAttempt {
   order: Load & { pickup: Point; status: OrderStatus };
   vehicle: Capacity;
-  sighting: Sighting | null;
+  presence: Presence | null;
   withdrew: boolean;
   hasJob: boolean;
   now: number;
 }
 
 /** The first reason that stops a provider from taking an order. */
-export function acceptRefusal({ order, vehicle, sighting, withdrew, hasJob, now }: AcceptAttempt) {
+export function acceptRefusal({ order, vehicle, presence, withdrew, hasJob, now }: AcceptAttempt) {
   if (withdrew) return "withdrawn";
   const gone = whyGone(order.status);
   if (gone) return gone;
   if (hasJob) return "active_job";
-  if (!sighting || !isAvailable(sighting, now)) return "offline";
+  if (!presence || !isAvailable(presence, now)) return "offline";
   if (!fits(vehicle, order)) return "does_not_fit";
-  return isWithinReach(sighting, order.pickup) ? null : "too_far";
+  return isWithinReach(presence, order.pickup) ? null : "too_far";
 }
 
 export interface Match<T> {

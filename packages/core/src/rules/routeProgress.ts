@@ -1,7 +1,8 @@
 /** Following a known route, so that an ETA needs the router only after a detour. */
 import codec from "@mapbox/polyline";
 import CheapRuler from "cheap-ruler";
-import type { Point, Route } from "../schemas/place";
+import type { Point } from "../schemas/place";
+import type { Route } from "../schemas/route";
 import { roundKm, straightLineKm } from "./geometry";
 
 /** Wider than GPS error between buildings, narrower than a city block. */

@@ -1,5 +1,5 @@
 /** Rules that depend on the time. All times are epoch milliseconds. */
-import { DAY_MS, LIMITS, MINUTE_MS, RHYTHM } from "../limits";
+import { DAY_MS, LIMITS, MINUTE_MS, TIMING } from "../limits";
 import type { OrderStatus } from "../schemas/order";
 import { isJob } from "./transitions";
 
@@ -18,16 +18,16 @@ export const abandonmentTime = (
   lastStepAt: number,
   scheduledAt: number | null,
   durationMin: number,
-) => Math.max(lastStepAt, scheduledAt ?? 0) + durationMin * MINUTE_MS + RHYTHM.abandonedAfterMs;
+) => Math.max(lastStepAt, scheduledAt ?? 0) + durationMin * MINUTE_MS + TIMING.abandonedAfterMs;
 
 /** Whether the provider's position is shared for this order. */
 export function isUnderWay(status: OrderStatus, scheduledAt: number | null, now: number): boolean {
   if (status === "accepted" && scheduledAt !== null)
-    return now >= scheduledAt - RHYTHM.shareAheadMs;
+    return now >= scheduledAt - TIMING.shareAheadMs;
   return isJob(status);
 }
 
-export const isStale = (recordedAt: number, now: number) => now - recordedAt > RHYTHM.staleAfterMs;
+export const isStale = (recordedAt: number, now: number) => now - recordedAt > TIMING.staleAfterMs;
 
 /** The end of the order that the provider is driving to, if they are driving. */
 export function legTarget(status: OrderStatus): "pickup" | "dropoff" | null {

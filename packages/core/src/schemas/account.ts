@@ -77,7 +77,4 @@ export const profileChangeSchema = registrationSchema
   });
 export type ProfileChange = z.output<typeof profileChangeSchema>;
 
-export const takingsSchema = z.object({ jobs: z.int(), amount: z.number(), currency: z.string() });
-export type Takings = z.output<typeof takingsSchema>;
-
 export const DELETED_USER_NAME = "Deleted user";

@@ -1,7 +1,7 @@
 import { isStale, SECOND_MS, type Order } from "@ride-cargo/core";
 import { View } from "react-native";
 import { useNow } from "../../state/hooks";
-import { Txt } from "../../ui/Txt";
+import { Text } from "../../ui/Text";
 import { minutes } from "../../wording/quantities";
 import { ago, stopwatch } from "../../wording/times";
 
@@ -29,10 +29,10 @@ export function Arrival({ order }: { order: Order }) {
     <View className="ml-auto max-w-full flex-row flex-wrap justify-end gap-x-4">
       {figures.map(({ id, label, value }) => (
         <View key={id} testID={id} className="items-end">
-          <Txt look="overline" color={id === "last-seen" ? "cautionDeep" : "stone"}>
+          <Text look="overline" color={id === "last-seen" ? "warningText" : "muted"}>
             {label}
-          </Txt>
-          <Txt look={id === "last-seen" ? "lead" : "price"}>{value}</Txt>
+          </Text>
+          <Text look={id === "last-seen" ? "lead" : "price"}>{value}</Text>
         </View>
       ))}
     </View>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { takeStep } from "../../state/commands/orders";
+import { takeStep } from "../../state/thunks/trips";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { selectOffline } from "../../state/selectors";
 import { Button } from "../../ui/Button";

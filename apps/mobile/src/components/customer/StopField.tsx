@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import type { TripEnd } from "../../state/slices/drafts";
-import { Glyph } from "../../ui/Glyph";
+import { Icon } from "../../ui/Icon";
 import { SearchIcon } from "../../ui/icons";
-import { Txt } from "../../ui/Txt";
+import { Text } from "../../ui/Text";
 import { END_NAMES } from "../../wording/orders";
 import { StopDot } from "../Stops";
 
@@ -25,18 +25,18 @@ export const StopField = memo(function StopField({
       aria-label={`${END_NAMES[end]}: ${label ?? PROMPTS[end]}`}
       testID={`${end}-field`}
       onPress={() => navigation.navigate("PlaceSearch", { end })}
-      className="min-h-14 flex-row items-center gap-3 rounded-xl border border-line px-3.5 py-2 active:bg-mist"
+      className="min-h-14 flex-row items-center gap-3 rounded-xl border border-divider px-3.5 py-2 active:bg-fill"
     >
       <StopDot end={end} />
       <View className="flex-1">
-        <Txt look="overline" color="stone">
+        <Text look="overline" color="muted">
           {END_NAMES[end]}
-        </Txt>
-        <Txt look={label ? "strong" : "body"} color={label ? "coal" : "stone"} numberOfLines={2}>
+        </Text>
+        <Text look={label ? "strong" : "body"} color={label ? "black" : "muted"} numberOfLines={2}>
           {label ?? PROMPTS[end]}
-        </Txt>
+        </Text>
       </View>
-      <Glyph icon={SearchIcon} size={18} color="stone" />
+      <Icon icon={SearchIcon} size={18} color="muted" />
     </Pressable>
   );
 });

@@ -2,16 +2,16 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { Pressable, View } from "react-native";
 import type { PhotoSource } from "../../services/types";
-import { pickPhoto, recoverPhoto } from "../../state/commands/photos";
-import { useAppDispatch, useAppSelector, useTask } from "../../state/hooks";
+import { pickPhoto, recoverPhoto } from "../../state/thunks/photos";
+import { useAppDispatch, useAppSelector, useAsyncAction } from "../../state/hooks";
 import type { FormName } from "../../state/slices/drafts";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
-import { Glyph } from "../../ui/Glyph";
-import { CameraIcon, ImagePlusIcon, XIcon, type Icon } from "../../ui/icons";
+import { Icon } from "../../ui/Icon";
+import { CameraIcon, ImagePlusIcon, XIcon, type LucideIcon } from "../../ui/icons";
 import { Labelled } from "../../ui/Labelled";
 import { Spinner } from "../../ui/Spinner";
-import { Txt } from "../../ui/Txt";
+import { Text } from "../../ui/Text";
 import { Photo } from "../Photo";
 import { useSettingsAction } from "../useSettingsAction";
 import type { FieldOf } from "./FormText";
@@ -43,7 +43,7 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
   const photo: string = value;
   const [denied, setDenied] = useState<PhotoSource | null>(null);
 
-  const { run, busy, failure } = useTask(async (source: PhotoSource | null) => {
+  const { run, busy, failure } = useAsyncAction(async (source: PhotoSource | null) => {
     const picked = source
       ? await dispatch(pickPhoto(draft, source))
       : { uri: await dispatch(recoverPhoto()) };
@@ -64,7 +64,7 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
     <Labelled label={label} error={error}>
       <View className="flex-row flex-wrap items-center gap-2">
         {busy ? (
-          <View className="size-[84px] justify-center rounded-xl bg-mist">
+          <View className="size-[84px] justify-center rounded-xl bg-fill">
             <Spinner label="Preparing the photo" />
           </View>
         ) : photo ? (
@@ -108,7 +108,7 @@ function AddTile({
   disabled,
   onPress,
 }: {
-  icon: Icon;
+  icon: LucideIcon;
   label: string;
   disabled: boolean;
   onPress(): void;
@@ -119,12 +119,12 @@ function AddTile({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      className="min-h-[84px] min-w-[84px] items-center justify-center gap-1 rounded-xl border border-dashed border-stone p-1 active:bg-mist"
+      className="min-h-[84px] min-w-[84px] items-center justify-center gap-1 rounded-xl border border-dashed border-muted p-1 active:bg-fill"
     >
-      <Glyph icon={icon} size={22} color="stone" />
-      <Txt look="label" color="stone">
+      <Icon icon={icon} size={22} color="muted" />
+      <Text look="label" color="muted">
         {label}
-      </Txt>
+      </Text>
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
 import { TextField, type TextFieldProps } from "../../ui/TextField";
-import { useSteady } from "../../ui/useSteady";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 
 export interface FieldOf<Typed extends FieldValues, Parsed> {
   control: Control<Typed, unknown, Parsed>;
@@ -61,7 +61,7 @@ function Field<Typed extends FieldValues, Parsed>({
   const text: string = value ?? fallback;
   const [focused, setFocused] = useState(false);
   // Half-typed text is nearly always invalid, so errors wait for a pause.
-  const typing = useSteady(text, TYPING_PAUSE_MS) !== text && focused;
+  const typing = useDebouncedValue(text, TYPING_PAUSE_MS) !== text && focused;
   return (
     <TextField
       {...TEXT_KINDS[kind]}

@@ -1,7 +1,7 @@
 import { useFormState, useWatch, type FieldValues } from "react-hook-form";
-import { isPassing } from "../../state/failures";
+import { isRetryable } from "../../state/failures";
 import { Button } from "../../ui/Button";
-import { Txt } from "../../ui/Txt";
+import { Text } from "../../ui/Text";
 import { FailureBanner } from "../FailureBanner";
 import type { DraftForm } from "./useDraftForm";
 
@@ -25,12 +25,12 @@ export function SubmitButton<Typed extends FieldValues, Parsed>({
     <>
       <FailureBanner failure={failure} />
       {unexplained && (
-        <Txt look="caption" color="stone" className="text-center">
+        <Text look="caption" color="muted" className="text-center">
           {problem.message}
-        </Txt>
+        </Text>
       )}
       <Button
-        label={failure && isPassing(failure) ? "Try again" : label}
+        label={failure && isRetryable(failure) ? "Try again" : label}
         busy={busy}
         disabled={disabled || problem !== undefined}
         onPress={submit}

@@ -5,7 +5,7 @@ import { useForm, type DefaultValues, type FieldValues, type Path } from "react-
 import { useStore } from "react-redux";
 import type { z } from "zod";
 import { isCallFailure } from "../../state/failures";
-import { useAppDispatch, useTask } from "../../state/hooks";
+import { useAppDispatch, useAsyncAction } from "../../state/hooks";
 import type { RootState } from "../../state/reducer";
 import { formCleared, formEdited, type FormName } from "../../state/slices/drafts";
 
@@ -61,7 +61,11 @@ export function useDraftForm<Typed extends FieldValues, Parsed>({
     }
   }
 
-  const { run: submit, busy, failure } = useTask(() => form.handleSubmit(sendAndPlaceRefusals)());
+  const {
+    run: submit,
+    busy,
+    failure,
+  } = useAsyncAction(() => form.handleSubmit(sendAndPlaceRefusals)());
   return {
     control: form.control,
     trigger: form.trigger,

@@ -13,11 +13,11 @@ export function CentrePin({ end }: { end: TripEnd }) {
       <View
         style={floating}
         className={clsx(
-          "size-8 rounded-full border-[5px] border-paper",
-          end === "pickup" ? "bg-go" : "bg-action",
+          "size-8 rounded-full border-[5px] border-white",
+          end === "pickup" ? "bg-success" : "bg-primary",
         )}
       />
-      <View className="h-5 w-0.5 bg-coal" />
+      <View className="h-5 w-0.5 bg-black" />
     </View>
   );
 }

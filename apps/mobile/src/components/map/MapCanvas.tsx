@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import { buildSettings } from "../../services/buildSettings";
-import { useSteady } from "../../ui/useSteady";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import {
   FRAME_MARGIN,
   LINE_WIDTH,
@@ -35,11 +35,11 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
   const ready = timesReady > 0;
   const [height, setHeight] = useState(0);
   // Android stops the camera whenever the padding is set, so the move has to come after it.
-  const clearHeight = useSteady(
+  const clearHeight = useDebouncedValue(
     ready ? height - covered.top - covered.bottom : 0,
     PADDING_DELAY_MS,
   );
-  const timesPadded = useSteady(timesReady, PADDING_DELAY_MS);
+  const timesPadded = useDebouncedValue(timesReady, PADDING_DELAY_MS);
 
   useEffect(() => {
     // Google's map throws when asked to fit a frame into no room.
@@ -86,7 +86,7 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
 
 export function MapMarker({ point, label, layer, onPress, testID, children }: MarkerProps) {
   // A marker is a snapshot of its view; taking one every frame would drain the battery.
-  const drawn = useSteady(true, 500, false);
+  const drawn = useDebouncedValue(true, 500, false);
   return (
     <Marker
       coordinate={toCoordinate(point)}

@@ -1,14 +1,14 @@
 /** The app's one map. It keeps `focus` in view until the user pans, and again after Recentre. */
 import type { Bounds, OpenOrder, Point } from "@ride-cargo/core";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
-import { useInFront, useOpened } from "../../navigation/opening";
 import { useAppSelector } from "../../state/hooks";
 import { selectRegion } from "../../state/selectors";
 import { colors } from "../../theme";
 import { LocateFixedIcon } from "../../ui/icons";
 import { RoundButton } from "../../ui/RoundButton";
-import { Txt } from "../../ui/Txt";
+import { Text } from "../../ui/Text";
 import type { Covered } from "./canvasProps";
 import { boundsAround } from "./framing";
 import { MapCanvas, MapLine } from "./MapCanvas";
@@ -36,17 +36,15 @@ export interface TripMapProps {
 
 const UNCOVERED: Covered = { top: 0, bottom: 0 };
 
-/** The slowest part of any screen, so it follows a step behind the rest, and only while in front. */
+/** Stands still while another screen covers it, as it is the costliest part of its own. */
 export function TripMap(props: TripMapProps) {
-  const inFront = useInFront();
-  const opened = useOpened();
-  const [lastInFront, setLastInFront] = useState(inFront ? props : null);
-  if (inFront && lastInFront !== props) setLastInFront(props);
-  // Leaving Drive mode ends the list, and its pins must not greet the driver's return.
-  if (!opened && lastInFront?.offers) setLastInFront({ ...lastInFront, offers: undefined });
-  const shown = useDeferredValue(lastInFront, null);
+  const isFocused = useIsFocused();
+  const [shown, setShown] = useState(props);
+  if (isFocused && shown !== props) setShown(props);
   return (
-    <View className="flex-1 overflow-hidden bg-mist">{shown && <FocusedMap {...shown} />}</View>
+    <View className="flex-1 overflow-hidden bg-fill">
+      <FocusedMap {...shown} />
+    </View>
   );
 }
 
@@ -88,8 +86,8 @@ const FramedMap = memo(function FramedMap(props: Omit<TripMapProps, "focus"> & {
         }}
         onSettle={props.onSettle}
       >
-        {approach && <MapLine path={approach} color={colors.beacon} />}
-        {path && <MapLine path={path} color={colors.action} />}
+        {approach && <MapLine path={approach} color={colors.info} />}
+        {path && <MapLine path={path} color={colors.primary} />}
         {onOffer &&
           offers?.map((order) => <OrderPin key={order.id} order={order} onPress={onOffer} />)}
         {pickup && <StopMarker end="pickup" point={pickup} />}
@@ -110,10 +108,10 @@ const FramedMap = memo(function FramedMap(props: Omit<TripMapProps, "focus"> & {
             />
           </View>
         )}
-        <View className="mb-1 mr-3 rounded bg-paper px-1">
-          <Txt look="credit" color="graphite" maxFontSizeMultiplier={1.2}>
+        <View className="mb-1 mr-3 rounded bg-white px-1">
+          <Text look="credit" color="mutedOnFill" maxFontSizeMultiplier={1.2}>
             © OpenStreetMap contributors
-          </Txt>
+          </Text>
         </View>
       </View>
     </>

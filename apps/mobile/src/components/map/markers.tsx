@@ -3,20 +3,20 @@ import clsx from "clsx";
 import { memo } from "react";
 import { View } from "react-native";
 import { floating } from "../../theme";
-import { Glyph } from "../../ui/Glyph";
-import { Txt } from "../../ui/Txt";
+import { Icon } from "../../ui/Icon";
+import { Text } from "../../ui/Text";
 import { fare, kindAndLoad } from "../../wording/orders";
 import { KIND_ICONS } from "../kinds";
 import { MapMarker } from "./MapCanvas";
 import { useGlide } from "./useGlide";
 
 const STOPS = {
-  pickup: { label: "Pickup", fill: "bg-go" },
-  dropoff: { label: "Drop-off", fill: "bg-action" },
+  pickup: { label: "Pickup", fill: "bg-success" },
+  dropoff: { label: "Drop-off", fill: "bg-primary" },
 } as const;
 
 const Disc = ({ fill }: { fill: string }) => (
-  <View style={floating} className={clsx("size-[22px] rounded-full border-4 border-paper", fill)} />
+  <View style={floating} className={clsx("size-[22px] rounded-full border-4 border-white", fill)} />
 );
 
 export function StopMarker({ end, point }: { end: keyof typeof STOPS; point: Point }) {
@@ -32,8 +32,8 @@ export function StopMarker({ end, point }: { end: keyof typeof STOPS; point: Poi
 export function MovingMarker({ point, label }: { point: Point; label: string }) {
   return (
     <MapMarker point={useGlide(point)} label={label} layer={3} testID="marker-moving">
-      <View className="size-11 items-center justify-center rounded-full bg-beacon/20">
-        <Disc fill="bg-beacon" />
+      <View className="size-11 items-center justify-center rounded-full bg-info/20">
+        <Disc fill="bg-info" />
       </View>
     </MapMarker>
   );
@@ -57,12 +57,12 @@ export const OrderPin = memo(function OrderPin({
       <View className="p-[7px]">
         <View
           style={floating}
-          className="flex-row items-center gap-1 rounded-full border-2 border-paper bg-coal px-2 py-1"
+          className="flex-row items-center gap-1 rounded-full border-2 border-white bg-black px-2 py-1"
         >
-          <Glyph icon={KIND_ICONS[order.kind]} size={13} color="paper" />
-          <Txt look="label" color="paper" numberOfLines={1}>
+          <Icon icon={KIND_ICONS[order.kind]} size={13} color="white" />
+          <Text look="label" color="white" numberOfLines={1}>
             {fare(order)}
-          </Txt>
+          </Text>
         </View>
       </View>
     </MapMarker>

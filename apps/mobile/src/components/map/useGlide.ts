@@ -1,6 +1,6 @@
-import { RHYTHM, straightLineKm, type Point } from "@ride-cargo/core";
+import { TIMING, straightLineKm, type Point } from "@ride-cargo/core";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { useInFront } from "../../navigation/opening";
 
 const FRAME_MS = 50;
 /** Further than anyone drives between two fixes. */
@@ -12,10 +12,10 @@ export function useGlide({ lat, lng }: Point): Point {
   const last = useRef({ point: shown, targetAt: 0, outdated: false });
 
   // A covered map gets no fixes, so the first one after that is no next step.
-  const inFront = useInFront();
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!inFront) last.current.outdated = true;
-  }, [inFront]);
+    if (!isFocused) last.current.outdated = true;
+  }, [isFocused]);
 
   useEffect(() => {
     const from = last.current.point;
@@ -23,7 +23,7 @@ export function useGlide({ lat, lng }: Point): Point {
     const durationMs =
       last.current.outdated || straightLineKm(from, { lat, lng }) > JUMP_KM
         ? 0
-        : Math.min(startedAt - last.current.targetAt, RHYTHM.pollMs);
+        : Math.min(startedAt - last.current.targetAt, TIMING.pollMs);
     last.current = { point: from, targetAt: startedAt, outdated: false };
     if (from.lat === lat && from.lng === lng) return;
 

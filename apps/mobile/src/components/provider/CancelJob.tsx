@@ -1,6 +1,6 @@
-import { RHYTHM, SECOND_MS } from "@ride-cargo/core";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { useState } from "react";
-import { takeStep } from "../../state/commands/orders";
+import { takeStep } from "../../state/thunks/trips";
 import { useAppDispatch, useAppSelector, useNow } from "../../state/hooks";
 import { selectOffline, type Job } from "../../state/selectors";
 import { Button } from "../../ui/Button";
@@ -38,7 +38,7 @@ function ReasonDialog({ job, blocked, onClose }: { job: Job; blocked: boolean; o
   const now = useNow(SECOND_MS);
   const [reason, setReason] = useState<string | null>(null);
   const waitedOut =
-    job.arrivedAt !== null && now - Date.parse(job.arrivedAt) >= RHYTHM.noShowAfterMs;
+    job.arrivedAt !== null && now - Date.parse(job.arrivedAt) >= TIMING.noShowAfterMs;
 
   function cancel() {
     onClose();

@@ -1,11 +1,11 @@
 import { memo } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
-import { listingChosen } from "../../state/slices/duty";
-import { Glyph } from "../../ui/Glyph";
+import { listingChosen } from "../../state/slices/availability";
+import { Icon } from "../../ui/Icon";
 import { ArrowUpDownIcon } from "../../ui/icons";
 import { Segments } from "../../ui/Segments";
-import { Txt } from "../../ui/Txt";
+import { Text } from "../../ui/Text";
 import { KIND_SEGMENTS } from "../kinds";
 
 const FILTERS = [
@@ -18,8 +18,8 @@ const ROOMY_WIDTH = 360;
 
 export const ListingControls = memo(function ListingControls() {
   const dispatch = useAppDispatch();
-  const kind = useAppSelector((state) => state.duty.kind);
-  const sort = useAppSelector((state) => state.duty.sort);
+  const kind = useAppSelector((state) => state.availability.kind);
+  const sort = useAppSelector((state) => state.availability.sort);
   const { width } = useWindowDimensions();
   const other = sort === "nearest" ? "price" : "nearest";
   return (
@@ -36,10 +36,10 @@ export const ListingControls = memo(function ListingControls() {
         aria-label={`${SORT_NAMES[sort]} first. Sort by ${SORT_NAMES[other].toLowerCase()}`}
         onPress={() => dispatch(listingChosen({ sort: other }))}
         testID="sort-orders"
-        className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-line px-2.5 active:bg-mist"
+        className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-divider px-2.5 active:bg-fill"
       >
-        {width >= ROOMY_WIDTH && <Glyph icon={ArrowUpDownIcon} size={15} />}
-        <Txt look="label">{SORT_NAMES[sort]}</Txt>
+        {width >= ROOMY_WIDTH && <Icon icon={ArrowUpDownIcon} size={15} />}
+        <Text look="label">{SORT_NAMES[sort]}</Text>
       </Pressable>
     </View>
   );

@@ -7,19 +7,19 @@ import { Button } from "../../ui/Button";
 import { Dialog } from "../../ui/Dialog";
 import { NavigationIcon } from "../../ui/icons";
 import { HINTS } from "../../wording/hints";
-import { useHandOff } from "../useHandOff";
+import { useOpenOtherApp } from "../useOpenOtherApp";
 
 /** Hands the stop to the phone's navigation app, after saying once what that costs. */
 export function NavigateButton({ to, className }: { to: Place; className?: string }) {
   const dispatch = useAppDispatch();
-  const handOff = useHandOff();
+  const openOtherApp = useOpenOtherApp();
   const explained = useAppSelector((state) => state.phone.dismissedHints["job-navigate"]);
   const [explaining, setExplaining] = useState(false);
 
   function open() {
     setExplaining(false);
     dispatch(hintDismissed("job-navigate"));
-    handOff(navigateTo(to), "Follow the route on this map.");
+    openOtherApp(navigateTo(to), "Follow the route on this map.");
   }
 
   return (

@@ -1,20 +1,20 @@
 import { View } from "react-native";
 import { useAppSelector } from "../../state/hooks";
 import { selectMe } from "../../state/selectors";
-import { Blank } from "../../ui/Blank";
+import { EmptyNotice } from "../../ui/EmptyNotice";
 import { PowerIcon, RadarIcon } from "../../ui/icons";
 import { Spinner } from "../../ui/Spinner";
 import { counted } from "../../wording/quantities";
 
 /** Why the list is empty: offline, not answered yet, filtered out, or nothing that fits. */
 export function NoOrders({ answered }: { answered: boolean }) {
-  const online = useAppSelector((state) => state.duty.online);
-  const kind = useAppSelector((state) => state.duty.kind);
+  const online = useAppSelector((state) => state.availability.online);
+  const kind = useAppSelector((state) => state.availability.kind);
   const vehicle = useAppSelector((state) => selectMe(state)?.vehicle);
 
   if (!online)
     return (
-      <Blank
+      <EmptyNotice
         icon={PowerIcon}
         title="No orders while offline"
         text="Switch on when you are ready to drive."
@@ -29,7 +29,7 @@ export function NoOrders({ answered }: { answered: boolean }) {
   }
   if (kind !== "all")
     return (
-      <Blank
+      <EmptyNotice
         icon={RadarIcon}
         title={`No ${kind} orders nearby`}
         text="Choose All to see the other kind too."
@@ -37,7 +37,7 @@ export function NoOrders({ answered }: { answered: boolean }) {
     );
   const limits = `${counted(vehicle.seats, "seat")} and ${vehicle.capacityKg} kg`;
   return (
-    <Blank
+    <EmptyNotice
       icon={RadarIcon}
       title="Nothing fits your vehicle yet"
       text={`New orders for up to ${limits} appear here by themselves.`}

@@ -2,8 +2,8 @@ import type { OpenOrder } from "@ride-cargo/core";
 import { memo } from "react";
 import { View } from "react-native";
 import { PressableCard } from "../../ui/Card";
-import { Glyph } from "../../ui/Glyph";
-import { Txt } from "../../ui/Txt";
+import { Icon } from "../../ui/Icon";
+import { Text } from "../../ui/Text";
 import { fare, farePerKm, kindAndLoad } from "../../wording/orders";
 import { distance, minutes } from "../../wording/quantities";
 import { pickupTime } from "../../wording/times";
@@ -40,23 +40,23 @@ export const OpenOrderCard = memo(function OpenOrderCard({
       className="mx-4 mb-3"
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="size-10 items-center justify-center rounded-full bg-mist">
-          <Glyph icon={KIND_ICONS[order.kind]} />
+        <View className="size-10 items-center justify-center rounded-full bg-fill">
+          <Icon icon={KIND_ICONS[order.kind]} />
         </View>
         <View className="min-w-24 flex-1">
-          <Txt look="lead">{kindAndLoad(order)}</Txt>
-          <Txt
+          <Text look="lead">{kindAndLoad(order)}</Text>
+          <Text
             look={order.scheduledAt ? "label" : "caption"}
-            color={order.scheduledAt ? "cautionDeep" : "stone"}
+            color={order.scheduledAt ? "warningText" : "muted"}
           >
             {when} · {minutes(order.durationMin)} drive
-          </Txt>
+          </Text>
         </View>
         <View className="ml-auto items-end">
-          <Txt look="price">{fare(order)}</Txt>
-          <Txt look="caption" color="stone">
+          <Text look="price">{fare(order)}</Text>
+          <Text look="caption" color="muted">
             {farePerKm(order)}
-          </Txt>
+          </Text>
         </View>
       </View>
       <Stops brief pickup={order.pickup} dropoff={order.dropoff} notes={notes} />

@@ -1,12 +1,12 @@
 import { NEXT_STEP } from "@ride-cargo/core";
 import { useState } from "react";
-import { takeStep } from "../../state/commands/orders";
+import { takeStep } from "../../state/thunks/trips";
 import { useAppDispatch, useAppSelector } from "../../state/hooks";
 import { selectOffline, type Job } from "../../state/selectors";
 import { Button } from "../../ui/Button";
 import { Dialog } from "../../ui/Dialog";
 import { Tile, TileRow } from "../../ui/Tile";
-import { useSteady } from "../../ui/useSteady";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { fare } from "../../wording/orders";
 
 const STEP_NAMES = { accepted: "Arrived", arrived: "Start", in_progress: "Complete" } as const;
@@ -18,7 +18,7 @@ export function StepButton({ job }: { job: Job }) {
   const dispatch = useAppDispatch();
   const offline = useAppSelector(selectOffline);
   const sending = useAppSelector((state) => state.trips.pending.provider !== null);
-  const unlocked = useSteady<string | null>(job.status, DOUBLE_TAP_MS, null) === job.status;
+  const unlocked = useDebouncedValue<string | null>(job.status, DOUBLE_TAP_MS, null) === job.status;
   const [confirming, setConfirming] = useState(false);
   const step = NEXT_STEP[job.status];
 

@@ -5,7 +5,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 export interface ConnectionState {
   /** One lost call is only "doubtful"; a failed health check makes it "offline". */
   link: "online" | "doubtful" | "offline";
-  inFront: boolean;
+  isForeground: boolean;
   /** Added to the phone's clock, it gives the server's. */
   clockSkewMs: number;
   /** Counts the times that the clock proved wrong, and with it whatever it had stamped. */
@@ -25,7 +25,7 @@ const CLOCK_RESET_MS = 10 * SECOND_MS;
 
 const initialState: ConnectionState = {
   link: "online",
-  inFront: true,
+  isForeground: true,
   clockSkewMs: 0,
   clockResets: 0,
   answers: 0,
@@ -55,7 +55,7 @@ export const connection = createSlice({
       state.link = "offline";
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
-      state.inFront = payload;
+      state.isForeground = payload;
     },
   },
 });

@@ -17,7 +17,7 @@ interface PositionState {
   /** The last fix that the server took. */
   reported: Fix | null;
   /** Going online is waiting for a fix. */
-  startingDuty: boolean;
+  goingOnline: boolean;
 }
 
 const initialState: PositionState = {
@@ -25,7 +25,7 @@ const initialState: PositionState = {
   fix: null,
   problem: null,
   reported: null,
-  startingDuty: false,
+  goingOnline: false,
 };
 
 export const position = createSlice({
@@ -46,8 +46,8 @@ export const position = createSlice({
       state.fix = null;
       state.problem = null;
     },
-    startingDutySet(state, { payload }: PayloadAction<boolean>) {
-      state.startingDuty = payload;
+    goingOnlineSet(state, { payload }: PayloadAction<boolean>) {
+      state.goingOnline = payload;
     },
     fixReported(state, { payload }: PayloadAction<Fix | null>) {
       state.reported = payload;
@@ -55,5 +55,5 @@ export const position = createSlice({
   },
 });
 
-export const { accessChecked, fixTaken, fixFailed, fixForgotten, fixReported, startingDutySet } =
+export const { accessChecked, fixTaken, fixFailed, fixForgotten, fixReported, goingOnlineSet } =
   position.actions;

@@ -1,5 +1,5 @@
 import type { Me, ProfileChange, Role } from "@ride-cargo/core";
-import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { api } from "../api";
 import { keepUnchanged } from "../keepUnchanged";
 import { sessionExpired, signedIn } from "../events";
@@ -25,10 +25,15 @@ const initialState: SessionState = {
   vehicleWanted: false,
 };
 
+function holdProfile(state: SessionState, { payload }: PayloadAction<Me>) {
+  state.me = keepUnchanged(state.me, payload);
+}
+
 export const session = createSlice({
   name: "session",
   initialState,
   reducers: {
+    profileReceived: holdProfile,
     modeChosen(state, { payload: mode }: PayloadAction<Role>) {
       if (state.mode !== mode) state.unsent.mode = mode;
       state.mode = mode;
@@ -55,16 +60,12 @@ export const session = createSlice({
       .addCase(sessionExpired, (state) => {
         state.token = null;
       })
-      .addMatcher(
-        isAnyOf(api.endpoints.me.matchFulfilled, api.endpoints.changeMe.matchFulfilled),
-        (state, { payload }) => {
-          state.me = keepUnchanged(state.me, payload);
-        },
-      )
+      .addMatcher(api.endpoints.changeMe.matchFulfilled, holdProfile)
       .addMatcher(api.endpoints.submitVehicle.matchFulfilled, ({ me }, { payload: vehicle }) => {
         if (me && vehicle.status === "active")
           Object.assign(me, { vehicle, registrationType: "full" });
       }),
 });
 
-export const { modeChosen, pushRegistered, preferencesSettled, vehicleWantedSet } = session.actions;
+export const { profileReceived, modeChosen, pushRegistered, preferencesSettled, vehicleWantedSet } =
+  session.actions;

@@ -1,8 +1,7 @@
 import rateLimit, { normalizeIP } from "@fastify/rate-limit";
-import { MINUTE_MS, type EndpointName } from "@ride-cargo/core";
+import { MINUTE_MS, type Endpoint } from "@ride-cargo/core";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import { LRUCache } from "lru-cache";
-import { RATES } from "../../limits";
 import { Refusal } from "../../refusal";
 import type { Clock } from "../../services/clock";
 
@@ -46,8 +45,7 @@ export const enableRateLimits = (app: FastifyInstance, clock: Clock) =>
 const addressOf = ({ ip }: FastifyRequest) => (ip ? normalizeIP(ip) : "gone");
 
 /** A route's setting for the plugin, whose hook runs after the route's own has found the caller. */
-export function rateOf(name: EndpointName) {
-  const rate = RATES[name];
+export function rateOf({ rate }: Endpoint) {
   if (!rate) return false;
   const userOf = (request: FastifyRequest) => (rate.user ? request.caller?.id : undefined);
   return {

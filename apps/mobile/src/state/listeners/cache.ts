@@ -1,0 +1,16 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { api } from "../api";
+import { orderChanged, sessionExpired, signedOut } from "../events";
+import type { StartListening } from "./types";
+
+export function addCacheListeners(startListening: StartListening) {
+  startListening({
+    matcher: isAnyOf(orderChanged, api.endpoints.rateTrip.matchFulfilled),
+    effect: (_, { dispatch }) => void dispatch(api.util.invalidateTags(["Trips"])),
+  });
+
+  startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    effect: (_, { dispatch }) => void dispatch(api.util.resetApiState()),
+  });
+}

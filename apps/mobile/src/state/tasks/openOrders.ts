@@ -1,0 +1,66 @@
+import { isAvailable, TIMING, type OpenOrder } from "@ride-cargo/core";
+import { fare, kindAndLoad } from "../../wording/orders";
+import { distance } from "../../wording/quantities";
+import { api, UNTRACKED } from "../api";
+import type { RootState } from "../reducer";
+import { selectLooking, serverTime } from "../selectors";
+import { openOrdersCleared, listed, refreshFailed } from "../slices/openOrders";
+import { canPoll, every, type Task } from "./task";
+
+const choiceOf = ({ availability }: RootState) => `${availability.kind}:${availability.sort}`;
+
+/** The position that the server matches on, if it is still fresh enough to be matched. */
+function matchedPoint(state: RootState) {
+  const { reported } = state.position;
+  if (!reported) return null;
+  return isAvailable(
+    { online: true, ...reported.point, recordedAt: reported.at },
+    serverTime(state),
+  )
+    ? reported.point
+    : null;
+}
+
+const newOrdersMessage = (first: OpenOrder, count: number) => ({
+  topic: "new-order",
+  title: count === 1 ? "New order" : `${count} new orders`,
+  body: `${kindAndLoad(first)} · ${fare(first)} · ${distance(first.pickupDistanceKm)} away`,
+  lasting: false,
+});
+
+const refreshOpenOrders: Task = {
+  when: (state) =>
+    canPoll(state) && selectLooking(state) && matchedPoint(state) !== null && choiceOf(state),
+  start: every(TIMING.pollMs, async (dispatch, getState, { push }) => {
+    const asked = getState();
+    const point = matchedPoint(asked);
+    if (!point) return;
+    const { kind, sort } = asked.availability;
+    const query = { ...point, sort, kind: kind === "all" ? undefined : kind };
+    const askedAt = performance.now();
+    const { data: orders } = await dispatch(
+      api.endpoints.openOrders.initiate({ query }, UNTRACKED),
+    );
+
+    const { listing, seenIds } = getState().openOrders;
+    const choice = choiceOf(asked);
+    const overtaken = choice !== choiceOf(getState()) || askedAt < (listing?.askedAt ?? 0);
+    if (overtaken || !selectLooking(getState())) return;
+    if (!orders) return dispatch(refreshFailed());
+    dispatch(listed({ orders, choice, askedAt }));
+
+    // The first answer, and the first under a new filter, hold nothing that just arrived.
+    const arrivals =
+      listing?.choice === choice ? orders.filter(({ id }) => !seenIds.includes(id)) : [];
+    if (arrivals[0]) push.deliver(newOrdersMessage(arrivals[0], arrivals.length));
+  }),
+};
+
+/** A list outlasts a lost connection, but not a lost position: nothing on it could be accepted. */
+const clearOpenOrdersAfterwards: Task = {
+  when: (state) =>
+    selectLooking(state) && (state.position.problem === null || matchedPoint(state) !== null),
+  start: (dispatch) => () => dispatch(openOrdersCleared()),
+};
+
+export const openOrderTasks = [refreshOpenOrders, clearOpenOrdersAfterwards];

@@ -1,9 +1,0 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
-
-/** Has a phone's screen reader say `text` when it appears. A browser goes by the element's role. */
-export function useSpoken(text: string | false | undefined) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
-}

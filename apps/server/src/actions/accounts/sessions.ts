@@ -1,0 +1,37 @@
+import type { Capacity } from "@ride-cargo/core";
+import { digest, newToken } from "../../services/secrets";
+import { deleteSession, findSession, insertSession } from "../../storage/sessions";
+import type { Db } from "../../storage/tables";
+import type { Context } from "../context";
+import { markOffline } from "../tracking/reportPresence";
+
+export interface Caller {
+  id: string;
+  tokenHash: string;
+  /** When the token was found valid. The rest of the call may arrive much later. */
+  calledAt: number;
+  /** Null without an active vehicle. */
+  vehicle: Capacity | null;
+}
+
+export async function identify({ db, clock }: Context, token: string): Promise<Caller | null> {
+  const calledAt = clock.now();
+  const tokenHash = digest(token);
+  const session = await findSession(db, tokenHash);
+  if (!session) return null;
+  const { userId, seats, capacityKg } = session;
+  const vehicle = seats === null || capacityKg === null ? null : { seats, capacityKg };
+  return { id: userId, tokenHash, calledAt, vehicle };
+}
+
+export async function openSession(trx: Db, userId: string, now: number) {
+  const token = newToken();
+  await insertSession(trx, { tokenHash: digest(token), userId, createdAt: now });
+  return token;
+}
+
+export const signOut = ({ db, clock }: Context, caller: Caller) =>
+  db.transaction().execute(async (trx) => {
+    await deleteSession(trx, caller.tokenHash);
+    if (caller.vehicle) await markOffline(trx, caller.id, clock.now());
+  });

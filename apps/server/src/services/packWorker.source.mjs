@@ -1,6 +1,0 @@
-// Starts the worker from its TypeScript source: a thread doesn't inherit the loader of its parent.
-import { register } from "tsx/esm/api";
-
-register();
-
-export const { pack } = await import("./packWorker.ts");
