@@ -2,6 +2,7 @@
 import {
   ENDPOINTS,
   refusalSchema,
+  SECOND_MS,
   TIMING,
   toWireRequest,
   type CallInput,
@@ -19,6 +20,8 @@ export interface CallFailure {
   code: RefusalCode | "unknown" | "unreachable";
   message: string;
   fields: Record<string, string>;
+  /** How long the server asked to be left alone. */
+  retryAfterMs?: number;
 }
 
 export type CallOutcome<T> = ({ data: T } | { failure: CallFailure }) & {
@@ -51,9 +54,11 @@ const anyRefusal = refusalSchema.extend({
   code: refusalSchema.shape.code.or(z.string().transform(() => "unknown" as const)),
 });
 
-function readFailure({ status, data }: AxiosResponse<unknown>): CallFailure {
+function readFailure({ status, data, headers }: AxiosResponse<unknown>): CallFailure {
   const refusal = anyRefusal.safeParse(data).data;
-  return refusal ? { httpStatus: status, ...refusal, fields: refusal.fields ?? {} } : UNREACHABLE;
+  if (!refusal) return UNREACHABLE;
+  const retryAfterMs = Number(headers["retry-after"]) * SECOND_MS || undefined;
+  return { httpStatus: status, ...refusal, fields: refusal.fields ?? {}, retryAfterMs };
 }
 
 /** What a proxy or a Wi-Fi sign-in page answers, or half a reply, says nothing about the call. */
