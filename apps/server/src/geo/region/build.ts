@@ -14,7 +14,7 @@ import { contentHash, type RegionSource } from "./source";
 import { newBuildDir, removeBuild, sealBuild, type Build, type RegionFacts } from "./store";
 
 /** Raise it with any change to what a build holds: graph, tiles, search index or demo data. */
-const BUILD_FORMAT = 1;
+const BUILD_FORMAT = 2;
 
 const PROBE_TRIES = 50;
 

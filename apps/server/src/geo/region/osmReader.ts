@@ -4,17 +4,22 @@ import { open, type FileHandle } from "node:fs/promises";
 import { inflateSync } from "node:zlib";
 import { parse } from "osm-pbf-parser-node";
 import { PbfReader } from "pbf";
-import type { OsmTags } from "../osmWriter";
+import type { OsmRelation, OsmTags, OsmType } from "../osmWriter";
 import { RegionFileProblem } from "./problem";
 
 export type OsmEntity =
   | { type: "node"; id: number; lat: number; lon: number; tags?: OsmTags }
   | { type: "way"; id: number; refs: number[]; tags?: OsmTags }
-  | { type: "relation" };
+  | { type: "relation"; id: number; members: OsmRelation["members"]; tags?: OsmTags };
+
+type EntityOf<Type extends OsmType> = Extract<OsmEntity, { type: Type }>;
 
 // The format's own limits.
 const MAX_HEADER_BYTES = 64 * 2 ** 10;
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
+
+/** What a group holds, by the number of its one field. */
+const GROUP_TYPES: Record<number, OsmType> = { 1: "node", 2: "node", 3: "way", 4: "relation" };
 
 const PBF_START = /^\0\0.{4}OSMHeader/s;
 const OTHER_FORMATS: [start: string | RegExp, problem: string][] = [
@@ -29,8 +34,21 @@ const cutOff = () => new RegionFileProblem("is cut off part-way. Download it aga
 const damaged = (cause?: unknown) =>
   new RegionFileProblem("is damaged. Download it again.", { cause });
 
-/** The file's nodes, ways and relations, a block at a time. */
-export async function* readOsm(path: string): AsyncGenerator<OsmEntity[]> {
+/** The file's entities of the given types, or else all of them, a block at a time. */
+export async function* readOsm<Type extends OsmType = OsmType>(
+  path: string,
+  ...types: Type[]
+): AsyncGenerator<EntityOf<Type>[]> {
+  const isWanted = (type?: OsmType) => types.length === 0 || types.includes(type as Type);
+  const readEntities = (blob: Buffer) => {
+    const block = inflated(blob);
+    if (!typesIn(block).some(isWanted)) return [];
+    return (parse(block, {}) as EntityOf<Type>[]).filter(({ type }) => isWanted(type));
+  };
+  for await (const blob of dataBlobs(path)) yield decoded(readEntities, blob);
+}
+
+async function* dataBlobs(path: string): AsyncGenerator<Buffer> {
   const file = await open(path);
   try {
     const { size } = await file.stat();
@@ -47,7 +65,7 @@ export async function* readOsm(path: string): AsyncGenerator<OsmEntity[]> {
       const headerLength = (await next(4, 4)).readUInt32BE();
       const header = decoded(readHeader, await next(headerLength, MAX_HEADER_BYTES));
       const blob = await next(header.size, MAX_BLOCK_BYTES);
-      if (header.type === "OSMData") yield decoded(readEntities, blob);
+      if (header.type === "OSMData") yield blob;
       else if (header.type !== "OSMHeader") throw damaged();
     }
   } finally {
@@ -84,12 +102,20 @@ const readHeader = (bytes: Buffer) =>
     { type: "", size: 0 },
   );
 
-function readEntities(blob: Buffer): OsmEntity[] {
+function inflated(blob: Buffer): Buffer {
   const [zlibData] = new PbfReader(blob).readFields<Uint8Array[]>((field, found, pbf) => {
     if (field === 3) found.push(pbf.readBytes());
   }, []);
   if (!zlibData) {
     throw new RegionFileProblem("isn't packed with zlib. Rewrite it with `osmium cat`.");
   }
-  return parse(inflateSync(zlibData, { maxOutputLength: MAX_BLOCK_BYTES }), {}) as OsmEntity[];
+  return inflateSync(zlibData, { maxOutputLength: MAX_BLOCK_BYTES });
 }
+
+/** Looks only at the start of each group, which costs nothing beside decoding it. */
+const typesIn = (block: Buffer) =>
+  new PbfReader(block).readFields<(OsmType | undefined)[]>((field, types, pbf) => {
+    if (field !== 2) return;
+    const [firstKey = 0] = pbf.readBytes();
+    types.push(GROUP_TYPES[firstKey >> 3]);
+  }, []);
