@@ -1,13 +1,17 @@
-import { encodePath, roundKm, straightLineKm, type Point } from "@ride-cargo/core";
+import { straightLineKm, type Point, type RouteTime } from "@ride-cargo/core";
 import type { Geo } from "../../src/geo/types";
 import { AREA, PLACES } from "./places";
+import { ROAD_PLACES } from "./roadPlaces";
+import { straightRoute } from "./straightRoutes";
 
-const MINUTES_PER_KM = 2;
+const places = [...Object.values(PLACES), ...Object.values(ROAD_PLACES)];
 
-const places = Object.values(PLACES);
-const isOnIsland = (point: Point) => straightLineKm(point, PLACES.island) < 1;
+const nearestTo = (point: Point) => (a: Point, b: Point) =>
+  straightLineKm(point, a) - straightLineKm(point, b);
 
-/** Fixed places and straight-line routes. `routerCalls` counts the routes asked for. */
+const timeOf = ({ distanceKm, durationMin }: RouteTime) => ({ distanceKm, durationMin });
+
+/** Fixed places and straight-line routes. `routerCalls` counts the routes and road times asked for. */
 export function straightGeo() {
   const geo: Geo & { routerCalls: number } = {
     area: AREA,
@@ -15,19 +19,32 @@ export function straightGeo() {
 
     async route(from, to) {
       geo.routerCalls += 1;
-      if (isOnIsland(from) || isOnIsland(to)) return null;
-      const distanceKm = roundKm(straightLineKm(from, to));
-      const durationMin = Math.max(1, Math.round(distanceKm * MINUTES_PER_KM));
-      return { distanceKm, durationMin, polyline: encodePath([from, to]) };
+      const route = straightRoute(from, to, "car");
+      return route && { ...timeOf(route), polyline: route.polyline };
     },
+
+    async guidedRoute(from, to, { vehicle }) {
+      geo.routerCalls += 1;
+      return straightRoute(from, to, vehicle.type);
+    },
+
+    async routeTimes(from, stops, { vehicle }) {
+      geo.routerCalls += 1;
+      const routes = stops.map((stop) => straightRoute(from, stop, vehicle.type));
+      return routes.map((route) => route && timeOf(route));
+    },
+
+    hasRoadNear: async (point) => straightRoute(point, point, "car") !== null,
 
     async search(text, near) {
       const found = places.filter(({ label }) => label.toLowerCase().includes(text.toLowerCase()));
-      return near ? found.sort((a, b) => straightLineKm(near, a) - straightLineKm(near, b)) : found;
+      return near ? found.sort(nearestTo(near)) : found;
     },
 
     async reverse({ lat, lng }) {
-      const known = places.find((place) => straightLineKm(place, { lat, lng }) < 0.5);
+      const [known] = places
+        .filter((place) => straightLineKm(place, { lat, lng }) < 0.5)
+        .sort(nearestTo({ lat, lng }));
       return { label: known?.label ?? `${lat.toFixed(5)}, ${lng.toFixed(5)}`, lat, lng };
     },
 

@@ -57,9 +57,9 @@ async function openSource(source: RegionSource, options: GeoOptions): Promise<Ge
 async function openBuild(build: Build, name: string, trafficFactor: number): Promise<Geo> {
   const { dir, center, bounds, probe } = build;
   const parts = partsOf(dir);
-  const route = createRouter(parts.graph, trafficFactor);
+  const router = createRouter(parts.graph, trafficFactor);
   // To Valhalla an unreadable graph is just a world without roads.
-  if (!(await route(...probe))) {
+  if (!(await router.route(...probe))) {
     throw new Error(
       `The region built in ${dir} finds no routes. Delete that folder to rebuild it.`,
     );
@@ -69,7 +69,7 @@ async function openBuild(build: Build, name: string, trafficFactor: number): Pro
   const places = await openPlaces(parts.places);
   return {
     area: { name, center, bounds },
-    route,
+    ...router,
     tile: async (address) => tiles.read(address),
     search: (text, near) => places.search(text, near),
     reverse: (point) => places.reverse(point),

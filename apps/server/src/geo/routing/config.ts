@@ -14,8 +14,8 @@ const RESERVED_LABELS = 100_000;
 const travelLimits = {
   max_distance: LONGEST_TRIP_METRES,
   max_locations: 2,
-  max_matrix_distance: 0,
-  max_matrix_location_pairs: 0,
+  max_matrix_distance: LONGEST_TRIP_METRES,
+  max_matrix_location_pairs: 20,
 };
 
 const hierarchyLimits = (arterialMetres: number) => ({
@@ -37,7 +37,7 @@ export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
     data_processing: { use_admin_db: false },
   },
   loki: {
-    actions: ["route"],
+    actions: ["route", "sources_to_targets", "locate"],
     use_connectivity: true,
     service_defaults: {
       radius: 0,
@@ -52,6 +52,7 @@ export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
     },
   },
   thor: {
+    source_to_target_algorithm: "timedistancematrix",
     max_reserved_labels_count_astar: RESERVED_LABELS,
     max_reserved_labels_count_bidir_astar: RESERVED_LABELS,
     costmatrix: hierarchyLimits(20_000),
@@ -78,6 +79,7 @@ export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
   },
   service_limits: {
     auto: travelLimits,
+    truck: travelLimits,
     pedestrian: {
       ...travelLimits,
       min_multimodal_walking_distance: 1,

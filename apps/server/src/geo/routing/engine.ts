@@ -2,6 +2,9 @@
 import { pointSchema, type Point } from "@ride-cargo/core";
 import { Actor } from "@valhallajs/valhallajs";
 import { z } from "zod";
+import type { DriverPosition } from "../types";
+import { osrmStepSchema, type OsrmStep } from "./steps";
+import { CAR_COSTING, type Costing } from "./vehicles";
 import { REACH, valhallaConfig } from "./config";
 
 export interface Trip {
@@ -9,6 +12,7 @@ export interface Trip {
   /** On empty roads. */
   seconds: number;
   polyline: string;
+  steps: OsrmStep[];
 }
 
 const UNCONNECTED_ROADS = 442;
@@ -17,7 +21,14 @@ const NO_ROUTE = [154, 170, 171, UNCONNECTED_ROADS];
 
 const failureSchema = z.object({ code: z.number() });
 const replySchema = z.object({
-  routes: z.tuple([z.object({ distance: z.number(), duration: z.number(), geometry: z.string() })]),
+  routes: z.tuple([
+    z.object({
+      distance: z.number(),
+      duration: z.number(),
+      geometry: z.string(),
+      legs: z.tuple([z.object({ steps: z.array(osrmStepSchema) })]),
+    }),
+  ]),
 });
 
 // The binding files each thread's state under its Actor's memory address. Were an Actor
@@ -30,28 +41,38 @@ function actorFor(graphDir: string): Actor {
   return actor;
 }
 
-/** The trip, or Valhalla's code for why there is none. */
-async function ask(graphDir: string, ends: Point[], reach: number): Promise<Trip | number> {
+function toLocation(end: Point | DriverPosition, reach: number) {
   // Valhalla would wrap a longitude of 367 round the globe.
-  const locations = ends
-    .map((point) => pointSchema.parse(point))
-    .map(({ lat, lng }) => ({
-      lat,
-      lon: lng,
-      minimum_reachability: reach,
-      search_filter: { exclude_ferry: true },
-    }));
+  const { lat, lng } = pointSchema.parse(end);
+  const heading = "heading" in end ? end.heading : null;
+  return {
+    lat,
+    lon: lng,
+    minimum_reachability: reach,
+    search_filter: { exclude_ferry: true },
+    ...(heading !== null && { heading: Math.floor(heading), heading_tolerance: 45, radius: 25 }),
+  };
+}
+
+/** The trip, or Valhalla's code for why there is none. */
+async function ask(
+  graphDir: string,
+  ends: Point[],
+  reach: number,
+  guided?: Costing,
+): Promise<Trip | number> {
+  const locations = ends.map((end) => toLocation(end, reach));
   try {
     const reply = await actorFor(graphDir).route({
       locations,
-      costing: "auto",
-      directions_type: "none",
+      ...(guided ?? CAR_COSTING),
+      directions_type: guided ? "instructions" : "none",
       // Only this format honours precision 5.
       format: "osrm",
       shape_format: "polyline5",
     });
-    const [{ distance, duration, geometry }] = replySchema.parse(reply).routes;
-    return { metres: distance, seconds: duration, polyline: geometry };
+    const [{ distance, duration, geometry, legs }] = replySchema.parse(reply).routes;
+    return { metres: distance, seconds: duration, polyline: geometry, steps: legs[0].steps };
   } catch (error) {
     const code = failureSchema.safeParse(error).data?.code;
     if (code !== undefined && NO_ROUTE.includes(code)) return code;
@@ -59,9 +80,10 @@ async function ask(graphDir: string, ends: Point[], reach: number): Promise<Trip
   }
 }
 
-export async function findTrip(graphDir: string, from: Point, to: Point): Promise<Trip | null> {
-  let answer = await ask(graphDir, [from, to], REACH.usual);
+export async function findTrip(graphDir: string, from: Point, to: Point, guided?: Costing) {
+  let answer = await ask(graphDir, [from, to], REACH.usual, guided);
   // A point may lie in a big gated estate or port. Looking past one is too slow to do every time.
-  if (answer === UNCONNECTED_ROADS) answer = await ask(graphDir, [from, to], REACH.thorough);
+  if (answer === UNCONNECTED_ROADS)
+    answer = await ask(graphDir, [from, to], REACH.thorough, guided);
   return typeof answer === "number" ? null : answer;
 }
