@@ -1,6 +1,6 @@
 /** Following a known route, so that an ETA needs the router only after a detour. */
-import codec from "@mapbox/polyline";
 import CheapRuler from "cheap-ruler";
+import { decodePath } from "../guidance";
 import type { Point } from "../schemas/place";
 import type { Route } from "../schemas/route";
 import { roundKm, straightLineKm } from "./geometry";
@@ -15,13 +15,9 @@ type Position = [lng: number, lat: number];
 const toPosition = ({ lat, lng }: Point): Position => [lng, lat];
 const toPoint = ([lng, lat]: Position): Point => ({ lat, lng });
 
-export const decodePath = (polyline: string): Point[] =>
-  codec.decode(polyline).map(([lat, lng]) => ({ lat, lng }));
+export * from "../guidance";
 
-export const encodePath = (path: Point[]): string =>
-  codec.encode(path.map(({ lat, lng }) => [lat, lng]));
-
-export interface RouteProgress {
+interface Progress {
   distanceKm: number;
   etaMin: number;
   /** The road still ahead, from the nearest point on it. */
@@ -42,7 +38,7 @@ function firstPass(ruler: CheapRuler, line: Position[], here: Position) {
  * What is left of `route`, asked for from `origin`, for a traveller now at `position`.
  * Standing at the origin is no detour, however far it is from the nearest road.
  */
-export function progressOn(route: Route, origin: Point, position: Point): RouteProgress {
+export function progressOn(route: Route, origin: Point, position: Point): Progress {
   const [start = origin, ...rest] = decodePath(route.polyline);
   const line = [start, ...rest].map(toPosition);
   const ruler = new CheapRuler(position.lat);
@@ -59,9 +55,4 @@ export function progressOn(route: Route, origin: Point, position: Point): RouteP
       ruler.distance(here, nearest.point) > DETOUR_KM &&
       straightLineKm(origin, position) > DETOUR_KM,
   };
-}
-
-/** The point `km` along a path, or its end. */
-export function pointAlong(path: [Point, ...Point[]], km: number): Point {
-  return toPoint(new CheapRuler(path[0].lat).along(path.map(toPosition), km));
 }

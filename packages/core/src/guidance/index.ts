@@ -1,0 +1,5 @@
+export { type Fix, headingOf, isPrecise } from "./fix";
+export { followRoute, minutesLeft, type RouteProgress } from "./followRoute";
+export { positionAlong } from "./line";
+export { angleBetween, bearing, decodePath, encodePath, metresBetween, pointAlong } from "./path";
+export { type MeasuredRoute, type PreparedRoute, prepareRoute } from "./prepareRoute";

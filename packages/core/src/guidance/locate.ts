@@ -1,0 +1,89 @@
+/** How far along its route a vehicle is, or that it has left it. docs/guidance.md has the reasons. */
+import { type Fix, headingOf, isMoving, type Motion, type TimedPoint, timedPoint } from "./fix";
+import { positionAlong, type Projection } from "./line";
+import { bestMatch, headingError, type Search } from "./matching";
+import { metresBetween } from "./path";
+import type { MeasuredRoute } from "./prepareRoute";
+
+const OFF_ROUTE_M = 50;
+/** Nearer than this a fix is on the route whichever way it heads, and near enough to rejoin it. */
+const ON_ROAD_M = 30;
+const SAME_WAY_DEGREES = 50;
+const CONFIRM_MS = 2000;
+/** How far drift moves a fix along the road. */
+const DRIFT_M = 30;
+const TOP_SPEED_MPS = 60;
+
+export interface Location {
+  alongM: number;
+  /** Confirmed, so a new route is due. */
+  offRoute: boolean;
+  /** The time since which no fix has been on the route. */
+  strayedAt: number | null;
+  /** The last fix that was on the route; null until the vehicle has reached it. */
+  matched: TimedPoint | null;
+}
+
+export const AT_START: Location = { alongM: 0, offRoute: false, strayedAt: null, matched: null };
+
+/** A yard or a car park may be far from the road on which the route starts. */
+function isNearOrigin(route: MeasuredRoute, fix: Fix) {
+  const start = positionAlong(route, 0).point;
+  return metresBetween(fix, start) <= metresBetween(route.origin, start) + OFF_ROUTE_M;
+}
+
+/** The stretch that the vehicle can have reached since it was last on the route. */
+function searchAhead(route: MeasuredRoute, { alongM, matched }: Location, fix: Fix): Search {
+  const heading = headingOf(null, fix);
+  const movedM = metresBetween(matched ?? route.origin, fix);
+  if (!matched) {
+    const toM = isNearOrigin(route, fix) ? DRIFT_M + 2 * movedM : Infinity;
+    return { fromM: 0, toM, expectedM: 0, spreadM: DRIFT_M + 2 * movedM, heading };
+  }
+  const seconds = (fix.at - matched.at) / 1000;
+  return {
+    fromM: alongM - DRIFT_M,
+    toM: alongM + DRIFT_M + TOP_SPEED_MPS * seconds,
+    expectedM: alongM + movedM,
+    spreadM: 10 + movedM / 4 + 3 * seconds,
+    heading,
+  };
+}
+
+function isOnRoute(match: Projection, fix: Fix) {
+  const sameWay = headingError(match, headingOf(null, fix)) <= SAME_WAY_DEGREES;
+  return match.awayM <= Math.max(sameWay ? OFF_ROUTE_M : ON_ROAD_M, 2 * (fix.accuracyM ?? 0));
+}
+
+const onRouteAt = (alongM: number, fix: Fix): Location => ({
+  alongM,
+  offRoute: false,
+  strayedAt: null,
+  matched: timedPoint(fix),
+});
+
+/** Anywhere on the route, but only going its way: crossing it is not rejoining it. */
+function rejoin(route: MeasuredRoute, last: Location, fix: Fix, { heading }: Motion): Location {
+  const search = { fromM: 0, toM: Infinity, expectedM: last.alongM, heading };
+  const match = bestMatch(route, fix, { ...search, spreadM: route.lengthM + DRIFT_M });
+  if (!match || match.awayM > ON_ROAD_M) return last;
+  const atStop = route.lengthM - match.alongM + match.awayM <= ON_ROAD_M;
+  const rejoined = atStop || headingError(match, heading) <= SAME_WAY_DEGREES;
+  return rejoined ? onRouteAt(match.alongM, fix) : last;
+}
+
+export function locate(route: MeasuredRoute, last: Location, fix: Fix, motion: Motion): Location {
+  if (last.offRoute) return rejoin(route, last, fix, motion);
+
+  const moving = isMoving(motion.speedMps);
+  const match = bestMatch(route, fix, searchAhead(route, last, fix));
+  if (match && isOnRoute(match, fix)) {
+    const advanced = match.alongM - last.alongM > (moving || !last.matched ? 0 : DRIFT_M);
+    return onRouteAt(advanced ? match.alongM : last.alongM, fix);
+  }
+  if (!last.matched && isNearOrigin(route, fix)) return AT_START;
+
+  const strayedAt = last.strayedAt ?? fix.at;
+  const offRoute = fix.at - strayedAt >= CONFIRM_MS && (moving || !match);
+  return { ...last, strayedAt, offRoute };
+}

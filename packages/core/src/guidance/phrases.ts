@@ -1,0 +1,58 @@
+/** The sentences that are spoken. */
+import type { RouteStep } from "../schemas/route";
+
+export const ARRIVED = "You have reached your stop";
+
+const ORDINALS = ["first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth"];
+
+const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+const upperFirst = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+const sideOf = ({ modifier }: RouteStep) => modifier?.match(/left|right/)?.[0];
+
+/** Rounded as a passenger would say it. */
+function spokenDistance(metres: number): string {
+  const unit = metres < 300 ? 50 : metres < 1000 ? 100 : metres < 3000 ? 500 : 1000;
+  const rounded = Math.max(1, Math.round(metres / unit)) * unit;
+  if (rounded < 1000) return `${rounded} metres`;
+  return rounded === 1000 ? "1 kilometre" : `${rounded / 1000} kilometres`;
+}
+
+/** Without the street's name, which takes too long to say between close turns. */
+function briefly(step: RouteStep): string {
+  const { type, modifier, exit } = step;
+  const side = sideOf(step);
+  if (type === "arrive") return "you will reach your stop";
+  if (type.startsWith("exit ")) return "leave the roundabout";
+  if (exit !== null) {
+    const ordinal = ORDINALS[exit - 1];
+    return `take ${ordinal ? `the ${ordinal} exit` : `exit ${exit}`} at the roundabout`;
+  }
+  if (modifier === "uturn") return "make a U-turn";
+  if (type === "turn" || type === "end of road") {
+    if (!side) return "go straight on";
+    return modifier?.startsWith("slight") ? `bear ${side}` : `turn ${modifier}`;
+  }
+  if (side && type === "fork") return `keep ${side}`;
+  if (side && type === "off ramp") return `take the exit on the ${side}`;
+  if (side && type === "on ramp") return `take the ramp on the ${side}`;
+  return lowerFirst(instruction(step));
+}
+
+export function instruction(step: RouteStep): string {
+  if (step.type !== "arrive") return step.text.replace(/\.$/, "");
+  const side = sideOf(step);
+  return side ? `Your stop is ahead, on the ${side}` : "Your stop is just ahead";
+}
+
+export const twoInstructions = (first: RouteStep, second: RouteStep) =>
+  `${upperFirst(briefly(first))}, then ${briefly(second)}`;
+
+export const furtherInstruction = (step: RouteStep) => `Then ${briefly(step)}`;
+
+export function advanceNotice(step: RouteStep, metres: number): string {
+  const action = step.type === "arrive" ? briefly(step) : lowerFirst(instruction(step));
+  return `In ${spokenDistance(metres)}, ${action}`;
+}
+
+export const continueFor = (metres: number) => `Continue for ${spokenDistance(metres)}`;

@@ -1,0 +1,122 @@
+/** When each sentence is due. */
+import { isMoving } from "./fix";
+import {
+  advanceNotice,
+  ARRIVED,
+  continueFor,
+  furtherInstruction,
+  instruction,
+  twoInstructions,
+} from "./phrases";
+import type { MeasuredRoute } from "./prepareRoute";
+
+/** A stretch of road: so many seconds of driving, and at least so many metres. */
+type Stretch = { seconds: number; metres: number };
+const NOTICE: Stretch = { seconds: 35, metres: 300 };
+const INSTRUCTION: Stretch = { seconds: 8, metres: 60 };
+const CLOSE_TURNS: Stretch = { seconds: 5, metres: 60 };
+/** From here an instruction no longer waits for the voice to finish. */
+const LAST_CHANCE: Stretch = { seconds: 2, metres: 35 };
+
+/** About 170 words a minute. */
+const MS_A_CHARACTER = 65;
+
+const metresOf = ({ seconds, metres }: Stretch, speedMps: number) =>
+  Math.max(metres, seconds * speedMps);
+
+export const speakingMs = (sentence: string) => sentence.length * MS_A_CHARACTER;
+
+/** The last step for which each kind of sentence was said. */
+export interface Spoken {
+  continued: number;
+  noticed: number;
+  instructed: number;
+  arrived: boolean;
+  /** When the last sentence should be over; null before the first. */
+  endsAt: number | null;
+}
+
+export const NOTHING_SPOKEN: Spoken = {
+  continued: 0,
+  noticed: 0,
+  instructed: 0,
+  arrived: false,
+  endsAt: null,
+};
+
+interface Situation {
+  at: number;
+  alongM: number;
+  stepIndex: number;
+  speedMps: number;
+  arrived: boolean;
+}
+
+interface Sentence {
+  text: string;
+  covers: Partial<Spoken>;
+  urgent?: boolean;
+}
+
+/** The step after `index`, if it comes too soon to be announced by itself. */
+export function closeStepAfter({ stepAtM }: MeasuredRoute, index: number, speedMps: number) {
+  const gapM = (stepAtM[index + 1] ?? Infinity) - (stepAtM[index] ?? 0);
+  return gapM <= metresOf(CLOSE_TURNS, speedMps) ? index + 1 : null;
+}
+
+/** What to do now. Every manoeuvre gets exactly one. */
+function dueInstruction(route: MeasuredRoute, spoken: Spoken, now: Situation): Sentence | null {
+  const index = Math.max(spoken.instructed + 1, now.stepIndex);
+  const [step, next] = [route.steps[index], route.steps[index + 1]];
+  const toStepM = (route.stepAtM[index] ?? Infinity) - now.alongM;
+  if (!step || toStepM > metresOf(INSTRUCTION, now.speedMps)) return null;
+
+  const urgent = toStepM <= metresOf(LAST_CHANCE, now.speedMps);
+  const covers = { instructed: index };
+  if (index > now.stepIndex) {
+    const follows = closeStepAfter(route, index - 1, now.speedMps) !== null;
+    return follows ? { text: furtherInstruction(step), covers, urgent } : null;
+  }
+  if (next && closeStepAfter(route, index, now.speedMps) !== null)
+    return { text: twoInstructions(step, next), covers: { instructed: index + 1 }, urgent };
+  return { text: instruction(step), covers, urgent };
+}
+
+function comingUp(route: MeasuredRoute, spoken: Spoken, now: Situation, toStepM: number) {
+  const { stepIndex, speedMps } = now;
+  const [departure, step] = [route.steps[0], route.steps[stepIndex]];
+  if (!step || Math.max(spoken.noticed, spoken.instructed) >= stepIndex) return null;
+  // A compass direction helps only a driver who has yet to set off.
+  if (departure && spoken.endsAt === null && now.alongM < INSTRUCTION.metres && !isMoving(speedMps))
+    return { text: instruction(departure), covers: {} };
+
+  const noticeM = metresOf(NOTICE, speedMps);
+  if (toStepM <= noticeM)
+    return { text: advanceNotice(step, toStepM), covers: { noticed: stepIndex } };
+  if (toStepM > 2 * noticeM && spoken.continued < stepIndex)
+    return { text: continueFor(toStepM), covers: { continued: stepIndex } };
+  return null;
+}
+
+/** What lies further ahead, if there is time to say it before the instruction. */
+function dueNotice(route: MeasuredRoute, spoken: Spoken, now: Situation): Sentence | null {
+  const toStepM = (route.stepAtM[now.stepIndex] ?? 0) - now.alongM;
+  const sentence = comingUp(route, spoken, now, toStepM);
+  if (!sentence) return null;
+  const spareM = toStepM - metresOf(INSTRUCTION, now.speedMps);
+  const needed = { seconds: speakingMs(sentence.text) / 1000 + 3, metres: 50 };
+  return spareM >= metresOf(needed, now.speedMps) ? sentence : null;
+}
+
+function dueSentence(route: MeasuredRoute, spoken: Spoken, now: Situation): Sentence | null {
+  if (now.arrived) return spoken.arrived ? null : { text: ARRIVED, covers: { arrived: true } };
+  return dueInstruction(route, spoken, now) ?? dueNotice(route, spoken, now);
+}
+
+export function speak(route: MeasuredRoute, spoken: Spoken, now: Situation) {
+  const sentence = dueSentence(route, spoken, now);
+  const speaking = spoken.endsAt !== null && now.at < spoken.endsAt;
+  if (!sentence || (speaking && !sentence.urgent)) return { speech: null, spoken };
+  const endsAt = now.at + speakingMs(sentence.text);
+  return { speech: sentence.text, spoken: { ...spoken, ...sentence.covers, endsAt } };
+}
