@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { offerBounds, offerProblem, priceField, suggestPrice } from "../src";
+import { currencyDecimals, offerBounds, offerProblem, priceField, suggestPrice } from "../src";
 import { holds, outcome, problem } from "./support";
 
 const price = (kind, distanceKm, durationMin, cargoWeightKg?) =>
@@ -53,5 +53,39 @@ describe("an offer", () => {
   test("may be any whole number of cents, and nothing finer", () => {
     holds(fc.property(fc.nat(1e8), (cents) => outcome(priceField, cents / 100) === cents / 100));
     expect(outcome(priceField, 19.999)).toEqual(problem("two decimals"));
+  });
+});
+
+describe("a tariff", () => {
+  const SEVEN = { kind: "passenger", distanceKm: 2.5, durationMin: 6 } as const;
+  const YEN = { currency: "JPY", priceScale: 160 };
+
+  test.each([
+    ["EUR", 1, 7],
+    ["JPY", 160, 1120],
+    ["JPY", 160.5, 1124],
+    ["IDR", 17_500, 122_500],
+    ["USD", 1.005, 7.04],
+    ["KWD", 0.333, 2.33],
+    ["JPY", 0.01, 1],
+  ])("in %s at %d turns 7.00 into %d", (currency, priceScale, expected) => {
+    expect(suggestPrice(SEVEN, { currency, priceScale })).toBe(expected);
+  });
+
+  test("has its currency's decimals, and at most two", () => {
+    expect(["JPY", "IDR", "EUR", "KWD", "XYZ"].map(currencyDecimals)).toEqual([0, 0, 2, 2, 2]);
+  });
+
+  test("refuses decimals that the currency lacks, by name", () => {
+    expect(offerProblem(1120.37, 1120, YEN)).toBe("A price in JPY has no decimals");
+    expect(offerProblem(1121, 1120, YEN)).toBeNull();
+  });
+
+  test("has bounds that can be offered", () => {
+    expect(offerBounds(1125, YEN)).toEqual({ min: 563, max: 3375 });
+    expect(offerProblem(562, 1125, YEN)).toBe("Offer a price in the range 563–3375");
+    expect(offerProblem(1250, 1_250_000, { currency: "IDR", priceScale: 17_500 })).toBe(
+      "Offer a price in the range 625,000–3,750,000",
+    );
   });
 });
