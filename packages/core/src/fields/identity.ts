@@ -1,18 +1,27 @@
-import { parsePhoneNumberFromString, type PhoneNumber } from "libphonenumber-js/min";
+import { parsePhoneNumberFromString, type PhoneNumber } from "libphonenumber-js/max";
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { plain } from "./plain";
+import { plain, plainText } from "./plain";
 import { text } from "./text";
+
+const LOCAL_PART = /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@[^@]+$/;
+/** In any script. The server gives a domain's two spellings one form. */
+const DOMAIN = /@(?:[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}-]*\.)+(?:\p{L}[\p{L}\p{M}]+|xn--[a-z\d-]+)$/u;
+
+export const EMAIL_RULE = "Enter an e-mail address like name@example.com";
 
 export const emailField = z
   .string("Enter your e-mail address")
   .overwrite((value) =>
-    plain(value)
+    plainText(value)
+      // Only before the @: in a domain, another script's digit makes another name.
+      .replace(/^[^@]*/, plain)
+      .replace(/。/g, ".")
       .toLowerCase()
       .replace(/^mailto:/, ""),
   )
   .max(254, "An e-mail address holds at most 254 characters")
-  .pipe(z.email("Enter an e-mail address like name@example.com"));
+  .pipe(z.string().refine((email) => LOCAL_PART.test(email) && DOMAIN.test(email), EMAIL_RULE));
 
 /** A password being checked, which the rules for new ones don't apply to. */
 export const givenPasswordField = z
@@ -31,12 +40,14 @@ export const nameField = text("Name", 2, 60);
 
 const readPhone = (number: string) => parsePhoneNumberFromString(number, { extract: false });
 
-// Length only: the library's tables of assigned ranges age, and would refuse new numbers. Each
-// reading drops one trunk zero, so a number that a second reading would change has too many.
-const isWhole = (phone: PhoneNumber) =>
+const NOT_WHOLE = "That isn't a whole phone number. Check the digits";
+
+// Each reading drops one trunk zero, so a number that a second reading would change has too many.
+const isPossible = (phone: PhoneNumber) =>
   phone.isPossible() && readPhone(phone.number)?.number === phone.number;
 
-export const phoneField = z
+/** A number of a length that its country has, in E.164. Accounts may hold any such number. */
+export const possiblePhoneField = z
   .string("Enter your phone number")
   .max(LIMITS.shortText, "That is too long for a phone number")
   .transform((typed, context) => {
@@ -47,10 +58,30 @@ export const phoneField = z
     const parsed = readPhone(international);
     if (!international.startsWith("+")) context.addIssue("Start with the country code, like +46");
     else if (parsed?.ext) context.addIssue("Give a direct number, without an extension");
-    else if (parsed && isWhole(parsed)) return String(parsed.number);
-    else context.addIssue("That isn't a whole phone number. Check the digits");
+    else if (parsed && isPossible(parsed)) return String(parsed.number);
+    else context.addIssue(NOT_WHOLE);
     return z.NEVER;
   });
+
+const isAssigned = (number: string) => readPhone(number)?.isValid() ?? false;
+
+/**
+ * Finds a number that is a digit short of a real one, or a digit over. Any other passes, since the
+ * library's tables of assigned ranges age, and would refuse new numbers.
+ */
+export function phoneProblem(number: string): string | null {
+  if (isAssigned(number)) return null;
+  const meant = [number.slice(0, -1), ...Array.from("0123456789", (digit) => number + digit)];
+  return meant.some(isAssigned) ? NOT_WHOLE : null;
+}
+
+/** For an edit, which the account's own number always passes. */
+export const phoneFieldKeeping = (current: string | null) =>
+  possiblePhoneField.pipe(
+    z.string().refine((number) => number === current || !phoneProblem(number), NOT_WHOLE),
+  );
+
+export const phoneField = phoneFieldKeeping(null);
 
 export const resetCodeField = z
   .string("Enter the code from the e-mail")

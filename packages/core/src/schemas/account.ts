@@ -6,6 +6,7 @@ import {
   newPasswordField,
   phoneField,
   photoField,
+  possiblePhoneField,
   resetCodeField,
 } from "../fields/identity";
 import { timestamp } from "../fields/scalars";
@@ -66,6 +67,8 @@ export const passwordResetSchema = z.object({
 
 export const profileChangeSchema = registrationSchema
   .extend({
+    // The server applies the rest of the rule to a number that differs from the account's.
+    phone: possiblePhoneField,
     mode: roleSchema,
     pushToken: text("Push token", 1, LIMITS.longText).nullable(),
     currentPassword: givenPasswordField,

@@ -1,4 +1,4 @@
-import type { Me, ProfileChange } from "@ride-cargo/core";
+import { phoneProblem, type Me, type ProfileChange } from "@ride-cargo/core";
 import { invalidField, noVehicle } from "../../refusal";
 import { hashPassword } from "../../services/passwords";
 import { markForReview } from "../../storage/photos";
@@ -32,6 +32,8 @@ export async function changeAccount(
   await context.db.transaction().execute(async (trx) => {
     const before = await lockAccount(trx, caller.id);
     if (confirmed && confirmed !== before.passwordHash) throw wrongPassword();
+    const badPhone = change.phone && change.phone !== before.phone && phoneProblem(change.phone);
+    if (badPhone) throw invalidField("phone", badPhone);
     await updateUser(trx, caller.id, { ...change, passwordHash: newHash ?? before.passwordHash });
     if (change.photoUrl && change.photoUrl !== before.photoUrl) {
       await attachPhoto(trx, caller.id, change.photoUrl);
