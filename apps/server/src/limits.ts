@@ -6,6 +6,7 @@ export const UPLOAD_MB = 15;
 export const UPLOAD_MEGAPIXELS = 52;
 /** In all, of the photos larger than the app sends, which wait to be shrunk one at a time. */
 export const LARGE_PHOTOS_HELD_MB = 120;
+export const LARGE_PHOTO_RETRY_MS = 5 * SECOND_MS;
 /** Guests may upload, so the oldest unused photos make way. A real one is attached within seconds. */
 export const UNATTACHED_PHOTOS = 5000;
 export const HISTORY_PAGE = 20;

@@ -4,6 +4,9 @@ interface Particulars {
   message?: string;
   status?: number;
   fields?: Record<string, string>;
+  accountDeleted?: true;
+  /** How long to wait before trying again. */
+  retryAfterMs?: number;
   cause?: unknown;
 }
 
@@ -11,12 +14,17 @@ interface Particulars {
 export class Refusal extends Error {
   readonly status: number;
   readonly body: RefusalBody;
+  readonly retryAfterMs: number | undefined;
 
-  constructor(code: RefusalCode, { message, status, fields, cause }: Particulars = {}) {
+  constructor(code: "rate_limited", particulars: Particulars & { retryAfterMs: number });
+  constructor(code: Exclude<RefusalCode, "rate_limited">, particulars?: Particulars);
+  constructor(code: RefusalCode, particulars: Particulars = {}) {
+    const { message, status, fields, accountDeleted, retryAfterMs, cause } = particulars;
     const [usualStatus, usualMessage] = REFUSALS[code];
     super(message ?? usualMessage, { cause });
     this.status = status ?? usualStatus;
-    this.body = { code, message: this.message, fields };
+    this.body = { code, message: this.message, fields, accountDeleted };
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

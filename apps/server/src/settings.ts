@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import { DEFAULT_TARIFF, emailField, possiblePhoneField } from "@ride-cargo/core";
 import { z } from "zod";
 import { isLoopback } from "./services/loopback";
 
@@ -38,7 +39,13 @@ const environmentSchema = z
       .string()
       .toUpperCase()
       .regex(/^[A-Z]{3}$/, "must be a three-letter code, like EUR")
-      .default("EUR"),
+      .default(DEFAULT_TARIFF.currency),
+    PRICE_SCALE: numberFrom(0.01, 1_000_000).default(DEFAULT_TARIFF.priceScale),
+    SUPPORT_CONTACT: z
+      .string()
+      .transform((typed) => emailField.or(possiblePhoneField).safeParse(typed).data)
+      .pipe(z.string("must be an e-mail address, or a phone number with its country code"))
+      .optional(),
     TRAFFIC_FACTOR: numberFrom(0.1, 10).default(1.3),
     SMTP_URL: z
       .url({
@@ -82,6 +89,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     databaseUrl: env.DATABASE_URL ?? null,
     regionFile: env.REGION_FILE ?? null,
     currency: env.CURRENCY,
+    priceScale: env.PRICE_SCALE,
+    supportContact: env.SUPPORT_CONTACT ?? null,
     trafficFactor: env.TRAFFIC_FACTOR,
     smtpUrl: env.SMTP_URL ?? null,
     mailFrom: env.MAIL_FROM ?? null,

@@ -1,7 +1,7 @@
 import { LIMITS } from "@ride-cargo/core";
 import pLimit from "p-limit";
 import sharp, { type Sharp } from "sharp";
-import { LARGE_PHOTOS_HELD_MB, UPLOAD_MEGAPIXELS } from "../limits";
+import { LARGE_PHOTO_RETRY_MS, LARGE_PHOTOS_HELD_MB, UPLOAD_MEGAPIXELS } from "../limits";
 import { invalidField, Refusal } from "../refusal";
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -29,6 +29,7 @@ function shrinkInTurn(image: Sharp, bytes: number) {
   if (heldBytes + bytes > LARGE_PHOTOS_HELD_MB * 2 ** 20) {
     throw new Refusal("rate_limited", {
       message: `Too many large photos are waiting. Try again soon, or send it at ${LIMITS.photoPixels} px`,
+      retryAfterMs: LARGE_PHOTO_RETRY_MS,
     });
   }
   heldBytes += bytes;

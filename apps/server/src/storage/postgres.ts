@@ -57,7 +57,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
   // On connections of their own, since migrations may outlast the time limits of a request.
   const setup = connect({ connectionString }, log);
   try {
-    await migrate(setup, { bytes: "bytea", sortableText: sql`text collate "C"` });
+    await migrate(setup, { bytes: "bytea", sortableText: sql`text collate "C"`, integerBits: 32 });
   } finally {
     await setup.destroy();
   }

@@ -96,6 +96,6 @@ export async function openSqlite(file: string): Promise<Db> {
     createAdapter: () => new TransactionalAdapter(),
   });
   const db = new Kysely<Tables>({ dialect });
-  await migrate(db, { bytes: "blob", sortableText: sql`text` });
+  await migrate(db, { bytes: "blob", sortableText: sql`text`, integerBits: 64 });
   return db;
 }

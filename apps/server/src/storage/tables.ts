@@ -1,4 +1,4 @@
-/** The tables as queries see them. Times are epoch milliseconds and money is in cents. */
+/** The tables as queries see them. Times are epoch milliseconds and money is in hundredths. */
 import type { Actor, OrderKind, OrderStatus, Role, VehicleType } from "@ride-cargo/core";
 import type { Kysely } from "kysely";
 
@@ -71,12 +71,16 @@ export interface PresenceRow {
   lat: number | null;
   lng: number | null;
   geohash: string | null;
+  /** Whole degrees clockwise from north. */
+  heading: number | null;
   /** The time of the position. */
   recordedAt: number | null;
 }
 
 export interface OrderRow {
   id: string;
+  /** A short code to read out. */
+  reference: string;
   customerId: string;
   providerId: string | null;
   vehicleId: string | null;
@@ -100,12 +104,15 @@ export interface OrderRow {
   cancelledBy: Actor | null;
   cancelReason: string | null;
   createdAt: number;
-  /** The last change of status. */
+  /** Rises with every change, even if the clock is set back. */
   updatedAt: number;
+  /** When the order took its status, by the clock. */
+  statusAt: number;
   /** When the order expires or counts as abandoned. Null once it has ended. */
   dueAt: number | null;
   arrivedAt: number | null;
   reopenedAt: number | null;
+  reopenReason: string | null;
 }
 
 interface OrderBookkeeping {
@@ -121,8 +128,9 @@ export interface WithdrawalRow {
   providerId: string;
   reason: string | null;
   withdrawnAt: number;
-  /** These three are the order's, as they stood. */
+  /** These four are the order's, as they stood. */
   createdAt: number;
+  updatedAt: number;
   arrivedAt: number | null;
   reopenedAt: number | null;
 }

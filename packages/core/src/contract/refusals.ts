@@ -35,5 +35,9 @@ export const refusalSchema = z.object({
   code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  accountDeleted: z
+    .literal(true)
+    .optional()
+    .describe("With a 401: the token's account was deleted"),
 });
 export type RefusalBody = z.output<typeof refusalSchema>;

@@ -16,7 +16,7 @@ export async function checkPassword(
   const { max, windowMs } = ACCOUNT_RATES.wrongPassword;
   const key = digest(`wrongPassword ${email}`);
   const refuseAfter = (earlierFailures: number) => {
-    if (earlierFailures >= max) throw new Refusal("rate_limited");
+    if (earlierFailures >= max) throw new Refusal("rate_limited", { retryAfterMs: windowMs });
   };
 
   refuseAfter(await countAttempts(db, key, clock.now()));

@@ -29,7 +29,7 @@ async function limitMails({ db, clock, settings }: Context, email: string) {
   const { max, windowMs } = ACCOUNT_RATES.resetMail;
   if ((await addAttempt(db, digest(`resetMail ${email}`), clock.now(), windowMs)) > max) {
     const message = `Too many codes were asked for. Use the last one, or wait ${windowMs / MINUTE_MS} minutes`;
-    throw new Refusal("rate_limited", { message });
+    throw new Refusal("rate_limited", { message, retryAfterMs: windowMs });
   }
 }
 

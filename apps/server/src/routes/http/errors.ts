@@ -1,5 +1,6 @@
 import { STATUS_CODES } from "node:http";
 import type { Socket } from "node:net";
+import { SECOND_MS } from "@ride-cargo/core";
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { JSON_BODY_KB } from "../../limits";
 import { Refusal } from "../../refusal";
@@ -23,10 +24,13 @@ export function sendRefusal(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const { status, body } = toRefusal(error);
+  const { status, body, retryAfterMs } = toRefusal(error);
   if (status >= 500 && body.code !== "mail_unavailable") {
     const route = `${request.method} ${request.routeOptions.url}`;
     request.log.error({ err: error, route, status }, "A request failed");
+  }
+  if (retryAfterMs !== undefined) {
+    void reply.header("retry-after", Math.max(1, Math.ceil(retryAfterMs / SECOND_MS)));
   }
   void reply
     .code(status)

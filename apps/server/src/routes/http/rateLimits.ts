@@ -17,7 +17,8 @@ const storeOn = (clock: Clock) =>
     incr(key: string, done: (error: null, result: { current: number; ttl: number }) => void) {
       const now = clock.now();
       let window = this.windows.get(key);
-      if (!window || window.endsAt <= now) {
+      // A window that ends further off was begun before the clock was set back.
+      if (!window || window.endsAt <= now || window.endsAt > now + MINUTE_MS) {
         window = { current: 0, endsAt: now + MINUTE_MS };
         this.windows.set(key, window);
       }
@@ -33,7 +34,7 @@ export const enableRateLimits = (app: FastifyInstance, clock: Clock) =>
   app.register(rateLimit, {
     global: false,
     store: storeOn(clock),
-    errorResponseBuilder: () => new Refusal("rate_limited"),
+    errorResponseBuilder: (_request, { ttl }) => new Refusal("rate_limited", { retryAfterMs: ttl }),
     addHeadersOnExceeding: {
       "x-ratelimit-limit": false,
       "x-ratelimit-remaining": false,
