@@ -26,3 +26,17 @@ export const deleteSessionsOf = (db: Db, userId: string, keptTokenHash = "") =>
     .where("userId", "=", userId)
     .where("tokenHash", "!=", keptTokenHash)
     .execute();
+
+export const rememberDeletedTokens = (trx: Db, userId: string) =>
+  trx
+    .insertInto("deletedAccountTokens")
+    .columns(["tokenHash"])
+    .expression(trx.selectFrom("sessions").select("tokenHash").where("userId", "=", userId))
+    .execute();
+
+export const findDeletedToken = (db: Db, tokenHash: string) =>
+  db
+    .selectFrom("deletedAccountTokens")
+    .selectAll()
+    .where("tokenHash", "=", tokenHash)
+    .executeTakeFirst();

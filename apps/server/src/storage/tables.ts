@@ -148,6 +148,8 @@ export interface RatingRow {
 export interface Tables {
   users: UserRow;
   sessions: SessionRow;
+  /** Tied to nobody, and kept so that a phone learns of the deletion however late it calls. */
+  deletedAccountTokens: { tokenHash: string };
   attempts: AttemptRow;
   resetCodes: ResetCodeRow;
   photos: PhotoRow;

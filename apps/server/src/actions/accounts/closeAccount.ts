@@ -2,7 +2,7 @@ import { REFUSALS } from "@ride-cargo/core";
 import { Refusal } from "../../refusal";
 import { toTimestamp } from "../../services/clock";
 import { deleteResetCodesOf } from "../../storage/resetCodes";
-import { deleteSessionsOf } from "../../storage/sessions";
+import { deleteSessionsOf, rememberDeletedTokens } from "../../storage/sessions";
 import { updateUser } from "../../storage/users";
 import type { Context } from "../context";
 import { markOffline } from "../tracking/reportPresence";
@@ -20,6 +20,7 @@ export const closeAccount = (context: Context, userId: string) =>
       passwordHash: null,
       pushToken: null,
     });
+    await rememberDeletedTokens(trx, userId);
     await deleteSessionsOf(trx, userId);
     await deleteResetCodesOf(trx, userId);
     await markOffline(trx, userId, now);

@@ -1,6 +1,12 @@
 import type { Capacity } from "@ride-cargo/core";
+import { Refusal } from "../../refusal";
 import { digest, newToken } from "../../services/secrets";
-import { deleteSession, findSession, insertSession } from "../../storage/sessions";
+import {
+  deleteSession,
+  findDeletedToken,
+  findSession,
+  insertSession,
+} from "../../storage/sessions";
 import type { Db } from "../../storage/tables";
 import type { Context } from "../context";
 import { markOffline } from "../tracking/reportPresence";
@@ -22,6 +28,14 @@ export async function identify({ db, clock }: Context, token: string): Promise<C
   const { userId, seats, capacityKg } = session;
   const vehicle = seats === null || capacityKg === null ? null : { seats, capacityKg };
   return { id: userId, tokenHash, calledAt, vehicle };
+}
+
+/** For a token that identifies nobody. A deleted account's phone is told so, to wipe what it holds. */
+export async function tokenRefusal({ db }: Context, token: string | undefined) {
+  const deleted = token && (await findDeletedToken(db, digest(token)));
+  return deleted
+    ? new Refusal("unauthorized", { message: "This account was deleted", accountDeleted: true })
+    : new Refusal("unauthorized");
 }
 
 export async function openSession(trx: Db, userId: string, now: number) {

@@ -43,7 +43,7 @@ export const enableRateLimits = (app: FastifyInstance, clock: Clock) =>
   });
 
 /** A client that has already hung up has no address left to read. */
-const addressOf = ({ ip }: FastifyRequest) => (ip ? normalizeIP(ip) : "gone");
+export const addressOf = ({ ip }: FastifyRequest) => (ip ? normalizeIP(ip) : "gone");
 
 /** A route's setting for the plugin, whose hook runs after the route's own has found the caller. */
 export function rateOf({ rate }: Endpoint) {
