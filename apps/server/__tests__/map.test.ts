@@ -4,7 +4,9 @@ import { makeCustomer } from "./support/makers";
 import { AREA, PLACES } from "./support/places";
 import { useStandIn } from "./support/useStandIn";
 
-const server = useStandIn({ env: { CURRENCY: "sek" } });
+const server = useStandIn({
+  env: { CURRENCY: "sek", PRICE_SCALE: "11", SUPPORT_CONTACT: "help@example.com" },
+});
 let customer;
 beforeEach(async () => {
   customer = await makeCustomer(server);
@@ -12,7 +14,13 @@ beforeEach(async () => {
 
 test("a guest reads health and region", async () => {
   expect(await server.guest.call("health")).toEqual({ status: "ok" });
-  expect(await server.guest.call("region")).toEqual({ ...AREA, currency: "SEK", demo: false });
+  expect(await server.guest.call("region")).toEqual({
+    ...AREA,
+    currency: "SEK",
+    priceScale: 11,
+    supportContact: "help@example.com",
+    demo: false,
+  });
 });
 
 test("search is ranked by the position, if one is given", async () => {
@@ -28,7 +36,13 @@ test("a point is labelled and kept", async () => {
   expect(await customer.call("namePoint", { query })).toEqual({
     ...query,
     label: "Central Station",
+    nearRoad: true,
   });
+});
+
+test("a point that no road reaches says so", async () => {
+  const { lat, lng } = PLACES.island;
+  expect((await customer.call("namePoint", { query: { lat, lng } })).nearRoad).toBe(false);
 });
 
 test("a route is given, or refused with its cause", async () => {

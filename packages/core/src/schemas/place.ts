@@ -17,6 +17,27 @@ export type Point = z.output<typeof pointSchema>;
 export const placeSchema = pointSchema.extend({ label: text("Address", 1, LIMITS.shortText) });
 export type Place = z.output<typeof placeSchema>;
 
+export const searchResultSchema = placeSchema.extend({
+  unmappedNumber: z
+    .string()
+    .optional()
+    .describe("The typed house number, if the map lacks it. The point is then on its street."),
+  unit: z.string().optional().describe("The flat, floor or door that was typed with the address"),
+});
+export type SearchResult = z.output<typeof searchResultSchema>;
+
+/** A search result as an order's stop. Its label takes in the flat, which the driver needs. */
+export function placeOfResult({ lat, lng, label, unit }: SearchResult): Place {
+  const [name, ...details] = label.split(", ");
+  const withUnit = unit ? [name, unit, ...details].join(", ") : label;
+  return { lat, lng, label: Array.from(withUnit).slice(0, LIMITS.shortText).join("") };
+}
+
+export const namedPointSchema = placeSchema.extend({
+  nearRoad: z.boolean().describe("False where no vehicle can stop near enough to reach the point"),
+});
+export type NamedPoint = z.output<typeof namedPointSchema>;
+
 export const pointQuerySchema = z.object({ lat: urlNumber(latitude), lng: urlNumber(longitude) });
 
 export const placeSearchSchema = pointQuerySchema
@@ -36,6 +57,13 @@ export const regionSchema = z.object({
   center: pointSchema,
   bounds: boundsSchema,
   currency: z.string(),
+  // The defaults fill in a region that a phone saved without these.
+  priceScale: z.number().positive().default(1).describe("Multiplies the suggested price"),
+  supportContact: z
+    .string()
+    .nullable()
+    .default(null)
+    .describe("The operator's e-mail address or phone number"),
   demo: z.boolean().describe("True on throw-away data, where the app may simulate its position"),
 });
 export type Region = z.output<typeof regionSchema>;

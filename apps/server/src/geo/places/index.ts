@@ -1,8 +1,9 @@
 import type { Place } from "@ride-cargo/core";
 import { startThread } from "../../services/threads";
-import type { Places, ProgressListener } from "../types";
+import type { ProgressListener } from "../types";
 import type { BuildSummary } from "./build/buildStore";
 import type * as tasks from "./placesWorker";
+import type { PlaceIndex } from "./types";
 
 type Task = keyof typeof tasks;
 
@@ -34,7 +35,7 @@ export async function buildPlaces(
   }
 }
 
-export async function openPlaces(dir: string): Promise<Places & { close(): Promise<void> }> {
+export async function openPlaces(dir: string): Promise<PlaceIndex> {
   const { pool, run } = startWorker();
   try {
     await run("load", { dir });
@@ -49,6 +50,7 @@ export async function openPlaces(dir: string): Promise<Places & { close(): Promi
   return {
     search: (text, near) => whileOpen<Place[]>("search", { dir, text, near }),
     reverse: (point) => whileOpen<Place>("reverse", { dir, point }),
+    accessPoints: async (stops) => stops,
     close: () => (closing ??= pool.close()),
   };
 }

@@ -29,7 +29,7 @@ export const MAP_ENDPOINTS = {
     summary: "Find addresses, streets and places",
     query: place.placeSearchSchema,
     status: 200,
-    response: z.array(place.placeSchema),
+    response: z.array(place.searchResultSchema),
     rate: { user: 300 },
   },
   namePoint: {
@@ -38,7 +38,7 @@ export const MAP_ENDPOINTS = {
     summary: "Label a point",
     query: place.pointQuerySchema,
     status: 200,
-    response: place.placeSchema,
+    response: place.namedPointSchema,
     rate: { user: 120 },
   },
 } as const satisfies Record<string, Endpoint>;
