@@ -37,8 +37,8 @@ function searchAhead(route: MeasuredRoute, { alongM, matched }: Location, fix: F
   const heading = headingOf(null, fix);
   const movedM = metresBetween(matched ?? route.origin, fix);
   if (!matched) {
-    const toM = isNearOrigin(route, fix) ? DRIFT_M + 2 * movedM : Infinity;
-    return { fromM: 0, toM, expectedM: 0, spreadM: DRIFT_M + 2 * movedM, heading };
+    const toM = DRIFT_M + 2 * movedM;
+    return { fromM: 0, toM, expectedM: 0, spreadM: toM, heading };
   }
   const seconds = (fix.at - matched.at) / 1000;
   return {
@@ -63,17 +63,25 @@ const onRouteAt = (alongM: number, fix: Fix): Location => ({
 });
 
 /** Anywhere on the route, but only going its way: crossing it is not rejoining it. */
-function rejoin(route: MeasuredRoute, last: Location, fix: Fix, { heading }: Motion): Location {
+function rejoin(route: MeasuredRoute, last: Location, fix: Fix, { heading }: Motion) {
   const search = { fromM: 0, toM: Infinity, expectedM: last.alongM, heading };
   const match = bestMatch(route, fix, { ...search, spreadM: route.lengthM + DRIFT_M });
-  if (!match || match.awayM > ON_ROAD_M) return last;
+  if (!match || match.awayM > ON_ROAD_M) return null;
   const atStop = route.lengthM - match.alongM + match.awayM <= ON_ROAD_M;
   const rejoined = atStop || headingError(match, heading) <= SAME_WAY_DEGREES;
-  return rejoined ? onRouteAt(match.alongM, fix) : last;
+  return rejoined ? onRouteAt(match.alongM, fix) : null;
+}
+
+function stray(last: Location, fix: Fix, convincing: boolean): Location {
+  const strayedAt = last.strayedAt ?? fix.at;
+  return { ...last, strayedAt, offRoute: convincing && fix.at - strayedAt >= CONFIRM_MS };
 }
 
 export function locate(route: MeasuredRoute, last: Location, fix: Fix, motion: Motion): Location {
-  if (last.offRoute) return rejoin(route, last, fix, motion);
+  if (last.offRoute) return rejoin(route, last, fix, motion) ?? last;
+
+  if (!last.matched && !isNearOrigin(route, fix))
+    return rejoin(route, last, fix, motion) ?? stray(last, fix, true);
 
   const moving = isMoving(motion.speedMps);
   const match = bestMatch(route, fix, searchAhead(route, last, fix));
@@ -81,9 +89,6 @@ export function locate(route: MeasuredRoute, last: Location, fix: Fix, motion: M
     const advanced = match.alongM - last.alongM > (moving || !last.matched ? 0 : DRIFT_M);
     return onRouteAt(advanced ? match.alongM : last.alongM, fix);
   }
-  if (!last.matched && isNearOrigin(route, fix)) return AT_START;
-
-  const strayedAt = last.strayedAt ?? fix.at;
-  const offRoute = fix.at - strayedAt >= CONFIRM_MS && (moving || !match);
-  return { ...last, strayedAt, offRoute };
+  // Drift can take a parked vehicle past the limit, but not out of the search.
+  return last.matched ? stray(last, fix, moving || !match) : AT_START;
 }

@@ -1,71 +1,132 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { progressOn, type Point, type Route } from "@ride-cargo/core";
+import {
+  followRoute,
+  metresBetween,
+  MINUTE_MS,
+  minutesLeft,
+  prepareRoute,
+  type GuidedRoute,
+  type MeasuredRoute,
+  type Point,
+  type RouteProgress,
+} from "@ride-cargo/core";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
-import type { Roads } from "../../geo/types";
+import type { DriverPosition, RoutedVehicle, Router, Stop } from "../../geo/types";
 import { ETA_WAIT_MS } from "../../limits";
 import type { Log } from "../../services/log";
+import { digest } from "../../services/secrets";
 
 const MAX_LEGS = 10_000;
+/** A leg that nobody has polled for this long is over. */
+const UNPOLLED_MS = 2 * MINUTE_MS;
 /** After a restart every job needs its route. A customer's own waits behind only this many. */
 const ASKED_AT_ONCE = 4;
+/** A search that finds no route is the router's slowest, so GPS drift must not repeat it. */
+const RETRY_AFTER_M = 100;
 
-interface Estimate {
-  position: Point;
-  etaMin: number | null;
-  needsRoute: boolean;
+type Position = DriverPosition & { recordedAt: number };
+type TrackedRoute = { routeId: string; polyline: string };
+
+/** One provider's drive to one stop of an order. */
+interface Leg {
+  id: string;
+  stop: Stop;
+  vehicle: RoutedVehicle;
 }
 
-interface Leg {
-  /** What the router last said, and from where. */
-  found: { route: Route | null; origin: Point } | null;
-  latest: Estimate;
+interface LegState {
+  position: Position;
+  /** From where the router was last asked, if it has answered. */
+  askedFrom: Point | null;
+  route: { measured: MeasuredRoute; shown: TrackedRoute } | null;
+  /** Null while the position is not on the route. */
+  progress: RouteProgress | null;
   /** Set until the router answers, and settled once that is no longer worth waiting for. */
   routing: Promise<void> | null;
 }
 
-const isSame = (a: Point, b: Point) => a.lat === b.lat && a.lng === b.lng;
+/** Without the points and instructions, which are most of a route's memory and no part of its ETA. */
+function slim(route: GuidedRoute, origin: Point): LegState["route"] {
+  const { path, ...measured } = prepareRoute(route, origin);
+  const { polyline } = route;
+  const routeId = digest(polyline).slice(0, 8);
+  return { measured: { ...measured, steps: [] }, shown: { routeId, polyline } };
+}
 
-function estimateAt(position: Point, found: Leg["found"]): Estimate {
-  if (!found?.route) {
-    return { position, etaMin: null, needsRoute: !found || !isSame(found.origin, position) };
-  }
-  const { etaMin, detoured } = progressOn(found.route, found.origin, position);
-  return { position, etaMin: detoured ? null : etaMin, needsRoute: detoured };
+/** Reports are too far apart to wait for a second one that confirms a detour. */
+function progressOf({ route, progress, position }: LegState): RouteProgress | null {
+  if (!route) return null;
+  const fix = { ...position, at: position.recordedAt, accuracyM: null, speedMps: null };
+  const followFrom = (last: RouteProgress | null) => {
+    const next = followRoute(route.measured, last, fix);
+    return next.strayedAt === null ? next : null;
+  };
+  // After a jump in the position or the clock, the provider may still be somewhere on the route.
+  return (progress && fix.at > progress.at ? followFrom(progress) : null) ?? followFrom(null);
+}
+
+function needsRoute({ position, askedFrom, route, progress }: LegState) {
+  if (route) return !progress;
+  return !askedFrom || metresBetween(askedFrom, position) > RETRY_AFTER_M;
 }
 
 /** Minutes by road, asking the router only for a new leg or after a detour. */
-export function createEtas(roads: Roads, log: Log) {
-  const legs = new LRUCache<string, Leg>({ max: MAX_LEGS });
+export function createEtas(router: Pick<Router, "guidedRoute">, log: Log) {
+  const legs = new LRUCache<string, LegState>({
+    max: MAX_LEGS,
+    ttl: UNPOLLED_MS,
+    updateAgeOnGet: true,
+  });
   const inTurn = pLimit(ASKED_AT_ONCE);
 
+  function startLeg(id: string, position: Position) {
+    const state = { position, askedFrom: null, route: null, progress: null, routing: null };
+    legs.purgeStale();
+    legs.set(id, state);
+    return state;
+  }
+
   /** From where the provider is when its turn comes, so a leg is in the queue only once. */
-  async function findRoute(leg: Leg, target: Point) {
-    const origin = leg.latest.position;
+  async function findRoute({ stop, vehicle }: Leg, state: LegState) {
+    const { recordedAt: at, ...from } = state.position;
     try {
-      leg.found = { route: await roads.route(origin, target), origin };
+      const route = await router.guidedRoute(from, stop, { vehicle, at, background: true });
+      Object.assign(state, { askedFrom: from, route: route && slim(route, from), progress: null });
+      state.progress = progressOf(state);
     } catch (err) {
       // A step that was saved must not look failed. The next poll asks again.
       log.error({ err }, "Routing for an ETA failed");
     }
-    leg.latest = estimateAt(leg.latest.position, leg.found);
-    leg.routing = null;
+    state.routing = null;
   }
 
-  async function minutesLeft(legId: string, position: Point, target: Point) {
-    const leg = legs.get(legId) ?? {
-      found: null,
-      latest: estimateAt(position, null),
-      routing: null,
-    };
-    legs.set(legId, leg);
-    if (!isSame(leg.latest.position, position)) leg.latest = estimateAt(position, leg.found);
-    if (leg.latest.needsRoute) {
-      leg.routing ??= Promise.race([inTurn(findRoute, leg, target), pause(ETA_WAIT_MS)]);
-      await leg.routing;
+  /** The minutes left and the route that they follow; both null while it is not known. */
+  async function estimate(leg: Leg, position: Position) {
+    const state: LegState = legs.get(leg.id) ?? startLeg(leg.id, position);
+    if (position.lat !== state.position.lat || position.lng !== state.position.lng) {
+      state.position = position;
+      state.progress = progressOf(state);
     }
-    return leg.latest.etaMin;
+    if (needsRoute(state)) {
+      state.routing ??= Promise.race([inTurn(findRoute, leg, state), pause(ETA_WAIT_MS)]);
+      await state.routing;
+    }
+    const { route, progress } = state;
+    return route && progress
+      ? { etaMin: minutesLeft(progress), route: route.shown }
+      : { etaMin: null, route: null };
   }
 
-  return { minutesLeft, dropQueued: () => inTurn.clearQueue() };
+  return {
+    estimate,
+    minutesLeft: async (id: string, point: Point, stop: Stop) =>
+      (
+        await estimate(
+          { id, stop, vehicle: { type: "car", capacityKg: 0 } },
+          { heading: null, recordedAt: Date.now(), ...point },
+        )
+      ).etaMin,
+    dropQueued: () => inTurn.clearQueue(),
+  };
 }
