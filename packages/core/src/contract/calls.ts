@@ -8,8 +8,10 @@ export type EndpointName = keyof Endpoints;
 type Part = "params" | "query" | "headers" | "body";
 type PartsOf<N extends EndpointName> = Extract<keyof Endpoints[N], Part>;
 
-/** What a client passes. */
-export type CallInput<N extends EndpointName> = { [P in PartsOf<N>]: z.input<Endpoints[N][P]> };
+/** What a client passes. No header is required. */
+export type CallInput<N extends EndpointName> = {
+  [P in Exclude<PartsOf<N>, "headers">]: z.input<Endpoints[N][P]>;
+} & { [P in Extract<PartsOf<N>, "headers">]?: z.input<Endpoints[N][P]> };
 
 /** What a handler receives, once validated. */
 export type ParsedCall<N extends EndpointName> = { [P in PartsOf<N>]: z.output<Endpoints[N][P]> };

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LIMITS } from "../limits";
 
 export const timestamp = z.iso.datetime();
 
@@ -11,9 +12,14 @@ export const clientTime = z.iso.datetime({
 export const wholeNumber = (min: number, max: number, message: string) =>
   z.int(message).min(min, message).max(max, message);
 
-/** A number in a query string. EmptyNotice is refused, where coercion would read it as 0. */
+/** A number in a query string. Blank is refused, where coercion would read it as 0. */
 export const urlNumber = (rule: z.ZodType<number, number>) =>
   z
     .union([z.string().trim().min(1, "Give a number"), z.number()], "Give a number")
     .transform(Number)
     .pipe(rule);
+
+/** For a write that a client may have to send again, when its reply is lost. */
+export const idempotencyHeaders = z.looseObject({
+  "idempotency-key": z.string().min(1).max(LIMITS.shortText).optional(),
+});

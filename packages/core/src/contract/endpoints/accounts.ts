@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { timestamp } from "../../fields/scalars";
+import { idempotencyHeaders, timestamp } from "../../fields/scalars";
 import * as account from "../../schemas/account";
 import { newVehicleSchema, vehicleSchema } from "../../schemas/vehicle";
 import type { Endpoint } from "../endpoint";
@@ -24,7 +24,7 @@ export const ACCOUNT_ENDPOINTS = {
     body: account.credentialsSchema,
     status: 200,
     response: account.sessionSchema,
-    refusals: ["wrong_credentials"],
+    refusals: ["wrong_credentials", "forbidden"],
     rate: { address: 600 },
   },
   signOut: {
@@ -46,8 +46,9 @@ export const ACCOUNT_ENDPOINTS = {
   resetPassword: {
     method: "POST",
     path: "/auth/reset",
-    summary: "Set a new password and sign out every device",
+    summary: "Set a new password and sign out every device; 204 again when its key is repeated",
     guest: true,
+    headers: idempotencyHeaders,
     body: account.passwordResetSchema,
     status: 204,
     rate: { address: 120 },
@@ -62,7 +63,8 @@ export const ACCOUNT_ENDPOINTS = {
   changeMe: {
     method: "PATCH",
     path: "/me",
-    summary: "Change the account or its mode",
+    summary: "Change the account or its mode; a key lets a change of password be repeated",
+    headers: idempotencyHeaders,
     body: account.profileChangeSchema,
     status: 200,
     response: account.meSchema,
