@@ -4,7 +4,7 @@ import { driveTo, makeCustomer, makeJob, makeOrder, makeProvider } from "./suppo
 import { PLACES } from "./support/places";
 import { outcomes, timeIn, useStandIn } from "./support/useStandIn";
 
-const server = useStandIn();
+const server = useStandIn({ env: { RATE_LIMITS: "off" } });
 
 describe("history", () => {
   const idsIn = async (person, query) =>

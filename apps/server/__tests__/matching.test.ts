@@ -40,7 +40,7 @@ test("nothing beyond 15 km of the stored position is listed, whatever is asked f
 
 test("orders for now come first, by distance or by price", async () => {
   const provider = await makeProvider(server);
-  const scheduledAt = timeIn(server, HOUR_MS);
+  const scheduledAt = timeIn(server, 2 * HOUR_MS);
   const later = await order({ pickup: PLACES.harbour, scheduledAt, offeredPrice: 60 });
   const rich = await order({ pickup: PLACES.market, offeredPrice: 50 });
   const near = await order();

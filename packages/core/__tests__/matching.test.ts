@@ -12,7 +12,7 @@ const ride = (northKm, changes = {}) => ({
   cargoWeightKg: null,
   pickup: pointAt(northKm),
   offeredPrice: 20,
-  scheduledAt: null,
+  when: "now",
   status: "open",
   ...changes,
 });
@@ -60,11 +60,13 @@ describe("the open list", () => {
     expect(listed(orders, { radiusKm: 5 })).toEqual([2]);
   });
 
-  test("puts scheduled orders last, and breaks a tie in price by distance", () => {
-    const later = ride(0.5, { scheduledAt: NOW, offeredPrice: 99 });
+  test("puts later bookings last, and breaks a tie in price by distance", () => {
+    const later = ride(0.5, { when: "later", offeredPrice: 99 });
     const orders = [later, ride(2), ride(1), ride(9, { offeredPrice: 30 })];
     expect(listed(orders)).toEqual([2, 1, 3, 0]);
     expect(listed(orders, { sort: "price" })).toEqual([3, 2, 1, 0]);
+    expect(listed(orders, { when: "now" })).toEqual([2, 1, 3]);
+    expect(listed(orders, { when: "later" })).toEqual([0]);
   });
 
   test("keeps orders at one address in the same rows, whatever order they come in", () => {
@@ -131,8 +133,9 @@ describe("a refused accept", () => {
     expect(refusal({ order: ride(3, { status }) })).toBe(reason);
   });
 
-  test("says offline when switched off, or after 90 s of silence", () => {
+  test("says offline when switched off, seen in the future, or after 90 s of silence", () => {
     expect(refusal({ presence: { ...HERE, online: false } })).toBe("offline");
+    expect(refusal({ now: NOW - 60_000 })).toBe("offline");
     expect(refusal({ now: NOW + 89_999 })).toBeNull();
     expect(refusal({ now: NOW + 90_000 })).toBe("offline");
   });

@@ -19,6 +19,10 @@ export const LIMITS = {
   resetCodeDigits: 8,
   resetCodeMinutes: 15,
   performanceSamples: 50,
+  routeTimeTargets: 20,
+  takingsDays: 31,
+  /** After this many a provider can't accept, as each accept reveals a name and a phone number. */
+  withdrawalsAnHour: 5,
 } as const;
 
 export const TIMING = {
@@ -30,7 +34,11 @@ export const TIMING = {
   /** Silence after which a provider is no longer matched. */
   unavailableAfterMs: 90 * SECOND_MS,
   noShowAfterMs: 5 * MINUTE_MS,
-  /** How long before a scheduled pickup the position starts to be shared. */
+  /** How long before its pickup a booking stops waiting, and the position starts to be shared. */
   shareAheadMs: HOUR_MS,
+  /** Beyond twice the trip's duration. */
+  overdueAfterMs: 30 * MINUTE_MS,
   abandonedAfterMs: DAY_MS,
+  /** How far two right clocks may differ. */
+  clockSkewMs: 5 * SECOND_MS,
 } as const;

@@ -1,5 +1,5 @@
 /** An order with a past, and a well-formed call to every route that bears on it. */
-import { toPointPair } from "@ride-cargo/core";
+import { toPointPair, toPointPairs } from "@ride-cargo/core";
 import * as make from "../support/makers";
 import { PLACES } from "../support/places";
 
@@ -32,6 +32,7 @@ export async function sampleCalls(server, { customer, id }) {
   const tomorrow = new Date(server.clock.now() + 86_400_000).toISOString();
   const sample = { event: "slow_call", durationMs: 4000, call: "route", httpStatus: 200 };
   const cargo = { kind: "cargo", cargoWeightKg: 5, cargoDescription: "Box", cargoPhotoUrl: null };
+  const [from, to] = [PLACES.station, PLACES.farm].map(toPointPair);
   return {
     health: {},
     region: {},
@@ -48,16 +49,21 @@ export async function sampleCalls(server, { customer, id }) {
       body: { name: "New Name", phone: "+46701740613", mode: "provider", pushToken: "t" },
     },
     takings: { query: { since: now } },
+    takingsByDay: { query: { from: "2027-01-04", days: 7, timeZone: "Europe/Stockholm" } },
     searchPlaces: { query: { q: "harbour", ...point } },
     namePoint: { query: point },
-    route: { query: { from: toPointPair(PLACES.station), to: toPointPair(PLACES.farm) } },
+    route: { query: { from, to, steps: "true", heading: 90, toLabel: "Hill Farm", at: now } },
+    routeTimes: { query: { from, to: toPointPairs([PLACES.farm, PLACES.harbour]) } },
     history: { query: { role: "provider", status: "cancelled", cursor: "99999999999999.z" } },
-    openOrders: { query: { ...point, radiusKm: 15, kind: "passenger", sort: "price" } },
+    openOrders: {
+      query: { ...point, radiusKm: 15, kind: "passenger", sort: "price", when: "now" },
+    },
     order: { params: { id } },
+    orderRoute: { params: { id } },
     acceptOrder: { params: { id } },
     changeStatus: { params: { id }, body: { status: "in_progress", reason: "None" } },
     rateTrip: { body: { orderId: id, stars: 1, comment: "Late" } },
-    reportPresence: { body: { online: true, ...point, recordedAt: now } },
+    reportPresence: { body: { online: true, ...point, heading: 90, recordedAt: now } },
     submitVehicle: { body: await make.vehicleDetails(server) },
     placeOrder: {
       headers: { "idempotency-key": "first" },

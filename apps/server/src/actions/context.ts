@@ -28,7 +28,10 @@ export const createContext = (parts: Parts) => ({
   etas: createEtas(parts.geo, parts.log),
   openListAt: createOpenList(parts.db),
   overwriteErasedData: createErasedDataOverwriter(parts.db),
-  writePresence: createPresenceWriter(parts.db),
+  writePresence: createPresenceWriter(parts.db, () => parts.clock.now()),
 });
 
 export type Context = ReturnType<typeof createContext>;
+
+/** Enough for the actions that the operator's commands share, which run without a region. */
+export type DataContext = Pick<Parts, "db" | "clock" | "settings">;

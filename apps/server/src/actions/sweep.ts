@@ -2,12 +2,12 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { KEEP, SWEEP_EVERY_MS, UNATTACHED_PHOTOS } from "../limits";
 import { deleteOldAttempts } from "../storage/attempts";
 import { accountsToErase, eraseAccount } from "../storage/erasure";
-import { overdueOrders } from "../storage/orders";
+import { outOfDateOrders } from "../storage/orders";
 import { deletePhotoUnlessShown, markSurplusForReview, photosToReview } from "../storage/photos";
 import { eraseIdlePositions, switchOffSilent } from "../storage/presence";
 import { deleteOldResetCodes } from "../storage/resetCodes";
 import type { Context } from "./context";
-import { endIfOverdue } from "./orders/expire";
+import { bringUpToDate } from "./orders/currentOrder";
 
 /** SQLite works on the main thread, so a backlog gives way to requests between its items. */
 async function oneByOne<T>(items: Promise<T[]>, work: (item: T) => Promise<unknown>) {
@@ -21,7 +21,7 @@ async function oneByOne<T>(items: Promise<T[]>, work: (item: T) => Promise<unkno
 export async function sweep(context: Context) {
   const { db } = context;
   const now = context.clock.now();
-  await oneByOne(overdueOrders(db, now), ({ id }) => endIfOverdue(context, id));
+  await oneByOne(outOfDateOrders(db, now), ({ id }) => bringUpToDate(context, id));
   await oneByOne(accountsToErase(db, now - KEEP.closedAccountMs), ({ id }) =>
     eraseAccount(db, id, now),
   );

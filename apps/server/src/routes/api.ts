@@ -2,14 +2,13 @@
 import { ENDPOINTS, type Endpoint, type EndpointName } from "@ride-cargo/core";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Context } from "../actions/context";
-import { identify, type Caller } from "../actions/accounts/sessions";
-import { Refusal } from "../refusal";
+import { identify, tokenRefusal, type Caller } from "../actions/accounts/sessions";
 import { accountHandlers } from "./account";
 import { authHandlers } from "./auth";
 import type { Handlers } from "./handlers";
 import { compressionOf, sendAnswer } from "./http/answers";
 import { acceptUploads, readUpload } from "./http/bodies";
-import { enableRateLimits, rateOf } from "./http/rateLimits";
+import { addressOf, enableRateLimits, rateOf } from "./http/rateLimits";
 import { queryValidator, validate } from "./http/validate";
 import { mapHandlers } from "./map";
 import { monitoringHandlers } from "./monitoring";
@@ -47,7 +46,7 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
   async function findCaller(request: FastifyRequest) {
     const token = BEARER.exec(request.headers.authorization ?? "")?.[1];
     request.caller = token ? await identify(context, token) : null;
-    if (!request.caller && !endpoint.guest) throw new Refusal("unauthorized");
+    if (!request.caller && !endpoint.guest) throw await tokenRefusal(context, token);
   }
 
   app.route({
@@ -60,6 +59,10 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
     async handler(request, reply) {
       const answer = await handle(context, {
         caller: request.caller,
+        // Few calls need it, and an IPv6 address is slow to read.
+        get address() {
+          return addressOf(request);
+        },
         params: validate(endpoint.params, request.params),
         query: validateQuery(request.query),
         headers: validate(endpoint.headers, request.headers),

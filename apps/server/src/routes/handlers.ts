@@ -26,8 +26,11 @@ export class VersionedJson<T> {
 
 type Entry<N extends EndpointName> = (typeof ENDPOINTS)[N];
 
-type Call<N extends EndpointName> = ParsedCall<N> &
-  (Entry<N> extends { guest: true } ? unknown : { caller: Caller }) &
+type Call<N extends EndpointName> = ParsedCall<N> & { address: string } & (Entry<N> extends {
+    guest: true;
+  }
+    ? unknown
+    : { caller: Caller }) &
   (Entry<N> extends { multipart: true } ? { file: Buffer } : unknown);
 
 type Answer<N extends EndpointName, T = CallResult<N>> =

@@ -6,8 +6,9 @@ import { placeOrder } from "../actions/orders/placeOrder";
 import { rateTrip } from "../actions/orders/rateTrip";
 import { readHistory } from "../actions/orders/readHistory";
 import { readOrder } from "../actions/orders/readOrder";
-import { readTakings } from "../actions/orders/readTakings";
+import { readTakings, readTakingsByDay } from "../actions/orders/readTakings";
 import { reportPresence } from "../actions/tracking/reportPresence";
+import { readTrackedRoute } from "../actions/tracking/trackedView";
 import { VersionedJson, Repeated, type Handlers } from "./handlers";
 
 export const orderHandlers = {
@@ -23,6 +24,8 @@ export const orderHandlers = {
     new VersionedJson<OpenOrder[]>(await listOpenOrders(context, caller, query)),
 
   order: (context, { caller, params }) => readOrder(context, caller, params.id),
+
+  orderRoute: (context, { caller, params }) => readTrackedRoute(context, caller.id, params.id),
 
   async acceptOrder(context, { caller, params }) {
     await acceptOrder(context, caller.id, params.id);
@@ -42,4 +45,6 @@ export const orderHandlers = {
   reportPresence: (context, { caller, body }) => reportPresence(context, caller, body),
 
   takings: (context, { caller, query }) => readTakings(context, caller.id, query.since),
+
+  takingsByDay: (context, { caller, query }) => readTakingsByDay(context, caller.id, query),
 } satisfies Partial<Handlers>;

@@ -8,6 +8,7 @@ const selectDetails = (db: Db) =>
     .innerJoin("users as customer", "customer.id", "orders.customerId")
     .leftJoin("users as provider", "provider.id", "orders.providerId")
     .leftJoin("presence", "presence.providerId", "orders.providerId")
+    .leftJoin("vehicles", "vehicles.ownerId", "orders.providerId")
     .leftJoin("ratings", "ratings.orderId", "orders.id")
     .selectAll("orders")
     .select([
@@ -21,7 +22,10 @@ const selectDetails = (db: Db) =>
       "provider.ratingCount",
       "presence.lat",
       "presence.lng",
+      "presence.heading",
       "presence.recordedAt",
+      "vehicles.type as vehicleType",
+      "vehicles.capacityKg",
       "ratings.stars",
       "ratings.comment as ratingComment",
     ]);

@@ -1,5 +1,12 @@
-import { ACTIVE_STATUSES, JOB_STATUSES, type OrderStatus, type Place } from "@ride-cargo/core";
+import {
+  ACTIVE_STATUSES,
+  JOB_STATUSES,
+  TIMING,
+  type OrderStatus,
+  type Place,
+} from "@ride-cargo/core";
 import { sql } from "kysely";
+import { unusedReference } from "./orderReferences";
 import { preparedLookup, preparedQuery } from "./prepared";
 import type { Db, OrderRow, Tables } from "./tables";
 
@@ -21,11 +28,16 @@ async function nextListRevision(trx: Db) {
   return revision;
 }
 
-export async function insertOrder(trx: Db, order: Omit<Tables["orders"], "listRevision">) {
+export async function insertOrder(
+  trx: Db,
+  order: Omit<Tables["orders"], "listRevision" | "reference">,
+) {
   const listRevision = await nextListRevision(trx);
+  // The revision's lock keeps any other order from taking the reference meanwhile.
+  const reference = await unusedReference(trx);
   await trx
     .insertInto("orders")
-    .values({ ...order, listRevision })
+    .values({ ...order, listRevision, reference })
     .execute();
 }
 
@@ -64,12 +76,14 @@ export const findOrderByKey = (db: Db, customerId: string, key: string) =>
     .where("idempotencyKey", "=", key)
     .executeTakeFirst();
 
-// Written into the statement, where the planner can match them with a partial index.
-const statusIn = (statuses: readonly OrderStatus[]) =>
+/** Written into the statement, where the planner can match them with a partial index. */
+export const statusIn = (statuses: readonly OrderStatus[]) =>
   sql<boolean>`status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 
 const activeOrdersOf = preparedQuery((db, userId) => {
-  const orders = db.selectFrom("orders").select(["id", "customerId", "dueAt"]);
+  const orders = db
+    .selectFrom("orders")
+    .select(["id", "customerId", "providerId", "statusAt", "dueAt"]);
   return orders
     .where("customerId", "=", userId)
     .where(statusIn(ACTIVE_STATUSES))
@@ -85,28 +99,21 @@ export async function findActiveOrders(db: Db, userId: string) {
   };
 }
 
-export const overdueOrders = (db: Db, now: number) =>
-  db.selectFrom("orders").select("id").where("dueAt", "<=", now).execute();
+/** Active orders whose time is up, or whose status is dated in the future. */
+export const outOfDateOrders = (db: Db, now: number) =>
+  db
+    .selectFrom("orders")
+    .select("id")
+    .where("dueAt", "is not", null)
+    .where((eb) => eb("dueAt", "<=", now).or("statusAt", ">", now + TIMING.clockSkewMs))
+    .execute();
 
 export const findNewestOrder = preparedLookup((db, customerId) =>
   db
     .selectFrom("orders")
     .leftJoin("ratings", "ratings.orderId", "orders.id")
-    .select(["orders.id", "status", "stars"])
+    .select(["orders.id", "orders.createdAt", "status", "stars"])
     .where("customerId", "=", customerId)
     .orderBy("orders.createdAt", "desc")
     .limit(sql.lit(1)),
 );
-
-export const sumTakings = (db: Db, providerId: string, since: number, currency: string) =>
-  db
-    .selectFrom("orders")
-    .select([
-      sql<number>`count(*)`.as("jobs"),
-      sql<number>`coalesce(sum("offeredCents"), 0)`.as("cents"),
-    ])
-    .where("providerId", "=", providerId)
-    .where("status", "=", sql.lit("completed"))
-    .where("updatedAt", ">=", since)
-    .where("currency", "=", currency)
-    .executeTakeFirstOrThrow();

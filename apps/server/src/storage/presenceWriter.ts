@@ -11,7 +11,7 @@ interface Batch {
 }
 
 /** Reports that arrive in one turn of the event loop share a commit, and each waits for it. */
-export function createPresenceWriter(db: Db) {
+export function createPresenceWriter(db: Db, now: () => number) {
   let gathering: Batch | null = null;
 
   async function commit(rows: Batch["rows"]) {
@@ -19,7 +19,7 @@ export function createPresenceWriter(db: Db) {
     if (gathering?.rows === rows) gathering = null;
     // In one order everywhere, so that two batches can't deadlock.
     const sorted = [...rows.values()].sort((a, b) => (a.providerId < b.providerId ? -1 : 1));
-    return upsertPresence(db, sorted);
+    return upsertPresence(db, sorted, now());
   }
 
   return async (row: PresenceRow) => {

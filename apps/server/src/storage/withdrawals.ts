@@ -13,3 +13,31 @@ export const listWithdrawals = (db: Db, providerId: string, orderIds: string[]) 
 
 export const findWithdrawal = async (db: Db, providerId: string, orderId: string) =>
   (await listWithdrawals(db, providerId, [orderId]))[0];
+
+/** Newest first. */
+export async function withdrawalTimesAfter(db: Db, providerId: string, time: number) {
+  const rows = await db
+    .selectFrom("withdrawals")
+    .select("withdrawnAt")
+    .where("providerId", "=", providerId)
+    .where("withdrawnAt", ">", time)
+    .orderBy("withdrawnAt", "desc")
+    .execute();
+  return rows.map(({ withdrawnAt }) => withdrawnAt);
+}
+
+export const redateFutureWithdrawals = (db: Db, providerId: string, now: number) =>
+  db
+    .updateTable("withdrawals")
+    .set({ withdrawnAt: now })
+    .where("providerId", "=", providerId)
+    .where("withdrawnAt", ">", now)
+    .execute();
+
+export const listWithdrawalsFrom = (db: Db, orderId: string) =>
+  db
+    .selectFrom("withdrawals")
+    .selectAll()
+    .where("orderId", "=", orderId)
+    .orderBy("updatedAt")
+    .execute();

@@ -1,8 +1,9 @@
 import { LIMITS, TIMING } from "../limits";
 import type { OrderKind, OrderStatus } from "../schemas/order";
-import type { OpenOrderSort, OpenOrdersQuery } from "../schemas/orderRequests";
+import type { OpenOrderSort, OpenOrdersQuery, When } from "../schemas/orderRequests";
 import type { Point } from "../schemas/place";
 import { straightLineKm } from "./geometry";
+import { isInFuture } from "./timing";
 
 export interface Capacity {
   seats: number;
@@ -21,12 +22,12 @@ export interface Presence extends Point {
 }
 
 /** What ranks an order, whoever is asking. */
-export interface Standing {
+export interface Rank {
   offeredPrice: number;
-  scheduledAt: string | number | null;
+  when: When;
 }
 
-export interface Candidate extends Load, Standing {
+export interface Candidate extends Load, Rank {
   id: string;
   pickup: Point;
 }
@@ -36,8 +37,8 @@ export const fits = (vehicle: Capacity, load: Load) =>
     ? (load.passengers ?? 0) <= vehicle.seats
     : (load.cargoWeightKg ?? 0) <= vehicle.capacityKg;
 
-export const isAvailable = (presence: Presence, now: number) =>
-  presence.online && now - presence.recordedAt < TIMING.unavailableAfterMs;
+export const isAvailable = ({ online, recordedAt }: Presence, now: number) =>
+  online && now - recordedAt < TIMING.unavailableAfterMs && !isInFuture(recordedAt, now);
 
 export const isWithinReach = (position: Point, pickup: Point) =>
   straightLineKm(position, pickup) <= LIMITS.matchRadiusKm;
@@ -76,9 +77,12 @@ export interface Match<T> {
 export const suits = (load: Load, vehicle: Capacity, { kind }: Pick<OpenOrdersQuery, "kind">) =>
   (!kind || load.kind === kind) && fits(vehicle, load);
 
+export const isAskedFor = (rank: Rank, { when }: Pick<OpenOrdersQuery, "when">) =>
+  !when || rank.when === when;
+
 /** Orders for now come first, and then, if asked for, the better paid. */
-export const compareBeforeDistance = (a: Standing, b: Standing, sort: OpenOrderSort) =>
-  Number(a.scheduledAt !== null) - Number(b.scheduledAt !== null) ||
+export const compareBeforeDistance = (a: Rank, b: Rank, sort: OpenOrderSort) =>
+  Number(a.when === "later") - Number(b.when === "later") ||
   (sort === "price" ? b.offeredPrice - a.offeredPrice : 0);
 
 /**
@@ -93,7 +97,7 @@ export function matchOrders<T extends Candidate>(
 ): Match<T>[] {
   const matches: Match<T>[] = [];
   for (const order of orders) {
-    if (!suits(order, vehicle, query)) continue;
+    if (!isAskedFor(order, query) || !suits(order, vehicle, query)) continue;
     const pickupDistanceKm = straightLineKm(query, order.pickup);
     if (pickupDistanceKm <= query.radiusKm && isWithinReach(position, order.pickup)) {
       matches.push({ order, pickupDistanceKm });

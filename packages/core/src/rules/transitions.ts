@@ -40,17 +40,26 @@ export const NEXT_STEP = {
 } as const satisfies Record<JobStatus, Step>;
 
 export type StepDecision =
-  | { outcome: "move"; to: OrderStatus }
+  | { outcome: "move"; to: OrderStatus; by: Actor }
   | { outcome: "repeat" }
   | { outcome: "refuse"; code: "forbidden" | "bad_transition" };
 
-/** What a step asked for by one of the order's two parties does. A provider's cancel reopens it. */
-export function decideStep(role: Role, current: OrderStatus, step: Step): StepDecision {
+/**
+ * What a step asked for by one of the order's two parties does. A provider's cancel reopens it, and
+ * a customer's cancel of an overdue trip has the system end it.
+ */
+export function decideStep(
+  role: Role,
+  current: OrderStatus,
+  step: Step,
+  overdue = false,
+): StepDecision {
   if (role === "customer" && step !== "cancelled") return { outcome: "refuse", code: "forbidden" };
   if (step === current) return { outcome: "repeat" };
   const to = role === "provider" && step === "cancelled" ? "open" : step;
-  return canMove(role, current, to)
-    ? { outcome: "move", to }
+  const by = role === "customer" && overdue ? "system" : role;
+  return canMove(by, current, to)
+    ? { outcome: "move", to, by }
     : { outcome: "refuse", code: "bad_transition" };
 }
 

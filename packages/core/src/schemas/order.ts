@@ -21,6 +21,17 @@ export type OrderStatus = z.output<typeof orderStatusSchema>;
 export const actorSchema = z.enum(["customer", "provider", "system"]);
 export type Actor = z.output<typeof actorSchema>;
 
+export const NO_SHOW_REASON = "Customer didn't show";
+
+/** The reasons for withdrawing that the customer is shown. Any other text stays private. */
+export const WITHDRAWAL_REASONS = [
+  NO_SHOW_REASON,
+  "Vehicle problem",
+  "Can't get to the pickup",
+  "Not as described in the order",
+  "Something else came up",
+] as const;
+
 const stopSchema = pointSchema.extend({ label: z.string() });
 
 const partySchema = z.object({
@@ -38,14 +49,21 @@ const providerCardSchema = partySchema.extend({
 export type ProviderCard = z.output<typeof providerCardSchema>;
 
 const trackingSchema = pointSchema.extend({
+  heading: z.int().nullable().describe("Degrees clockwise from north"),
   updatedAt: timestamp,
   stale: z.boolean(),
   etaMin: z.int().nullable(),
+  routeId: z.string().nullable().describe("Names the route that the ETA follows"),
 });
 export type Tracking = z.output<typeof trackingSchema>;
 
+/** The provider's way to their next stop, from where they were when it was found. */
+export const trackedRouteSchema = z.object({ routeId: z.string(), polyline: z.string() });
+export type TrackedRoute = z.output<typeof trackedRouteSchema>;
+
 export const orderSchema = z.object({
   id: z.string(),
+  reference: z.string().describe("A short code to read out"),
   customerId: z.string().nullable(),
   providerId: z.string().nullable(),
   vehicleId: z.string().nullable(),
@@ -67,10 +85,12 @@ export const orderSchema = z.object({
   cancelledBy: actorSchema.nullable(),
   cancelReason: z.string().nullable(),
   createdAt: timestamp,
-  updatedAt: timestamp,
+  updatedAt: timestamp.describe("Rises with every change of status"),
   expiresAt: timestamp.nullable().describe("Set while open, and kept once expired"),
   arrivedAt: timestamp.nullable(),
+  overdueAt: timestamp.nullable().describe("While in progress: from when its customer may cancel"),
   reopenedAt: timestamp.nullable().describe("When a provider last withdrew"),
+  reopenReason: z.string().nullable().describe("Why, if a fixed reason; for the customer alone"),
   rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
   customer: partySchema.nullable(),
   provider: providerCardSchema.nullable(),

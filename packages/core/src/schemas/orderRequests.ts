@@ -62,9 +62,14 @@ export type StatusChange = z.output<typeof statusChangeSchema>;
 export const openOrderSortSchema = z.enum(["nearest", "price"]);
 export type OpenOrderSort = z.output<typeof openOrderSortSchema>;
 
+/** A booking counts as `now` from an hour before its pickup. */
+const whenSchema = z.enum(["now", "later"]);
+export type When = z.output<typeof whenSchema>;
+
 export const openOrdersQuerySchema = pointQuerySchema.extend({
   radiusKm: urlNumber(z.number().positive()).default(LIMITS.matchRadiusKm),
   kind: orderKindSchema.optional(),
+  when: whenSchema.optional(),
   sort: openOrderSortSchema.default("nearest"),
 });
 export type OpenOrdersQuery = z.output<typeof openOrdersQuerySchema>;

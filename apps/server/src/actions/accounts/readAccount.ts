@@ -4,7 +4,7 @@ import { getAccount } from "../../storage/users";
 import { findVehicle } from "../../storage/vehicles";
 import { accountView } from "./accountViews";
 import type { Context } from "../context";
-import { currentActiveOrders } from "../orders/expire";
+import { currentActiveOrders } from "../orders/currentOrder";
 
 export async function readAccount(context: Context, userId: string): Promise<Me> {
   const { db } = context;

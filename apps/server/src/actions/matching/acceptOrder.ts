@@ -5,9 +5,10 @@ import { findPresence } from "../../storage/presence";
 import { findVehicle } from "../../storage/vehicles";
 import { findWithdrawal } from "../../storage/withdrawals";
 import type { Context } from "../context";
-import { lockCurrentOrder } from "../orders/expire";
+import { lockCurrentOrder } from "../orders/currentOrder";
 import { moveOrder } from "../orders/moveOrder";
 import { withActiveOrders } from "../orders/withActiveOrders";
+import { checkWithdrawalLimit } from "./withdrawalLimit";
 
 export const acceptOrder = (context: Context, providerId: string, orderId: string) =>
   withActiveOrders(context, providerId, async (trx, { job }) => {
@@ -31,8 +32,9 @@ export const acceptOrder = (context: Context, providerId: string, orderId: strin
     const attempt = { vehicle, presence, withdrew, hasJob: !!job, now };
     const refusal = acceptRefusal({ ...attempt, order: { ...order, pickup } });
     if (refusal) throw new Refusal(refusal);
+    await checkWithdrawalLimit(context, trx, providerId);
 
     const vehicleCard = JSON.stringify(vehicleCardSchema.parse(vehicle));
     const change = { status: "accepted", providerId, vehicleId: vehicle.id, vehicleCard } as const;
-    await moveOrder(context, trx, order, change, now);
+    await moveOrder(context, trx, order, "provider", change, now);
   });

@@ -38,7 +38,7 @@ export async function listOpenOrders(context: Context, caller: Caller, query: Op
   const now = context.clock.now();
   if (!presence || !isAvailable(presence, now)) throw new Refusal("offline");
 
-  const listings = await context.openListAt(presence.listRevision);
+  const listings = await context.openListAt(presence.listRevision, now);
   const isOffered = ({ dueAt, hiddenFrom }: Listing) =>
     dueAt > now && !hiddenFrom.includes(caller.id);
   const matches = listings.match(isOffered, caller.vehicle, presence, query);

@@ -1,5 +1,6 @@
 import {
   compareBeforeDistance,
+  isAskedFor,
   LIMITS,
   matchOrders,
   openOrderSortSchema,
@@ -11,7 +12,7 @@ import {
   type OpenOrderSort,
   type OpenOrdersQuery,
   type Point,
-  type Standing,
+  type Rank,
 } from "@ride-cargo/core";
 import { around } from "geokdbush";
 import KDBush from "kdbush";
@@ -29,7 +30,7 @@ class Tier<T extends Candidate> {
   readonly orders: T[] = [];
   private tree: KDBush | null = null;
 
-  constructor(readonly standing: Standing) {}
+  constructor(readonly rank: Rank) {}
 
   add(order: T) {
     this.orders.push(order);
@@ -61,6 +62,10 @@ export class MatchIndex<T extends Candidate> {
 
   get(id: string) {
     return this.byId.get(id);
+  }
+
+  values() {
+    return [...this.byId.values()];
   }
 
   /** Replaces any order with the same id. */
@@ -108,6 +113,7 @@ export class MatchIndex<T extends Candidate> {
 
     const matches: Match<T>[] = [];
     for (const tier of this.tiers[query.sort]) {
+      if (!isAskedFor(tier.rank, query)) continue;
       matches.push(...bestOf(tier, LIMITS.openOrdersListed - matches.length));
       if (matches.length === LIMITS.openOrdersListed) break;
     }
@@ -116,12 +122,10 @@ export class MatchIndex<T extends Candidate> {
 
   private tierOf(order: T, sort: OpenOrderSort) {
     const tiers = this.tiers[sort];
-    const place = tiers.findIndex(
-      ({ standing }) => compareBeforeDistance(order, standing, sort) <= 0,
-    );
+    const place = tiers.findIndex(({ rank }) => compareBeforeDistance(order, rank, sort) <= 0);
     const next = tiers[place];
-    if (next && compareBeforeDistance(order, next.standing, sort) === 0) return next;
-    const tier = new Tier<T>({ offeredPrice: order.offeredPrice, scheduledAt: order.scheduledAt });
+    if (next && compareBeforeDistance(order, next.rank, sort) === 0) return next;
+    const tier = new Tier<T>({ offeredPrice: order.offeredPrice, when: order.when });
     tiers.splice(next ? place : tiers.length, 0, tier);
     return tier;
   }

@@ -1,42 +1,25 @@
-import { decideStep, type OrderStatus, type Role, type StatusChange } from "@ride-cargo/core";
+import { bookingStart, decideStep, isWaiting, type StatusChange } from "@ride-cargo/core";
 import { invalidField, noSuchOrder, Refusal } from "../../refusal";
 import type { OrderChange } from "../../storage/orders";
 import type { Db } from "../../storage/tables";
-import { findWithdrawal, insertWithdrawal } from "../../storage/withdrawals";
+import { findWithdrawal } from "../../storage/withdrawals";
 import type { Context } from "../context";
-import { lockCurrentOrder } from "./expire";
+import { lockCurrentOrder } from "./currentOrder";
+import { describeWait } from "./describeWait";
 import { moveOrder } from "./moveOrder";
-import { roleIn } from "./orderViews";
-
-function changeTo(
-  status: OrderStatus,
-  role: Role,
-  reason: string | null,
-  now: number,
-): OrderChange {
-  switch (status) {
-    case "arrived":
-      return { status, arrivedAt: now };
-    case "cancelled":
-      return { status, cancelledBy: role, cancelReason: reason };
-    case "open":
-      return {
-        status,
-        providerId: null,
-        vehicleId: null,
-        vehicleCard: null,
-        arrivedAt: null,
-        reopenedAt: now,
-      };
-    default:
-      return { status };
-  }
-}
+import { overdueTimeOf, roleIn } from "./orderViews";
+import { withdraw } from "./withdraw";
 
 /** A former provider may repeat their cancel, which changes nothing. */
 async function checkFormerProvider(trx: Db, userId: string, orderId: string, step: StatusChange) {
   if (!(await findWithdrawal(trx, userId, orderId))) throw noSuchOrder();
   if (step.status !== "cancelled") throw new Refusal("bad_transition");
+}
+
+function tooEarly(scheduledAt: number, now: number) {
+  const wait = describeWait(bookingStart(scheduledAt) - now);
+  const message = `Arrived opens an hour before the pickup time, in ${wait}`;
+  return new Refusal("bad_transition", { message });
 }
 
 export const changeStatus = (
@@ -50,17 +33,22 @@ export const changeStatus = (
     const role = roleIn(order, userId);
     if (!role) return checkFormerProvider(trx, userId, orderId, step);
 
-    const decision = decideStep(role, order.status, step.status);
+    const { status, scheduledAt } = order;
+    const now = context.clock.now();
+    const overdue = now >= (overdueTimeOf(order) ?? Infinity);
+    const decision = decideStep(role, status, step.status, overdue);
     if (decision.outcome === "refuse") throw new Refusal(decision.code);
     if (decision.outcome === "repeat") return;
 
-    const now = context.clock.now();
-    const { reason } = step;
     if (decision.to === "open") {
-      if (!reason) throw invalidField("reason", "Say why you are cancelling");
-      const { createdAt, arrivedAt, reopenedAt } = order;
-      const asItStood = { orderId, createdAt, arrivedAt, reopenedAt };
-      await insertWithdrawal(trx, { ...asItStood, providerId: userId, reason, withdrawnAt: now });
+      if (!step.reason) throw invalidField("reason", "Say why you are cancelling");
+      return withdraw(context, trx, order, userId, step.reason);
     }
-    await moveOrder(context, trx, order, changeTo(decision.to, role, reason, now), now);
+    const change: OrderChange = { status: decision.to };
+    if (decision.to === "cancelled") change.cancelReason = step.reason;
+    if (decision.to === "arrived") {
+      if (scheduledAt && isWaiting(status, scheduledAt, now)) throw tooEarly(scheduledAt, now);
+      change.arrivedAt = now;
+    }
+    await moveOrder(context, trx, order, decision.by, change, now);
   });

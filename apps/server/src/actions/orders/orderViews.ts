@@ -1,5 +1,12 @@
 /** What each kind of reader sees of an order. */
-import { fromCents, isJob, type Order, type Role, type VehicleCard } from "@ride-cargo/core";
+import {
+  fromCents,
+  isJob,
+  overdueTime,
+  type Order,
+  type Role,
+  type VehicleCard,
+} from "@ride-cargo/core";
 import { toTimestamp, toTimestampOrNull } from "../../services/clock";
 import type { OrderDetails } from "../../storage/orderDetails";
 import { stopsOf } from "../../storage/orders";
@@ -11,16 +18,20 @@ export function roleIn(order: OrderRow, userId: string): Role | null {
   return order.providerId === userId ? "provider" : null;
 }
 
-function expiryOf({ status, dueAt, updatedAt }: OrderRow) {
+function expiryOf({ status, dueAt, statusAt }: OrderRow) {
   if (status === "open") return dueAt;
-  return status === "expired" ? updatedAt : null;
+  return status === "expired" ? statusAt : null;
 }
+
+export const overdueTimeOf = ({ status, statusAt, durationMin }: OrderRow) =>
+  status === "in_progress" ? overdueTime(statusAt, durationMin) : null;
 
 /** Nothing of who is involved: how an open order looks to providers. The other views add to it. */
 export function anonymousView(order: OrderRow): Order {
   const stops = stopsOf(order);
   return {
     id: order.id,
+    reference: order.reference,
     customerId: null,
     providerId: null,
     vehicleId: null,
@@ -45,7 +56,9 @@ export function anonymousView(order: OrderRow): Order {
     updatedAt: toTimestamp(order.updatedAt),
     expiresAt: toTimestampOrNull(expiryOf(order)),
     arrivedAt: toTimestampOrNull(order.arrivedAt),
+    overdueAt: toTimestampOrNull(overdueTimeOf(order)),
     reopenedAt: toTimestampOrNull(order.reopenedAt),
+    reopenReason: null,
     rating: null,
     customer: null,
     provider: null,
@@ -67,11 +80,12 @@ function providerCard(order: OrderDetails): Order["provider"] {
 }
 
 /** For the order's customer and its provider. */
-export const partyView = (order: OrderDetails): Order =>
+export const partyView = (order: OrderDetails, readerId: string): Order =>
   Object.assign(anonymousView(order), {
     customerId: order.customerId,
     providerId: order.providerId,
     vehicleId: order.vehicleId,
+    reopenReason: readerId === order.customerId ? order.reopenReason : null,
     rating: order.stars === null ? null : { stars: order.stars, comment: order.ratingComment },
     customer: {
       name: order.customerName,
@@ -82,17 +96,19 @@ export const partyView = (order: OrderDetails): Order =>
   });
 
 /** The order as its former provider left it, with nothing of what happened later. */
-export const withdrawnView = (order: OrderDetails, withdrawal: WithdrawalRow): Order =>
-  partyView({
+export function withdrawnView(order: OrderDetails, withdrawal: WithdrawalRow): Order {
+  const asLeft: OrderDetails = {
     ...order,
     status: "cancelled",
     cancelledBy: "provider",
     cancelReason: withdrawal.reason,
-    updatedAt: withdrawal.withdrawnAt,
+    updatedAt: withdrawal.updatedAt,
     arrivedAt: withdrawal.arrivedAt,
     reopenedAt: withdrawal.reopenedAt,
     providerId: withdrawal.providerId,
     providerName: null,
     vehicleId: null,
     stars: null,
-  });
+  };
+  return partyView(asLeft, withdrawal.providerId);
+}

@@ -7,7 +7,7 @@ import {
 } from "@ride-cargo/core";
 import { invalidField, Refusal } from "../../refusal";
 import { digest, newId } from "../../services/secrets";
-import { findOrderByKey, insertOrder, type Stops } from "../../storage/orders";
+import { findNewestOrder, findOrderByKey, insertOrder, type Stops } from "../../storage/orders";
 import type { Db } from "../../storage/tables";
 import type { Context } from "../context";
 import { findRoute } from "../routing/findRoute";
@@ -29,9 +29,10 @@ async function priceOrder(context: Context, request: NewOrder) {
   const badTime = scheduledAt !== null && scheduleProblem(scheduledAt, context.clock.now());
   if (badTime) throw invalidField("scheduledAt", badTime);
 
-  const { distanceKm, durationMin } = await findRoute(context, pickup, dropoff);
-  const suggestedPrice = suggestPrice({ ...load, distanceKm, durationMin });
-  const badOffer = offerProblem(offeredPrice, suggestedPrice);
+  const at = scheduledAt ?? undefined;
+  const { distanceKm, durationMin } = await findRoute(context, pickup, dropoff, { at });
+  const suggestedPrice = suggestPrice({ ...load, distanceKm, durationMin }, context.settings);
+  const badOffer = offerProblem(offeredPrice, suggestedPrice, context.settings);
   if (badOffer) throw invalidField("offeredPrice", badOffer);
 
   return {
@@ -75,6 +76,9 @@ export async function placeOrder(
     }
     const id = newId();
     const now = context.clock.now();
+    // A customer's orders follow one another, even if the clock has been set back.
+    const previous = await findNewestOrder(trx, customerId);
+    const createdAt = Math.max(now, (previous?.createdAt ?? 0) + 1);
     await insertOrder(trx, {
       ...priced,
       id,
@@ -85,11 +89,13 @@ export async function placeOrder(
       status: "open",
       cancelledBy: null,
       cancelReason: null,
-      createdAt: now,
-      updatedAt: now,
+      createdAt,
+      updatedAt: createdAt,
+      statusAt: now,
       dueAt: dueTime(context, priced, "open", now),
       arrivedAt: null,
       reopenedAt: null,
+      reopenReason: null,
       idempotencyKey: key ?? null,
       requestHash,
     });

@@ -5,7 +5,7 @@ import { historyKeys, type HistoryKey } from "../../storage/history";
 import { listOrderDetails } from "../../storage/orderDetails";
 import { listWithdrawals } from "../../storage/withdrawals";
 import type { Context } from "../context";
-import { currentActiveOrders } from "./expire";
+import { currentActiveOrders } from "./currentOrder";
 import { withdrawnView } from "./orderViews";
 import { trackedView } from "../tracking/trackedView";
 
@@ -36,7 +36,7 @@ export async function readHistory(
   const withdrawals = await listWithdrawals(db, userId, ids);
   const items = orders.map((order) => {
     const withdrawal = withdrawals.find(({ orderId }) => orderId === order.id);
-    return withdrawal ? withdrawnView(order, withdrawal) : trackedView(context, order);
+    return withdrawal ? withdrawnView(order, withdrawal) : trackedView(context, order, userId);
   });
   return {
     items: await Promise.all(items),

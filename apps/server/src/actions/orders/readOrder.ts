@@ -3,14 +3,14 @@ import { noSuchOrder, Refusal } from "../../refusal";
 import { findPresence } from "../../storage/presence";
 import { findWithdrawal } from "../../storage/withdrawals";
 import type { Context } from "../context";
-import { currentOrder } from "./expire";
+import { currentOrder } from "./currentOrder";
 import { anonymousView, roleIn, withdrawnView } from "./orderViews";
 import type { Caller } from "../accounts/sessions";
 import { trackedView } from "../tracking/trackedView";
 
 export async function readOrder(context: Context, caller: Caller, id: string): Promise<Order> {
   const order = await currentOrder(context, id);
-  if (roleIn(order, caller.id)) return trackedView(context, order);
+  if (roleIn(order, caller.id)) return trackedView(context, order, caller.id);
 
   const { vehicle } = caller;
   if (!vehicle) throw noSuchOrder();

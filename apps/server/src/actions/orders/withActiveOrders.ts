@@ -1,14 +1,14 @@
 import { findActiveOrders } from "../../storage/orders";
 import type { Db } from "../../storage/tables";
 import { lockAccount } from "../../storage/users";
-import type { Context } from "../context";
-import { currentActiveOrders } from "./expire";
+import type { DataContext } from "../context";
+import { currentActiveOrders } from "./currentOrder";
 
-type ActiveOrders = Awaited<ReturnType<typeof findActiveOrders>>;
+export type ActiveOrders = Awaited<ReturnType<typeof findActiveOrders>>;
 
 /** A transaction during which the user can't gain an order or a job by any other. */
 export async function withActiveOrders<T>(
-  context: Context,
+  context: DataContext,
   userId: string,
   work: (trx: Db, activeOrders: ActiveOrders) => Promise<T>,
 ): Promise<T> {

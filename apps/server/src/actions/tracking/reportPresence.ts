@@ -1,20 +1,18 @@
-import type { Point, PresenceReport } from "@ride-cargo/core";
+import type { PresenceReport } from "@ride-cargo/core";
 import { noVehicle } from "../../refusal";
 import { eraseIdlePositions, toPresenceRow, upsertPresence } from "../../storage/presence";
-import type { Db } from "../../storage/tables";
-import type { Context } from "../context";
+import type { Db, PresenceRow } from "../../storage/tables";
 import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
 
-/** Ends matching. The position is kept, and follows `position`, only during a job. */
-export async function markOffline(
-  trx: Db,
-  providerId: string,
-  time: number,
-  position: Point | null = null,
-) {
-  await upsertPresence(trx, [toPresenceRow(providerId, false, position, time)]);
-  await eraseIdlePositions(trx, providerId);
+/** The position is kept only during a job that is under way. */
+async function storeOffline(trx: Db, row: PresenceRow, now: number) {
+  await upsertPresence(trx, [row], now);
+  await eraseIdlePositions(trx, now, row.providerId);
 }
+
+export const markOffline = (trx: Db, providerId: string, now: number) =>
+  storeOffline(trx, toPresenceRow(providerId, false, null, now), now);
 
 export async function reportPresence(context: Context, caller: Caller, report: PresenceReport) {
   if (!caller.vehicle) throw noVehicle();
@@ -23,7 +21,8 @@ export async function reportPresence(context: Context, caller: Caller, report: P
   const time = report.recordedAt ? Math.min(Date.parse(report.recordedAt), calledAt) : calledAt;
   if (report.online) return context.writePresence(toPresenceRow(caller.id, true, report, time));
 
-  const { lat, lng } = report;
-  const position = typeof lat === "number" && typeof lng === "number" ? { lat, lng } : null;
-  await context.db.transaction().execute((trx) => markOffline(trx, caller.id, time, position));
+  const { lat, lng, heading } = report;
+  const hasPosition = typeof lat === "number" && typeof lng === "number";
+  const row = toPresenceRow(caller.id, false, hasPosition ? { lat, lng, heading } : null, time);
+  await context.db.transaction().execute((trx) => storeOffline(trx, row, context.clock.now()));
 }

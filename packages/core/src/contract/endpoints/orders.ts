@@ -1,11 +1,15 @@
 import { z } from "zod";
-import { clientTime } from "../../fields/scalars";
-import { LIMITS } from "../../limits";
-import { openOrderSchema, orderPageSchema, orderSchema } from "../../schemas/order";
+import { clientTime, idempotencyHeaders } from "../../fields/scalars";
+import {
+  openOrderSchema,
+  orderPageSchema,
+  orderSchema,
+  trackedRouteSchema,
+} from "../../schemas/order";
 import * as orders from "../../schemas/orderRequests";
 import { presenceReportSchema } from "../../schemas/presence";
 import { newRatingSchema, ratingSchema } from "../../schemas/rating";
-import { takingsSchema } from "../../schemas/takings";
+import { takingsByDayQuerySchema, takingsByDaySchema, takingsSchema } from "../../schemas/takings";
 import type { Endpoint } from "../endpoint";
 
 // Any text is taken, so that an id that can't exist is "not found" like any other.
@@ -16,9 +20,7 @@ export const ORDER_ENDPOINTS = {
     method: "POST",
     path: "/orders",
     summary: "Place an order; 200 when its key is repeated",
-    headers: z.looseObject({
-      "idempotency-key": z.string().min(1).max(LIMITS.shortText).optional(),
-    }),
+    headers: idempotencyHeaders,
     body: orders.newOrderSchema,
     status: 201,
     response: orderSchema,
@@ -56,6 +58,15 @@ export const ORDER_ENDPOINTS = {
     conflictStatus: 410,
     etag: true,
   },
+  orderRoute: {
+    method: "GET",
+    path: "/orders/:id/route",
+    summary: "The route that the order's ETA follows, for its two parties",
+    params: orderAddress,
+    status: 200,
+    response: trackedRouteSchema,
+    refusals: ["not_found", "no_route"],
+  },
   acceptOrder: {
     method: "POST",
     path: "/orders/:id/accept",
@@ -74,6 +85,7 @@ export const ORDER_ENDPOINTS = {
       "offline",
       "does_not_fit",
       "too_far",
+      "rate_limited",
     ],
   },
   changeStatus: {
@@ -111,5 +123,13 @@ export const ORDER_ENDPOINTS = {
     query: z.object({ since: clientTime }),
     status: 200,
     response: takingsSchema,
+  },
+  takingsByDay: {
+    method: "GET",
+    path: "/me/takings/days",
+    summary: "Completed jobs and their sum, for each day in a time zone",
+    query: takingsByDayQuerySchema,
+    status: 200,
+    response: takingsByDaySchema,
   },
 } as const satisfies Record<string, Endpoint>;

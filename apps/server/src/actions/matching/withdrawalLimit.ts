@@ -1,0 +1,28 @@
+import { HOUR_MS, isInFuture, LIMITS } from "@ride-cargo/core";
+import { Refusal } from "../../refusal";
+import type { Db } from "../../storage/tables";
+import { redateFutureWithdrawals, withdrawalTimesAfter } from "../../storage/withdrawals";
+import type { DataContext } from "../context";
+import { describeWait } from "../orders/describeWait";
+
+/** Their times, newest first. One made while the clock ran fast counts for an hour from now. */
+async function recentWithdrawals(db: Db, providerId: string, now: number) {
+  const times = await withdrawalTimesAfter(db, providerId, now - HOUR_MS);
+  if (isInFuture(times[0] ?? now, now)) await redateFutureWithdrawals(db, providerId, now);
+  return times.map((time) => Math.min(time, now));
+}
+
+export const countRecentWithdrawals = async ({ db, clock }: DataContext, providerId: string) =>
+  (await recentWithdrawals(db, providerId, clock.now())).length;
+
+export async function checkWithdrawalLimit(context: DataContext, trx: Db, providerId: string) {
+  if (!context.settings.rateLimits) return;
+  const now = context.clock.now();
+  const times = await recentWithdrawals(trx, providerId, now);
+  const oldestCounted = times[LIMITS.withdrawalsAnHour - 1];
+  if (oldestCounted === undefined) return;
+  const retryAfterMs = oldestCounted + HOUR_MS - now;
+  const cause = `You have cancelled ${times.length} jobs within an hour`;
+  const message = `${cause}. You can accept again in ${describeWait(retryAfterMs)}`;
+  throw new Refusal("rate_limited", { message, retryAfterMs });
+}
