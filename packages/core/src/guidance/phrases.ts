@@ -23,8 +23,8 @@ function briefly(step: RouteStep): string {
   const { type, modifier, exit } = step;
   const side = sideOf(step);
   if (type === "arrive") return "you will reach your stop";
-  if (type.startsWith("exit ")) return "leave the roundabout";
-  if (exit !== null) {
+  if (type === "exit roundabout") return "leave the roundabout";
+  if (type === "roundabout" && exit !== null) {
     const ordinal = ORDINALS[exit - 1];
     return `take ${ordinal ? `the ${ordinal} exit` : `exit ${exit}`} at the roundabout`;
   }

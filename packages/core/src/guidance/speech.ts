@@ -24,7 +24,7 @@ const MS_A_CHARACTER = 65;
 const metresOf = ({ seconds, metres }: Stretch, speedMps: number) =>
   Math.max(metres, seconds * speedMps);
 
-export const speakingMs = (sentence: string) => sentence.length * MS_A_CHARACTER;
+const speakingMs = (sentence: string) => sentence.length * MS_A_CHARACTER;
 
 /** The last step for which each kind of sentence was said. */
 export interface Spoken {
@@ -58,34 +58,43 @@ interface Sentence {
   urgent?: boolean;
 }
 
-/** The step after `index`, if it comes too soon to be announced by itself. */
-export function closeStepAfter({ stepAtM }: MeasuredRoute, index: number, speedMps: number) {
-  const gapM = (stepAtM[index + 1] ?? Infinity) - (stepAtM[index] ?? 0);
-  return gapM <= metresOf(CLOSE_TURNS, speedMps) ? index + 1 : null;
+/** A roundabout's exit is named on the way in. Said again inside, it would point at a nearer one. */
+const stepAfter = ({ steps }: MeasuredRoute, index: number) =>
+  steps[index]?.type === "roundabout" && steps[index + 1]?.type === "exit roundabout"
+    ? index + 2
+    : index + 1;
+
+const followsClosely = ({ stepAtM }: MeasuredRoute, index: number, speedMps: number) =>
+  (stepAtM[index] ?? Infinity) - (stepAtM[index - 1] ?? 0) <= metresOf(CLOSE_TURNS, speedMps);
+
+/** The manoeuvre after `index`, if it comes too soon to be announced by itself. */
+export function closeStepAfter(route: MeasuredRoute, index: number, speedMps: number) {
+  const next = stepAfter(route, index);
+  return followsClosely(route, next, speedMps) ? next : null;
 }
 
 /** What to do now. Every manoeuvre gets exactly one. */
 function dueInstruction(route: MeasuredRoute, spoken: Spoken, now: Situation): Sentence | null {
-  const index = Math.max(spoken.instructed + 1, now.stepIndex);
-  const [step, next] = [route.steps[index], route.steps[index + 1]];
+  const { stepIndex, speedMps } = now;
+  const index = stepAfter(route, Math.max(spoken.instructed, stepIndex - 1));
+  const step = route.steps[index];
   const toStepM = (route.stepAtM[index] ?? Infinity) - now.alongM;
-  if (!step || toStepM > metresOf(INSTRUCTION, now.speedMps)) return null;
+  if (!step || toStepM > metresOf(INSTRUCTION, speedMps)) return null;
 
-  const urgent = toStepM <= metresOf(LAST_CHANCE, now.speedMps);
-  const covers = { instructed: index };
-  if (index > now.stepIndex) {
-    const follows = closeStepAfter(route, index - 1, now.speedMps) !== null;
-    return follows ? { text: furtherInstruction(step), covers, urgent } : null;
-  }
-  if (next && closeStepAfter(route, index, now.speedMps) !== null)
-    return { text: twoInstructions(step, next), covers: { instructed: index + 1 }, urgent };
-  return { text: instruction(step), covers, urgent };
+  const urgent = toStepM <= metresOf(LAST_CHANCE, speedMps);
+  const upTo = (instructed: number, text: string) => ({ text, covers: { instructed }, urgent });
+  if (index > stepIndex)
+    return followsClosely(route, index, speedMps) ? upTo(index, furtherInstruction(step)) : null;
+  const thenIndex = closeStepAfter(route, index, speedMps);
+  const then = thenIndex !== null && route.steps[thenIndex];
+  return then ? upTo(thenIndex, twoInstructions(step, then)) : upTo(index, instruction(step));
 }
 
 function comingUp(route: MeasuredRoute, spoken: Spoken, now: Situation, toStepM: number) {
   const { stepIndex, speedMps } = now;
   const [departure, step] = [route.steps[0], route.steps[stepIndex]];
-  if (!step || Math.max(spoken.noticed, spoken.instructed) >= stepIndex) return null;
+  const announced = Math.max(spoken.noticed, spoken.instructed, stepIndex - 1);
+  if (!step || stepAfter(route, announced) > stepIndex) return null;
   // A compass direction helps only a driver who has yet to set off.
   if (departure && spoken.endsAt === null && now.alongM < INSTRUCTION.metres && !isMoving(speedMps))
     return { text: instruction(departure), covers: {} };
