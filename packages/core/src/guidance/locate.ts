@@ -86,8 +86,9 @@ export function locate(route: MeasuredRoute, last: Location, fix: Fix, motion: M
   const moving = isMoving(motion.speedMps);
   const match = bestMatch(route, fix, searchAhead(route, last, fix));
   if (match && isOnRoute(match, fix)) {
-    const advanced = match.alongM - last.alongM > (moving || !last.matched ? 0 : DRIFT_M);
-    return onRouteAt(advanced ? match.alongM : last.alongM, fix);
+    const parked =
+      !moving && metresBetween(fix, positionAlong(route, last.alongM).point) <= DRIFT_M;
+    return onRouteAt(parked ? last.alongM : Math.max(last.alongM, match.alongM), fix);
   }
   // Drift can take a parked vehicle past the limit, but not out of the search.
   return last.matched ? stray(last, fix, moving || !match) : AT_START;

@@ -24,19 +24,17 @@ function briefly(step: RouteStep): string {
   const side = sideOf(step);
   if (type === "arrive") return "you will reach your stop";
   if (type === "exit roundabout") return "leave the roundabout";
-  if (type === "roundabout" && exit !== null) {
+  if (type === "roundabout") {
+    if (exit === null) return "enter the roundabout";
     const ordinal = ORDINALS[exit - 1];
     return `take ${ordinal ? `the ${ordinal} exit` : `exit ${exit}`} at the roundabout`;
   }
   if (modifier === "uturn") return "make a U-turn";
-  if (type === "turn" || type === "end of road") {
-    if (!side) return "go straight on";
-    return modifier?.startsWith("slight") ? `bear ${side}` : `turn ${modifier}`;
-  }
-  if (side && type === "fork") return `keep ${side}`;
-  if (side && type === "off ramp") return `take the exit on the ${side}`;
-  if (side && type === "on ramp") return `take the ramp on the ${side}`;
-  return lowerFirst(instruction(step));
+  if (type === "merge") return "merge";
+  if (!side) return "go straight on";
+  if (type === "fork") return `keep ${side}`;
+  if (type === "off ramp") return `take the exit on the ${side}`;
+  return modifier?.startsWith("slight") ? `bear ${side}` : `turn ${modifier}`;
 }
 
 export function instruction(step: RouteStep): string {

@@ -9,6 +9,7 @@ import {
   type MeasuredRoute,
   type Point,
   type RouteProgress,
+  type TrackedRoute,
 } from "@ride-cargo/core";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
@@ -26,7 +27,6 @@ const ASKED_AT_ONCE = 4;
 const RETRY_AFTER_M = 100;
 
 type Position = DriverPosition & { recordedAt: number };
-type TrackedRoute = { routeId: string; polyline: string };
 
 /** One provider's drive to one stop of an order. */
 interface Leg {
@@ -118,15 +118,5 @@ export function createEtas(router: Pick<Router, "guidedRoute">, log: Log) {
       : { etaMin: null, route: null };
   }
 
-  return {
-    estimate,
-    minutesLeft: async (id: string, point: Point, stop: Stop) =>
-      (
-        await estimate(
-          { id, stop, vehicle: { type: "car", capacityKg: 0 } },
-          { heading: null, recordedAt: Date.now(), ...point },
-        )
-      ).etaMin,
-    dropQueued: () => inTurn.clearQueue(),
-  };
+  return { estimate, dropQueued: () => inTurn.clearQueue() };
 }
