@@ -1,22 +1,17 @@
 import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
-import { isInside, straightLineKm, type Point } from "@ride-cargo/core";
+import type { Point } from "@ride-cargo/core";
 import { VALHALLA_VERSION } from "@valhallajs/valhallajs";
-import { buildPlaces } from "../places";
 import { buildGraph } from "../routing/buildGraph";
 import { findTrip } from "../routing/engine";
-import { buildTiles } from "../tiles/buildTiles";
 import type { ProgressListener } from "../types";
-import { boundsOf, centerOf } from "./area";
-import { readNetwork, type Road } from "./network";
+import { startImportThread } from "./importThread";
 import { NO_DRIVABLE_ROADS, RegionFileProblem } from "./problem";
 import { contentHash, type RegionSource } from "./source";
-import { newBuildDir, removeBuild, sealBuild, type Build, type RegionFacts } from "./store";
+import { newBuildDir, removeBuild, sealBuild, type Build } from "./store";
 
 /** Raise it with any change to what a build holds: graph, tiles, search index or demo data. */
 const BUILD_FORMAT = 2;
-
-const PROBE_TRIES = 50;
 
 export const buildKey = async (source: RegionSource) =>
   `${BUILD_FORMAT}/${VALHALLA_VERSION}/${await contentHash(source.file)}`;
@@ -36,55 +31,50 @@ export async function buildRegion(
 ): Promise<Build> {
   const dir = await newBuildDir(root);
   try {
-    const osmFile = join(dir, "source.osm.pbf");
-    const { places } = partsOf(dir);
-    onProgress("Reading the region's roads…");
-    await source.placeAt(osmFile);
-    const roadFacts = await buildRoads(osmFile, dir, onProgress);
-    await mkdir(places);
-    const { mainTown } = await buildPlaces(osmFile, places, onProgress);
-    await rm(osmFile);
-    if ((await buildKey(source)) !== key) {
-      throw new RegionFileProblem("changed while it was being read. Start again.");
-    }
-    return await sealBuild(dir, { key, mainTown, ...roadFacts });
+    // A file that is being replaced can also look damaged, so this cause outranks any other.
+    const facts = await buildParts(source, dir, onProgress).finally(async () => {
+      if ((await buildKey(source)) !== key) {
+        throw new RegionFileProblem("changed while it was being read. Start again.");
+      }
+    });
+    return await sealBuild(dir, { key, ...facts });
   } catch (error) {
     await removeBuild(dir);
     throw error;
   }
 }
 
-async function buildRoads(
-  osmFile: string,
-  dir: string,
-  onProgress: ProgressListener,
-): Promise<Pick<RegionFacts, "bounds" | "center" | "probe">> {
-  const { graph, tiles } = partsOf(dir);
-  const network = await readNetwork(osmFile);
-  const bounds = boundsOf(network.roads.filter((road) => road.drivable));
-  const roads = network.roads.filter((road) => road.points.some((at) => isInside(at, bounds)));
-  const drivable = roads.filter((road) => road.drivable);
-  const center = centerOf(drivable);
+const counted = (count: number) => count.toLocaleString("en");
 
-  onProgress(`Building routes over ${roads.length.toLocaleString("en")} roads…`);
-  await buildGraph(osmFile, graph, onProgress);
-  const probe = await findProbe(graph, drivable, center);
+async function buildParts(source: RegionSource, dir: string, onProgress: ProgressListener) {
+  const parts = partsOf(dir);
+  const scratch = join(dir, "scratch");
+  await Promise.all([mkdir(scratch), mkdir(parts.places)]);
+  onProgress("Reading the region's roads…");
+  const osmFile = await source.asOsmFile(scratch);
+  const paths = { ...parts, osmFile, graphInput: join(scratch, "roads.osm.pbf") };
 
-  onProgress("Drawing the map…");
-  buildTiles({ roads, towns: network.towns.filter((town) => isInside(town, bounds)) }, tiles);
-  return { bounds, center, probe };
+  const thread = startImportThread(onProgress);
+  const builder = new AbortController();
+  try {
+    const { bounds, center, trips, roadCount } = await thread.roads(paths);
+
+    onProgress(`Building routes over ${counted(roadCount)} roads…`);
+    const [{ mainTown, names, addresses }] = await Promise.all([
+      thread.places(paths).finally(thread.stop),
+      buildGraph(paths.graphInput, parts.graph, onProgress, builder.signal),
+    ]);
+    onProgress(`Indexed ${counted(names)} streets and places and ${counted(addresses)} addresses.`);
+    await rm(scratch, { recursive: true });
+    return { mainTown, bounds, center, probe: await findProbe(parts.graph, trips) };
+  } finally {
+    builder.abort();
+    await thread.stop();
+  }
 }
 
 /** The router has the last word on what is drivable: it must find a way along some central road. */
-async function findProbe(graph: string, roads: Road[], center: Point): Promise<[Point, Point]> {
-  const nearest = roads
-    .map(({ points }) => ({ points, km: straightLineKm(points[0], center) }))
-    .sort((a, b) => a.km - b.km)
-    .slice(0, PROBE_TRIES);
-  for (const { points } of nearest) {
-    const [from] = points;
-    const to = points.findLast((point) => point !== from) ?? from;
-    if ((await findTrip(graph, from, to))?.metres) return [from, to];
-  }
+async function findProbe(graph: string, trips: [Point, Point][]): Promise<[Point, Point]> {
+  for (const trip of trips) if ((await findTrip(graph, ...trip))?.metres) return trip;
   throw new RegionFileProblem(NO_DRIVABLE_ROADS);
 }

@@ -1,20 +1,15 @@
-// The roads and towns of a region file: what the map draws and the area is measured from.
+// The roads and towns of a region file, in one reading for both the router and the map.
 import type { Point } from "@ride-cargo/core";
-import type { OsmTags } from "../osmWriter";
+import type { OsmRelation, OsmTags, OsmWay } from "../osmWriter";
+import { NodeTable, NumberList } from "./nodeTable";
 import { readOsm } from "./osmReader";
+import { PackedList } from "./packedList";
 import { NO_DRIVABLE_ROADS, RegionFileProblem } from "./problem";
+import { isRoadRelation, lookOf, mayCarryVehicles, type RoadLook } from "./roadTags";
 
-/** The browser's map style tells roads apart by these names. */
-export type RoadKind = "motorway" | "primary" | "secondary" | "tertiary" | "street" | "lane";
-
-export interface Road {
-  kind: RoadKind;
-  /** A slip road between two bigger roads. */
-  link: boolean;
-  name: string;
-  drivable: boolean;
-  /** At least two. Roads that meet share the same object. */
-  points: [Point, ...Point[]];
+export interface Road extends RoadLook {
+  /** The ids of at least two nodes, all of them in the extract. */
+  refs: [number, ...number[]];
 }
 
 const TOWN_KINDS = ["city", "town", "village", "suburb"] as const;
@@ -25,90 +20,87 @@ export interface Town extends Point {
   name: string;
 }
 
+/** What the map draws and the area is measured from. */
 export interface Network {
   roads: Road[];
   towns: Town[];
+  pointOf: (ref: number) => Point;
 }
 
-const KIND_OF_HIGHWAY = new Map<string, RoadKind>([
-  ["motorway", "motorway"],
-  ["trunk", "motorway"],
-  ["primary", "primary"],
-  ["secondary", "secondary"],
-  ["tertiary", "tertiary"],
-  ["unclassified", "street"],
-  ["residential", "street"],
-  ["living_street", "street"],
-  ["road", "street"],
-  ["service", "lane"],
-  ["pedestrian", "lane"],
-]);
-
-function describeRoad(tags: OsmTags): Omit<Road, "points"> | null {
-  const [highway = "", ...afterLink] = (tags.highway ?? "").split("_link");
-  const kind = KIND_OF_HIGHWAY.get(highway);
-  if (!kind || tags.area === "yes") return null;
-  const access = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access;
-  return {
-    kind,
-    link: afterLink.length > 0,
-    name: tags.name ?? "",
-    drivable: highway !== "pedestrian" && access !== "no",
-  };
+/** The part of the file that bears on driving, with all its tags. */
+export interface RoutingData {
+  nodes: NodeTable;
+  nodeTags: Map<number, OsmTags>;
+  ways: Iterable<OsmWay>;
+  relations: OsmRelation[];
 }
+
+const OUT_OF_ORDER =
+  "has roads out of order or more than once. Rewrite it with `osmium sort`, then `osmium time-filter`.";
 
 /** Reads the whole file, so any damage in it is found here. */
-export async function readNetwork(osmFile: string): Promise<Network> {
-  const { ways, towns } = await readWaysAndTowns(osmFile);
+export async function readNetwork(osmFile: string) {
+  // Nodes come first in the file, but only the ways can tell which of them to keep.
+  const { drawn, ways, nodes } = await readWays(osmFile);
+  const { nodeTags, towns } = await readNodes(osmFile, nodes);
+  const routing: RoutingData = { nodes, nodeTags, ways, relations: await readRelations(osmFile) };
 
-  // Nodes come first in the file, so a second pass keeps only those that roads use.
-  const points = new Map<number, Point | null>();
-  for (const { refs } of ways) for (const ref of refs) points.set(ref, null);
-  for await (const entities of readOsm(osmFile)) {
-    for (const node of entities) {
-      if (node.type === "node" && points.has(node.id)) {
-        points.set(node.id, { lat: node.lat, lng: node.lon });
-      }
-    }
-  }
-
-  const roads = ways.flatMap(({ refs, road }) =>
-    unbrokenRuns(refs.map((ref) => points.get(ref))).map((run) => ({ ...road, points: run })),
-  );
+  const roads = drawn.flatMap((road) => unbrokenRuns(road, nodes));
   if (!roads.some((road) => road.drivable)) throw new RegionFileProblem(NO_DRIVABLE_ROADS);
-  return { roads, towns };
+  const network: Network = { roads, towns, pointOf: (ref) => nodes.get(ref) as Point };
+  return { network, routing };
 }
 
-async function readWaysAndTowns(osmFile: string) {
-  const ways: { refs: number[]; road: Omit<Road, "points"> }[] = [];
-  const towns: Town[] = [];
-  let sawWay = false;
-  for await (const entities of readOsm(osmFile)) {
-    for (const entity of entities) {
-      if (entity.type === "way") {
-        sawWay = true;
-        const road = describeRoad(entity.tags ?? {});
-        if (road) ways.push({ refs: entity.refs, road });
-      } else if (entity.type === "node" && entity.tags?.name) {
-        const { name, place } = entity.tags;
-        const kind = TOWN_KINDS.find((candidate) => candidate === place);
-        if (kind) towns.push({ kind, name, lat: entity.lat, lng: entity.lon });
-      }
+async function readWays(osmFile: string) {
+  const drawn: (RoadLook & { refs: number[] })[] = [];
+  const ways = new PackedList<OsmWay>();
+  const wanted = new NumberList();
+  let lastId = -Infinity;
+  for await (const block of readOsm(osmFile, "way")) {
+    for (const { id, refs, tags } of block) {
+      if (id <= lastId) throw new RegionFileProblem(OUT_OF_ORDER);
+      lastId = id;
+      if (!tags?.highway && !tags?.route) continue;
+      const [look, routable] = [lookOf(tags), mayCarryVehicles(tags)];
+      if (look) drawn.push({ refs, ...look });
+      if (routable) ways.push({ id, refs, tags });
+      if (look || routable) for (const ref of refs) wanted.push(ref);
     }
   }
-  if (!sawWay) {
+  if (lastId === -Infinity) {
     throw new RegionFileProblem("ends before its roads, so it looks cut off. Download it again.");
   }
-  return { ways, towns };
+  return { drawn, ways, nodes: new NodeTable(wanted.values) };
+}
+
+async function readNodes(osmFile: string, nodes: NodeTable) {
+  const nodeTags = new Map<number, OsmTags>();
+  const towns: Town[] = [];
+  for await (const block of readOsm(osmFile, "node")) {
+    for (const { id, lat, lon: lng, tags } of block) {
+      if (nodes.offer(id, lat, lng) && tags) nodeTags.set(id, tags);
+      if (!tags?.name) continue;
+      const kind = TOWN_KINDS.find((candidate) => candidate === tags.place);
+      if (kind) towns.push({ kind, name: tags.name, lat, lng });
+    }
+  }
+  return { nodeTags, towns };
+}
+
+async function readRelations(osmFile: string) {
+  const relations: OsmRelation[] = [];
+  for await (const block of readOsm(osmFile, "relation")) {
+    for (const { id, members, tags = {} } of block) {
+      if (isRoadRelation(tags)) relations.push({ id, members, tags });
+    }
+  }
+  return relations;
 }
 
 /** An extract leaves out the nodes beyond its border; a road must not be drawn across the gap. */
-function unbrokenRuns(points: (Point | null | undefined)[]): Road["points"][] {
-  const runs: Road["points"][] = [];
-  points.forEach((point, i) => {
-    if (!point) return;
-    if (points[i - 1]) runs.at(-1)?.push(point);
-    else runs.push([point]);
-  });
-  return runs.filter((run) => run.length > 1);
+function unbrokenRuns(road: RoadLook & { refs: number[] }, nodes: NodeTable): Road[] {
+  const gaps = road.refs.flatMap((ref, i) => (nodes.get(ref) ? [] : i));
+  return [-1, ...gaps]
+    .map((gap, i) => ({ ...road, refs: road.refs.slice(gap + 1, gaps[i]) }))
+    .filter((run): run is Road => run.refs.length > 1);
 }

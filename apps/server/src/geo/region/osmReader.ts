@@ -48,6 +48,11 @@ export async function* readOsm<Type extends OsmType = OsmType>(
   for await (const blob of dataBlobs(path)) yield decoded(readEntities, blob);
 }
 
+/** Refuses a file of another format, or a cut-off one, without decoding it. */
+export async function checkOsmFile(path: string): Promise<void> {
+  for await (const _blob of dataBlobs(path));
+}
+
 async function* dataBlobs(path: string): AsyncGenerator<Buffer> {
   const file = await open(path);
   try {

@@ -1,17 +1,21 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { stat, symlink, writeFile } from "node:fs/promises";
-import { basename, resolve } from "node:path";
+import { stat, writeFile } from "node:fs/promises";
+import { basename, join, resolve } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { DEMO_REGION_NAME, demoSourceFile, encodeDemoRegion } from "./demo";
-import { RegionFileProblem } from "./problem";
+import { checkOsmFile } from "./osmReader";
+import { HOW_TO_CUT, RegionFileProblem } from "./problem";
+
+/** docs/regions.md gives the time and memory that a file near this size takes. */
+export const MAX_REGION_MB = 400;
 
 /** Where a region comes from: the operator's file, or the demo's data. */
 export interface RegionSource {
   file: string;
   name(mainTown: string | null): string;
-  /** Makes the region readable as .osm.pbf at `path`. */
-  placeAt(path: string): Promise<void>;
+  /** The path of the region as .osm.pbf, which is written to `scratchDir` if need be. */
+  asOsmFile(scratchDir: string): Promise<string>;
 }
 
 export function regionSource(regionFile: string | null): RegionSource {
@@ -19,22 +23,34 @@ export function regionSource(regionFile: string | null): RegionSource {
     return {
       file: demoSourceFile(),
       name: () => DEMO_REGION_NAME,
-      placeAt: async (path) => writeFile(path, await encodeDemoRegion()),
+      async asOsmFile(scratchDir) {
+        const path = join(scratchDir, "demo.osm.pbf");
+        await writeFile(path, await encodeDemoRegion());
+        return path;
+      },
     };
   }
   const file = resolve(regionFile);
   return {
     file,
     name: (mainTown) => mainTown ?? basename(file).replace(/(-latest)?(\.osm)?\.pbf$/i, ""),
-    // The graph builder tells a file's format by its name, which the operator's may not show.
-    placeAt: (path) => symlink(file, path),
+    asOsmFile: () => checkOsmFile(file).then(() => file),
   };
+}
+
+async function checkFile(file: string): Promise<void> {
+  const stats = await stat(file);
+  if (stats.isDirectory()) throw new RegionFileProblem("is a folder, not a file.");
+  const megabytes = Math.ceil(stats.size / 1e6);
+  if (megabytes <= MAX_REGION_MB) return;
+  const size = `${megabytes.toLocaleString("en")} MB`;
+  throw new RegionFileProblem(`is ${size}, and the limit is ${MAX_REGION_MB} MB. ${HOW_TO_CUT}`);
 }
 
 export async function contentHash(file: string): Promise<string> {
   const hash = createHash("sha256");
   try {
-    if ((await stat(file)).isDirectory()) throw new RegionFileProblem("is a folder, not a file.");
+    await checkFile(file);
     await pipeline(createReadStream(file), hash);
   } catch (cause) {
     if (cause instanceof RegionFileProblem) throw cause;

@@ -6,7 +6,7 @@ import { join, relative } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { boundsSchema, pointSchema } from "@ride-cargo/core";
 import { z } from "zod";
-import { tryLock, type FileLock } from "./fileLock";
+import { tryLock, type FileLock } from "../../services/fileLock";
 
 const BUILD_PREFIX = "build-";
 const MANIFEST = "manifest.json";

@@ -26,11 +26,13 @@ export async function buildGraph(
   osmFile: string,
   graphDir: string,
   onProgress: ProgressListener,
+  signal: AbortSignal,
 ): Promise<void> {
   const config = JSON.stringify(valhallaConfig(graphDir, "std_out"));
   // If this process is killed, the broken pipe ends the builder at its next log line.
   const builder = spawn(builderPath(), ["--inline-config", config, osmFile], {
     stdio: ["ignore", "pipe", "pipe"],
+    signal,
   });
   const complaints: string[] = [];
   let foundNoRoads = false;

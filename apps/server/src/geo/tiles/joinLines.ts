@@ -1,27 +1,27 @@
-import type { Point } from "@ride-cargo/core";
+import { addTo } from "../places/collections";
 
 /**
- * Joins lines where one ends and the next begins. OpenStreetMap splits a street at every change of
- * tags, into pieces too short to carry a name or to survive simplifying at low zooms.
+ * Joins lines of node ids where one ends and the next begins. OpenStreetMap splits a street at
+ * every change of tags, into pieces too short to carry a name or to survive simplifying at low zooms.
  */
-export function joinLines(lines: Point[][]): Point[][] {
-  const linesAt = new Map<Point | undefined, Point[][]>();
+export function joinLines(lines: number[][]): number[][] {
+  const linesAt = new Map<number | undefined, number[][]>();
   for (const line of lines) {
-    for (const end of [line[0], line.at(-1)]) linesAt.set(end, [...(linesAt.get(end) ?? []), line]);
+    for (const end of [line[0], line.at(-1)]) addTo(linesAt, end, line);
   }
 
   const unused = new Set(lines);
-  const extend = (path: Point[]) => {
+  const extend = (path: number[]) => {
     for (;;) {
       const end = path.at(-1);
       const next = linesAt.get(end)?.find((line) => unused.has(line));
       if (!next) return path;
       unused.delete(next);
-      for (const point of (next[0] === end ? next : next.toReversed()).slice(1)) path.push(point);
+      for (const ref of (next[0] === end ? next : next.toReversed()).slice(1)) path.push(ref);
     }
   };
 
-  const joined: Point[][] = [];
+  const joined: number[][] = [];
   for (const line of unused) {
     unused.delete(line);
     joined.push(extend(extend([...line]).reverse()));

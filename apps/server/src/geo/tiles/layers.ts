@@ -1,7 +1,9 @@
 // What the map shows at each zoom. The browser's style draws these layers and properties.
 import { MAX_TILE_ZOOM, type Point } from "@ride-cargo/core";
 import type { Feature } from "geojson";
-import type { Network, Road, RoadKind, TownKind } from "../region/network";
+import { groupBy } from "../places/collections";
+import type { Network, Road, Town, TownKind } from "../region/network";
+import type { RoadKind } from "../region/roadTags";
 import { joinLines } from "./joinLines";
 
 /** The first zoom at which each kind is drawn, and at which its name is. */
@@ -16,44 +18,46 @@ const ROAD_ZOOMS: Record<RoadKind, { line: number; name: number }> = {
 const LINK_ZOOM = 11;
 const TOWN_ZOOMS: Record<TownKind, number> = { city: 0, town: 7, village: 10, suburb: 11 };
 
+export const roadZoom = ({ kind, link }: Road) =>
+  Math.max(ROAD_ZOOMS[kind].line, link ? LINK_ZOOM : 0);
+const nameZoom = ({ kind, link, name }: Road) => (name && !link ? ROAD_ZOOMS[kind].name : Infinity);
+export const townZoom = ({ kind }: Town) => TOWN_ZOOMS[kind];
+
 const position = ({ lat, lng }: Point) => [lng, lat];
 
 /** One feature for all the roads that look alike, which keeps tiles small. */
-function mergedLines(roads: Road[], describe: (road: Road) => Feature["properties"]): Feature[] {
-  const groups = new Map<string, { properties: Feature["properties"]; lines: Point[][] }>();
-  for (const road of roads) {
-    const properties = describe(road);
-    const key = JSON.stringify(properties);
-    const group = groups.get(key) ?? { properties, lines: [] };
-    group.lines.push(road.points);
-    groups.set(key, group);
-  }
-  return [...groups.values()].map(({ properties, lines }) => ({
+function mergedLines(
+  roads: Road[],
+  pointOf: Network["pointOf"],
+  describe: (road: Road) => Feature["properties"],
+): Feature[] {
+  return [...groupBy(roads, (road) => JSON.stringify(describe(road)))].map(([look, alike]) => ({
     type: "Feature",
-    properties,
+    properties: JSON.parse(look) as Feature["properties"],
     geometry: {
       type: "MultiLineString",
-      coordinates: joinLines(lines).map((line) => line.map(position)),
+      coordinates: joinLines(alike.map(({ refs }) => refs)).map((line) =>
+        line.map((ref) => position(pointOf(ref))),
+      ),
     },
   }));
 }
 
-export function layersAt(zoom: number, { roads, towns }: Network): Record<string, Feature[]> {
-  const drawn = roads.filter(
-    ({ kind, link }) => zoom >= Math.max(ROAD_ZOOMS[kind].line, link ? LINK_ZOOM : 0),
-  );
-  const named = drawn.filter(
-    ({ kind, link, name }) => name && !link && zoom >= ROAD_ZOOMS[kind].name,
-  );
+/** Each feature's `minZoom` is the first zoom that shows it. Names past `maxZoom` are left out. */
+export function layersOf(network: Network, maxZoom: number): Record<string, Feature[]> {
+  const { roads, towns, pointOf } = network;
+  const named = roads.filter((road) => nameZoom(road) <= maxZoom);
   return {
-    roads: mergedLines(drawn, ({ kind, link }) => ({ kind, link })),
-    names: mergedLines(named, ({ name }) => ({ name })),
-    towns: towns
-      .filter(({ kind }) => zoom >= TOWN_ZOOMS[kind])
-      .map((town) => ({
-        type: "Feature",
-        properties: { kind: town.kind, name: town.name },
-        geometry: { type: "Point", coordinates: position(town) },
-      })),
+    roads: mergedLines(roads, pointOf, (road) => ({
+      kind: road.kind,
+      link: road.link,
+      minZoom: roadZoom(road),
+    })),
+    names: mergedLines(named, pointOf, (road) => ({ name: road.name, minZoom: nameZoom(road) })),
+    towns: towns.map((town) => ({
+      type: "Feature",
+      properties: { kind: town.kind, name: town.name, minZoom: townZoom(town) },
+      geometry: { type: "Point", coordinates: position(town) },
+    })),
   };
 }
