@@ -3,6 +3,8 @@ import manifest from "../../package.json";
 import { ROOT } from "../support/paths";
 import { ensureBuilt } from "./cached";
 
+const COMMANDS = ["apps/server/src/commands/main.ts", "apps/server/src/commands/cli.ts"];
+
 /** Core and what only it needs go into the bundle; the package's dependencies stay outside. */
 export const buildServer = () =>
   ensureBuilt({
@@ -11,12 +13,9 @@ export const buildServer = () =>
     async make(outdir) {
       await build({
         absWorkingDir: ROOT,
-        entryPoints: {
-          main: "apps/server/src/commands/main.ts",
-          cli: "apps/server/src/commands/cli.ts",
-          gzipWorker: "apps/server/src/services/gzipWorker.ts",
-          placesWorker: "apps/server/src/geo/places/placesWorker.ts",
-        },
+        // Side by side, as a thread's worker is looked for next to the code that starts it.
+        entryPoints: [...COMMANDS, "apps/server/src/**/*Worker.ts"],
+        entryNames: "[name]",
         outdir,
         bundle: true,
         splitting: true,
