@@ -35,6 +35,8 @@ const UNTRANSPILED = [
   "@shopify/flash-list",
   "nativewind",
   "cheap-ruler",
+  "supercluster",
+  "kdbush",
 ];
 
 const onPhone = (platform) => ({
