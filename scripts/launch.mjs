@@ -1,5 +1,5 @@
-// Installs what is missing, then runs one of ./commands. Plain JavaScript, since a fresh clone has
-// nothing to run TypeScript with.
+// Installs what is missing, then runs the one of ./commands that is named, if any. Plain JavaScript,
+// since a fresh clone has nothing to run TypeScript with.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, readFileSync } from "node:fs";
@@ -42,8 +42,10 @@ if (command === "prepare") {
   command = "build";
 }
 
-if (!existsSync(join(root, RECORD))) await install("ci");
+// support/nativeModules.ts runs the install scripts, beside other work where there is some.
+if (!existsSync(join(root, RECORD))) await install("ci", "--ignore-scripts");
 else if (!matchesLockfile()) await install("install", "--no-save");
+if (!command) process.exit();
 
 const { register } = await import("tsx/esm/api");
 register();

@@ -39,7 +39,7 @@ test("a complete install is left alone, and arguments pass through", async () =>
 
 test("a missing or killed install is done from the start, with the dev dependencies", async () => {
   const { stdout, stderr } = await launch(["start"], undefined, { NODE_ENV: "production" });
-  expect(stderr).toContain("npm ci --include=dev");
+  expect(stderr).toContain("npm ci --ignore-scripts --include=dev");
   expect(stdout).toBe("start\n");
 });
 

@@ -4,7 +4,8 @@ import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from "node:fs/promise
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { glob } from "tinyglobby";
-import { tryLock } from "../../apps/server/src/geo/region/fileLock";
+import { tryLock } from "../../apps/server/src/services/fileLock";
+import { print } from "../support/output";
 import { ROOT } from "../support/paths";
 import { interrupted } from "../support/processes";
 
@@ -41,27 +42,27 @@ async function waitForLock(file: string) {
  */
 export async function ensureBuilt({ name, sources, make }: Build, root = ROOT) {
   const target = join(root, "dist", name);
-  const workshop = join(root, "dist/.work", name);
+  const workDir = join(root, "dist/.work", name);
   const stampIn = (folder: string) => join(folder, ".sources");
-  await mkdir(workshop, { recursive: true });
+  await mkdir(workDir, { recursive: true });
 
-  const lock = await waitForLock(`${workshop}.lock`);
+  const lock = await waitForLock(`${workDir}.lock`);
   try {
     const wanted = await fingerprint(root, sources);
     const stamp = stampIn(target);
     if (existsSync(stamp) && (await readFile(stamp, "utf8")) === wanted) return target;
 
-    console.error(`Building dist/${name}…`);
-    await mkdir(workshop, { recursive: true });
+    print(`Building dist/${name}…`);
+    await mkdir(workDir, { recursive: true });
     // A folder of its own, as the tools of a killed build may still be writing to theirs.
-    const outDir = join(await mkdtemp(join(workshop, "try-")), name);
+    const outDir = join(await mkdtemp(join(workDir, "try-")), name);
     await make(outDir);
     await writeFile(stampIn(outDir), wanted);
     if (existsSync(target)) await rename(target, `${outDir}.previous`);
     await rename(outDir, target);
     return target;
   } finally {
-    await rm(workshop, { recursive: true, force: true, maxRetries: 3 });
+    await rm(workDir, { recursive: true, force: true, maxRetries: 3 });
     lock.release();
   }
 }

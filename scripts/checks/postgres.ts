@@ -1,12 +1,11 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { chown, realpath, writeFile } from "node:fs/promises";
-import { createServer, type AddressInfo } from "node:net";
 import { dirname, join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { glob } from "tinyglobby";
 import which from "which";
+import { freePort } from "../support/ports";
 import { run, start } from "../support/processes";
 import { inScratch } from "../support/scratch";
 
@@ -22,14 +21,6 @@ function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (kind: string) => Number(execFileSync("id", [kind, "nobody"], { encoding: "utf8" }));
   return { uid: id("-u"), gid: id("-g") };
-}
-
-async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return String(port);
 }
 
 /**

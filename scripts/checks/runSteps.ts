@@ -1,42 +1,58 @@
+import pLimit from "p-limit";
+import { captureOutput, print } from "../support/output";
 import { interrupted } from "../support/processes";
 import type { Tally } from "./suites";
 
 /** A step that has no tests to count is one check, which fails by throwing. */
-export type Steps = Record<string, () => Promise<Tally | void>>;
+export type Step = () => Promise<Tally | void>;
 
-const describe = ({ passed, failed }: Tally) => `${passed} passed, ${failed} failed`;
+/** Half of the steps can use only one core, and the others often wait. */
+const STEPS_AT_ONCE = 2;
 
-async function attempt(step: Steps[string]): Promise<Tally> {
+async function attempt(step: Step): Promise<Tally> {
   try {
     return (await step()) ?? { passed: 1, failed: 0 };
   } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
+    print(error instanceof Error ? error.message : String(error));
     return { passed: 0, failed: 1 };
   }
 }
 
-/** Runs the chosen steps, or all, past any failure, then prints a summary. Gives the exit code. */
-export async function runSteps(steps: Steps, chosen: string[], print = console.log) {
+/** A step that runs `alone` prints as it goes, and any other all at once as it ends. */
+async function runStep(name: string, step: Step, alone: boolean, log: (text: string) => void) {
+  log(`--- ${name} started`);
+  const began = performance.now();
+  const { result, output } = alone
+    ? { result: await attempt(step), output: "" }
+    : await captureOutput(() => attempt(step));
+  const took = `${Math.round((performance.now() - began) / 1000)} s`;
+  if (output) log(`\n=== ${name}\n${output.trimEnd()}`);
+  log(`=== ${name} took ${took}\n`);
+  const verdict = result.failed > 0 ? `FAILED ${result.failed}` : "ok";
+  const columns = [name.padEnd(8), took.padStart(6), verdict.padEnd(9), result.note ?? ""];
+  return { ...result, summary: columns.join("  ").trimEnd() };
+}
+
+/**
+ * Starts the chosen steps, or all, in their order and past any failure, then prints a summary.
+ * Gives the exit code.
+ */
+export async function runSteps(steps: Record<string, Step>, chosen: string[], log = console.log) {
   const names = Object.keys(steps);
   const unknown = chosen.find((name) => !names.includes(name));
   if (unknown) throw new Error(`There is no step "${unknown}". Choose from: ${names.join(" ")}`);
 
-  const total = { passed: 0, failed: 0 };
-  const summary = [];
-  for (const [name, step] of Object.entries(steps)) {
-    if (chosen.length > 0 && !chosen.includes(name)) continue;
-    print(`\n=== ${name}`);
-    const began = performance.now();
-    const tally = await attempt(step);
-    if (interrupted()) throw new Error(`Stopped during "${name}".`);
-    const seconds = `${Math.round((performance.now() - began) / 1000)} s`;
-    print(`=== ${name} took ${seconds}`);
-    total.passed += tally.passed;
-    total.failed += tally.failed;
-    const verdict = tally.failed > 0 ? `FAILED ${tally.failed}` : "ok";
-    const columns = [name.padEnd(8), seconds.padStart(6), verdict.padEnd(9), tally.note ?? ""];
-    summary.push(columns.join("  ").trimEnd());
-  }
-  print(["", ...summary, "", describe(total)].join("\n"));
-  return total.failed > 0 ? 1 : 0;
+  const due = Object.entries(steps).filter(
+    ([name]) => chosen.length === 0 || chosen.includes(name),
+  );
+  const ended = await pLimit(STEPS_AT_ONCE).map(due, ([name, step]) =>
+    interrupted() ? null : runStep(name, step, due.length === 1, log),
+  );
+  if (interrupted()) throw new Error("Stopped before every step had ended.");
+
+  const results = ended.filter((result) => result !== null);
+  const total = (key: "passed" | "failed") => results.reduce((sum, step) => sum + step[key], 0);
+  const closing = `${total("passed")} passed, ${total("failed")} failed`;
+  log([...results.map(({ summary }) => summary), "", closing].join("\n"));
+  return total("failed") > 0 ? 1 : 0;
 }

@@ -8,6 +8,7 @@ import { checkPackedFiles } from "../checks/packaged";
 import { withPostgres } from "../checks/postgres";
 import { runSteps } from "../checks/runSteps";
 import { jest, playwright, vitest } from "../checks/suites";
+import { ensureCompiled } from "../support/nativeModules";
 import { ROOT } from "../support/paths";
 import { extraArguments, run, start } from "../support/processes";
 
@@ -50,6 +51,7 @@ async function testInBrowser() {
 
 process.exitCode = await runSteps(
   {
+    compile: ensureCompiled,
     lint: () => run("eslint", [".", "--max-warnings=0"]),
     format: () => run("prettier", ["--check", "."]),
     types: checkTypes,

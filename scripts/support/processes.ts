@@ -2,6 +2,7 @@ import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 import { constants } from "node:os";
 import { basename } from "node:path";
+import { redirect } from "./output";
 import { ROOT } from "./paths";
 
 export class Exited extends Error {
@@ -32,11 +33,15 @@ for (const signal of ["SIGINT", "SIGTERM"] as const) {
  * Starts a program in the project's root. `env` adds to this process's own. Signals to a `detached`
  * program reach its children too.
  */
-export function start(program: string, args: string[], { env, ...options }: SpawnOptions = {}) {
+export function start(
+  program: string,
+  args: string[],
+  { env, stdio = "inherit", ...options }: SpawnOptions = {},
+) {
   if (interruption) throw new Exited(program, statusAfter(interruption));
   const child = spawn(program, args, {
     cwd: ROOT,
-    stdio: "inherit",
+    stdio: redirect(stdio),
     env: { ...process.env, ...env },
     ...options,
   });

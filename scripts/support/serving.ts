@@ -1,5 +1,6 @@
 import type { SpawnOptions } from "node:child_process";
 import { createInterface } from "node:readline";
+import { print } from "./output";
 import { Exited, start } from "./processes";
 
 const ADDRESS = /^Ride Cargo is at (\S+)/;
@@ -24,9 +25,11 @@ export async function serve(program: string, args: string[], options: SpawnOptio
     createInterface(server.child.stdout).on("line", (line) => {
       const address = ADDRESS.exec(line)?.[1];
       if (address) resolve(address);
-      else console.log(line);
+      else print(line, console.log);
     });
     server.ended.then((code) => reject(new Exited(program, code || 1)), reject);
   });
   return { ...server, url };
 }
+
+export type Server = Awaited<ReturnType<typeof serve>>;
