@@ -1,6 +1,4 @@
-import { buildServer } from "../build/server";
-import { asTyped, CLI } from "../support/paths";
-import { extraArguments, runNode } from "../support/processes";
+import { runCli } from "../support/cli";
+import { extraArguments } from "../support/processes";
 
-await buildServer();
-await runNode([CLI, "backup", ...extraArguments], asTyped());
+await runCli(["backup", ...extraArguments]);

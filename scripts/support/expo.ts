@@ -1,7 +1,8 @@
 import { createRequire } from "node:module";
 import { join } from "node:path";
 import { MOBILE } from "./paths";
-import { runNode } from "./processes";
+import { runNode, start } from "./processes";
+import type { Server } from "./serving";
 
 export const EXPO = createRequire(join(MOBILE, "package.json")).resolve("expo/bin/cli");
 
@@ -23,3 +24,20 @@ export const exportApp = (platform: "web" | "ios" | "android", outDir: string, .
     stdio: ["ignore", 2, 2],
     env: { ...OFFLINE, ...NO_PHONE_SETTINGS, NODE_ENV: "production" },
   });
+
+/** Runs Expo's development server, which forwards /api to `server`. Gives the exit code. */
+export async function serveApp(server: Server, options: string[]) {
+  const expo = start(process.execPath, [EXPO, "start", ...options], {
+    cwd: MOBILE,
+    // Metro watches no file if CI is set.
+    env: {
+      ...OFFLINE,
+      ...process.env,
+      CI: "0",
+      NODE_ENV: "development",
+      FORWARD_API_TO: server.url,
+    },
+  });
+  // Neither is of use without the other.
+  return Promise.race([server.ended, expo.ended]).finally(expo.stop);
+}
