@@ -1,16 +1,16 @@
 import type {
   Bounds,
   GuidedRoute,
-  Place,
   Point,
   Route,
   RouteTime,
   TileAddress,
   Vehicle,
 } from "@ride-cargo/core";
+import type { Places } from "./places/types";
 
 /** A pickup or drop-off. It is reached where a vehicle can stop. */
-export type Stop = Point & { label?: string };
+export type Stop = Point;
 
 /** Where a driver is, which may be on any road. */
 export type DriverPosition = Point & { heading: number | null };
@@ -30,7 +30,7 @@ export interface VehicleRouteOptions extends RouteOptions {
 export interface Router {
   /** A car's route, which prices are set by. */
   route(from: Stop, to: Stop, options?: RouteOptions): Promise<Route | null>;
-  /** One asked for in the `background`, as for an ETA, waits behind all that are not. */
+  /** One asked for in the `background`, as for an ETA, gives way to those that are not. */
   guidedRoute(
     from: DriverPosition | Stop,
     to: Stop,
@@ -49,13 +49,6 @@ export interface Router {
 export interface Roads extends Router {
   /** An uncompressed vector tile, empty where there are no roads. */
   tile(address: TileAddress): Promise<Uint8Array>;
-}
-
-export interface Places {
-  /** Best match first; `near` favours closer places. */
-  search(text: string, near: Point | null): Promise<Place[]>;
-  /** A label for any point on Earth, which keeps the point asked for. */
-  reverse(point: Point): Promise<Place>;
 }
 
 /** Everything the server knows about its region. Tests pass a stand-in. */

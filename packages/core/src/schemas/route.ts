@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { clientTime, urlNumber } from "../fields/scalars";
+import { LIMITS } from "../limits";
 import { latitude, longitude, placeSchema, pointSchema, type Point } from "./place";
+import { headingField } from "./presence";
 
 const pointPair = z
   .string("Give the point as lat,lng")
@@ -11,17 +13,21 @@ const pointPair = z
 export const toPointPair = ({ lat, lng }: Point) => `${lat},${lng}`;
 export const toPointPairs = (points: Point[]) => points.map(toPointPair).join(";");
 
-const HEADING_RULE = "Heading must be 0–359 degrees";
+const urlFlag = z
+  .enum(["true", "false"])
+  .transform((flag) => flag === "true")
+  .optional();
 const stopLabel = placeSchema.shape.label.optional();
 
 export const routeQuerySchema = z.object({
   from: pointPair,
   to: pointPair,
-  fromLabel: stopLabel.describe("With steps, makes `from` a stop and not the driver's position"),
+  fromLabel: stopLabel,
   toLabel: stopLabel,
   at: clientTime.optional().describe("When the trip starts, if not now"),
-  steps: z.enum(["true", "false"]).optional().describe("Turn by turn, for the caller's vehicle"),
-  heading: urlNumber(z.number(HEADING_RULE).min(0, HEADING_RULE).lt(360, HEADING_RULE))
+  steps: urlFlag.describe("Turn by turn, for the caller's vehicle"),
+  fromStop: urlFlag.describe("With steps, `from` is a pickup and not where the driver is"),
+  heading: urlNumber(headingField)
     .optional()
     .describe("With steps, the way the vehicle faces, in degrees clockwise from north"),
 });
@@ -74,13 +80,13 @@ export const routeSchema = routeTimeSchema.extend({
 export type Route = z.output<typeof routeSchema>;
 export type GuidedRoute = Route & { steps: RouteStep[] };
 
-const TARGETS_RULE = `Give at most 20 points, as lat,lng;lat,lng`;
+const TARGETS_RULE = `Give at most ${LIMITS.routeTimeTargets} points, as lat,lng;lat,lng`;
 
 export const routeTimesQuerySchema = z.object({
   from: pointPair,
   to: z
     .string(TARGETS_RULE)
     .transform((pairs) => pairs.split(";"))
-    .pipe(z.array(pointPair).max(20, TARGETS_RULE)),
+    .pipe(z.array(pointPair).max(LIMITS.routeTimeTargets, TARGETS_RULE)),
 });
 export type RouteTimesQuery = z.output<typeof routeTimesQuerySchema>;

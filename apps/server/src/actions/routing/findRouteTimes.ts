@@ -1,7 +1,9 @@
-import type { RouteTimesQuery } from "@ride-cargo/core";
+import { SECOND_MS, type RouteTimesQuery } from "@ride-cargo/core";
 import { noVehicle, Refusal } from "../../refusal";
 import { findVehicle } from "../../storage/vehicles";
 import type { Context } from "../context";
+
+const RETRY_AFTER_MS = 10 * SECOND_MS;
 
 export async function findRouteTimes(
   { db, geo, clock }: Context,
@@ -12,5 +14,8 @@ export async function findRouteTimes(
   if (!vehicle) throw noVehicle();
   const times = await geo.routeTimes(from, to, { vehicle, at: clock.now() });
   if (times !== "busy") return times;
-  throw new Refusal("rate_limited", { message: "Road times are busy. Try again shortly" });
+  throw new Refusal("rate_limited", {
+    message: "The server is too busy for road times. Try again shortly",
+    retryAfterMs: RETRY_AFTER_MS,
+  });
 }
