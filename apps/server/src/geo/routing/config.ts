@@ -1,7 +1,15 @@
 // Valhalla's own config generator needs Python, so the settings that it demands are written out.
+import { join } from "node:path";
+import { LIMITS } from "@ride-cargo/core";
 
 /** Valhalla's default of 35 km would give a point at sea a route. */
-const SNAP_METRES = 1000;
+export const SNAP_METRES = 1000;
+export const WIDEST_RADIUS_METRES = 200;
+
+/** Road times to stops within this straight distance come from one search. */
+export const ONE_SEARCH_METRES = 20_000;
+/** Valhalla sizes that search's queue by this, which the longest trip would make slow to clear. */
+const MATRIX_METRES = 3 * ONE_SEARCH_METRES;
 
 /** Junctions that a road must lead to, and be reached from, to count as part of the network. */
 export const REACH = { usual: 50, thorough: 200 };
@@ -14,8 +22,8 @@ const RESERVED_LABELS = 100_000;
 const travelLimits = {
   max_distance: LONGEST_TRIP_METRES,
   max_locations: 2,
-  max_matrix_distance: LONGEST_TRIP_METRES,
-  max_matrix_location_pairs: 20,
+  max_matrix_distance: MATRIX_METRES,
+  max_matrix_location_pairs: LIMITS.routeTimeTargets,
 };
 
 const hierarchyLimits = (arterialMetres: number) => ({
@@ -25,10 +33,13 @@ const hierarchyLimits = (arterialMetres: number) => ({
   },
 });
 
+export const timeZoneFileIn = (graphDir: string) => join(graphDir, "timezone.sqlite");
+
 export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
   logging: { type: log, color: false },
   mjolnir: {
     tile_dir: graphDir,
+    timezone: timeZoneFileIn(graphDir),
     max_cache_size: GRAPH_CACHE_BYTES_PER_THREAD,
     // The default cache indexes the whole globe, in 8 MB a thread.
     use_simple_mem_cache: true,
@@ -53,6 +64,7 @@ export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
   },
   thor: {
     source_to_target_algorithm: "timedistancematrix",
+    max_reserved_labels_count_dijkstras: RESERVED_LABELS,
     max_reserved_labels_count_astar: RESERVED_LABELS,
     max_reserved_labels_count_bidir_astar: RESERVED_LABELS,
     costmatrix: hierarchyLimits(20_000),
@@ -105,8 +117,9 @@ export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
     max_exclude_polygons_length: 0,
     max_exclude_polygons_vertices: 0,
     max_reachability: REACH.thorough,
-    max_radius: 200,
+    max_radius: WIDEST_RADIUS_METRES,
     max_timedep_distance: 0,
+    max_timedep_distance_matrix: MATRIX_METRES,
     max_alternates: 0,
   },
 });
