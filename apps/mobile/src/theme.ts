@@ -37,6 +37,11 @@ export const mapColors = {
   halo: colors.white,
 } as const;
 
+export const routeColors = {
+  trip: { ahead: colors.primary, driven: "#F0B4B4" },
+  approach: { ahead: colors.info, driven: "#B5C9F7" },
+} as const;
+
 export const fonts = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",

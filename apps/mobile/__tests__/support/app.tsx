@@ -22,7 +22,7 @@ jest.mock("../../src/services/apiClient", () => {
 export { screen };
 
 const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 800 } } };
-const MAP_SCREENS = /^(home|provider-home|order-tracking)-screen$/;
+const MAP_SCREENS = /^((home|provider-home|order-tracking)-screen|job-map)$/;
 
 /** Lets renders and the calls that they start run their course, as a phone would lay them out. */
 export async function idle() {

@@ -17,6 +17,7 @@ export type Fault =
 interface Call {
   name: string;
   body: unknown;
+  query: unknown;
   token: string | null;
   fault?: Fault;
   /** The server's, once it has answered. */
@@ -24,6 +25,13 @@ interface Call {
   waiting: boolean;
   letGo?: () => void;
 }
+
+/** A refusal in the server's own form. */
+export const refusal = (status: number, code: string, message = "Try again"): Fault => ({
+  status,
+  type: "application/json",
+  text: JSON.stringify({ code, message }),
+});
 
 export async function openLink(serverUrl: string, beforeCall: () => void) {
   const calls: Call[] = [];
@@ -89,7 +97,7 @@ export async function openLink(serverUrl: string, beforeCall: () => void) {
           beforeCall();
           const index = planned.findIndex((plan) => plan.name === name);
           const fault = index < 0 ? link.weather(name) : planned.splice(index, 1)[0].fault;
-          const call = { name, body: input.body, token, fault, waiting: true };
+          const call = { name, body: input.body, query: input.query, token, fault, waiting: true };
           const headers = { ...input.headers, "x-call": calls.push(call) - 1 };
           try {
             return await client.call(name, { ...input, headers }, token);

@@ -2,10 +2,11 @@
 const { createElement, useImperativeHandle } = require("react");
 
 const fitToCoordinates = jest.fn();
+const animateCamera = jest.fn();
 const onRender = jest.fn();
 
 function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ fitToCoordinates }));
+  useImperativeHandle(ref, () => ({ fitToCoordinates, animateCamera }));
   onRender();
   return createElement("MapView", { testID: "map", ...props });
 }
@@ -17,5 +18,6 @@ module.exports = {
   Polyline: "Polyline",
   PROVIDER_GOOGLE: "google",
   fitToCoordinates,
+  animateCamera,
   onRender,
 };

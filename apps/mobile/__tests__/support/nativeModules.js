@@ -30,6 +30,19 @@ jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  isRunningInExpoGo: jest.fn(() => false),
+}));
+jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock("expo-audio", () => {
+  const players = [];
+  function createAudioPlayer() {
+    players.push({ play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}) });
+    return players.at(-1);
+  }
+  return { players, createAudioPlayer, setAudioModeAsync: jest.fn(async () => {}) };
+});
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: {} } }));
 
 jest.mock("expo-location", () => ({

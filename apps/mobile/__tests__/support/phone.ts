@@ -1,6 +1,6 @@
 /** A phone that runs the app's real store and client, on hardware that the test works. */
 import { randomUUID } from "node:crypto";
-import type { Point, Session } from "@ride-cargo/core";
+import type { Fix, Point, Session } from "@ride-cargo/core";
 import { TINY_JPEG } from "../../../server/__tests__/support/photo";
 import { createLocalPush } from "../../src/services/push";
 import type { LocationProblem, Services } from "../../src/services/types";
@@ -36,7 +36,7 @@ function listeners<T>() {
 export async function newPhone() {
   const link = await newLink();
   const [network, foreground] = [listeners<boolean>(), listeners<boolean>()];
-  const [watchers, wakeLocks] = [listeners<Point>(), listeners()];
+  const [watchers, wakeLocks] = [listeners<Fix>(), listeners()];
   let store: AppStore;
   let end = () => {};
 
@@ -70,6 +70,11 @@ export async function newPhone() {
         },
       },
       push: createLocalPush(randomUUID),
+      speech: {
+        speak: (text) => void phone.speech.push(text),
+        stop: () => void phone.speech.push(null),
+      },
+      sound: { play: (name) => void phone.sounds.push(name) },
       device: {
         platform: "android",
         newId: randomUUID,
@@ -87,9 +92,20 @@ export async function newPhone() {
     diskFull: false,
     buzzes: 0,
     point: pointOf(PLACES.harbour),
+    sounds: [] as string[],
+    /** Each sentence, and null for each time that speech was stopped. */
+    speech: [] as (string | null)[],
+    fix: (details: Partial<Fix> = {}): Fix => ({
+      ...phone.point,
+      at: Date.now(),
+      accuracyM: 5,
+      speedMps: null,
+      heading: null,
+      ...details,
+    }),
     locationProblem: null as LocationProblem | null,
     locate: async () =>
-      phone.locationProblem ? { problem: phone.locationProblem } : { point: phone.point },
+      phone.locationProblem ? { problem: phone.locationProblem } : { fix: phone.fix() },
     state: () => store.getState(),
     notices: () => store.getState().notices.map(({ title }) => title),
     awake: () => wakeLocks.count() > 0,
@@ -101,9 +117,11 @@ export async function newPhone() {
       await settle();
       return result;
     },
-    moveTo(point: Point) {
+    moveTo(point: Point, details?: Partial<Fix>) {
+      // No two fixes are of the same moment.
+      jest.setSystemTime(Date.now() + 1);
       phone.point = pointOf(point);
-      watchers.tell(phone.point);
+      watchers.tell(phone.fix(details));
       return settle();
     },
     netinfoSays: (connected: boolean) => (network.tell(connected), settle()),
@@ -139,17 +157,18 @@ export async function phoneOf(person: Session & { call(name: "me"): Promise<Sess
 }
 
 /** A driver who is online at the harbour. */
-export async function driverOnline() {
-  const provider = await makeProvider(server, { at: null });
+export async function driverOnline({ at = PLACES.harbour, vehicle = {} } = {}) {
+  const provider = await makeProvider(server, { at: null, vehicle });
   const phone = await phoneOf(provider);
+  await phone.moveTo(at);
   await phone.run(modeChosen("provider"));
   await phone.run(switchOnline());
   return { provider, phone };
 }
 
 /** Such a driver, with a new customer's order accepted. */
-export async function driverOnJob(changes?: Parameters<typeof makeOrder>[1]) {
-  const [driver, customer] = await Promise.all([driverOnline(), makeCustomer(server)]);
+export async function driverOnJob(changes?: Parameters<typeof makeOrder>[1], options?) {
+  const [driver, customer] = await Promise.all([driverOnline(options), makeCustomer(server)]);
   const { id } = await makeOrder(customer, changes);
   await driver.phone.run(acceptOrder(id));
   return { ...driver, customer, id };

@@ -1,6 +1,6 @@
 /** Says why the user's position can't be used, what that means here, and how to mend it. */
 import { useNavigation } from "@react-navigation/native";
-import { simulatePosition } from "../state/thunks/position";
+import { simulatePosition } from "../state/simulation";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectOutsideRegion, selectRegion } from "../state/selectors";
 import { Banner } from "../ui/Banner";
@@ -12,6 +12,7 @@ const CONSEQUENCES = {
   ordering: "You can still type an address or pin it on the map.",
   offline: "You can't go online without it.",
   online: "You get no new orders until it is back.",
+  booked: "You will need it for your booking.",
   job: "The customer can't see you, but the steps still work.",
 } as const;
 
@@ -23,7 +24,6 @@ export function LocationBanner({ situation }: { situation: keyof typeof CONSEQUE
   const outside = useAppSelector(selectOutsideRegion);
   const access = useAppSelector((state) => state.position.access);
   const problem = useAppSelector((state) => state.position.problem);
-  if (useAppSelector((state) => state.phone.simulatedPoint !== null)) return null;
 
   const unasked = access === "unasked";
   const explain = () => navigation.navigate("PermissionExplainer", { thenGoOnline: false });
@@ -55,7 +55,7 @@ export function LocationBanner({ situation }: { situation: keyof typeof CONSEQUE
       {outside && !problem && (
         <Banner
           tint="caution"
-          text={`You are outside ${region?.name}, the area this service covers.`}
+          text={`You are outside ${region?.name}, where this service runs.`}
           testID="region-banner"
         />
       )}

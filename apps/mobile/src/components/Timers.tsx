@@ -4,16 +4,6 @@ import { useNow } from "../state/hooks";
 import { Tile } from "../ui/Tile";
 import { stopwatch } from "../wording/times";
 
-export function WaitingTile({ since }: { since: string }) {
-  return (
-    <Tile
-      label="Waiting"
-      value={stopwatch(useNow(SECOND_MS) - Date.parse(since))}
-      testID="waiting-timer"
-    />
-  );
-}
-
 export function TimeLeftTile({ until }: { until: string }) {
   const left = stopwatch(Date.parse(until) - useNow(SECOND_MS));
   return <Tile label="Expires in" value={left} testID="time-left" />;

@@ -2,14 +2,15 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
+import type { Order } from "@ride-cargo/core";
 import { useEffect, useRef } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { screenLayout } from "../components/ErrorBoundary";
 import { History } from "../screens/History";
 import { Profile } from "../screens/Profile";
-import { useAppDispatch, useAppSelector } from "../state/hooks";
-import { selectShownOrder, selectJob } from "../state/selectors";
-import { vehicleWantedSet } from "../state/slices/session";
+import { useAppSelector } from "../state/hooks";
+import type { RootState } from "../state/reducer";
+import { selectActiveJob, selectBooking, selectShownOrder } from "../state/selectors";
 import { colors, fonts } from "../theme";
 import { Icon } from "../ui/Icon";
 import { HistoryIcon, HouseIcon, UserIcon, type LucideIcon } from "../ui/icons";
@@ -23,7 +24,11 @@ const withIcon = (icon: LucideIcon): BottomTabNavigationOptions => ({
 });
 
 /** Brings the user to Home when an order or job begins, however the app learnt of it. */
-function useOpenOnStart(id: string | undefined, { navigation }: ScreenProps<"Tabs">) {
+function useOpenOnStart(
+  select: (state: RootState) => Order | null,
+  { navigation }: ScreenProps<"Tabs">,
+) {
+  const id = useAppSelector((state) => select(state)?.id);
   const known = useRef(id);
   useEffect(() => {
     if (id && id !== known.current) navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
@@ -33,23 +38,15 @@ function useOpenOnStart(id: string | undefined, { navigation }: ScreenProps<"Tab
 
 export function Tabs(props: ScreenProps<"Tabs">) {
   const { navigation } = props;
-  const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
-  useOpenOnStart(
-    useAppSelector((state) => selectJob(state)?.id),
-    props,
-  );
-  useOpenOnStart(
-    useAppSelector((state) => selectShownOrder(state)?.id),
-    props,
-  );
+  useOpenOnStart(selectActiveJob, props);
+  useOpenOnStart(selectBooking, props);
+  useOpenOnStart(selectShownOrder, props);
 
   const vehicleWanted = useAppSelector((state) => state.session.vehicleWanted);
   useEffect(() => {
-    if (!vehicleWanted) return;
-    navigation.navigate("VehicleData");
-    dispatch(vehicleWantedSet(false));
-  }, [vehicleWanted, navigation, dispatch]);
+    if (vehicleWanted) navigation.navigate("VehicleData");
+  }, [vehicleWanted, navigation]);
 
   return (
     <Tab.Navigator

@@ -1,21 +1,29 @@
-/** The job, one step at a time: the road ahead, the next address and one large button. */
+/** The job from behind the wheel: the next turn over the map, and one large button under it. */
 import { canCancel } from "@ride-cargo/core";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { CallButton } from "../components/CallButton";
 import { Hint } from "../components/Hint";
-import { LocationBanner } from "../components/LocationBanner";
+import { CancelJob } from "../components/job/CancelJob";
+import { JobFigures } from "../components/job/JobFigures";
+import { JobMap } from "../components/job/JobMap";
+import { NavigateButton } from "../components/job/NavigateButton";
+import { SharingBanner } from "../components/job/SharingBanner";
+import { StepButton } from "../components/job/StepButton";
+import { StepRetryNote } from "../components/job/StepRetryNote";
+import { TurnCard } from "../components/job/TurnCard";
+import { HALF, MapWithSheet, PEEK } from "../components/map/MapWithSheet";
 import { OrderFacts } from "../components/OrderFacts";
 import { PartyRow } from "../components/PartyRow";
-import { CancelJob } from "../components/provider/CancelJob";
-import { JobFigures } from "../components/provider/JobFigures";
-import { JobMap } from "../components/provider/JobMap";
-import { NavigateButton } from "../components/provider/NavigateButton";
-import { StepButton } from "../components/provider/StepButton";
-import type { Job } from "../state/selectors";
-import { floating } from "../theme";
-import { Footer } from "../ui/Page";
+import { useAppSelector } from "../state/hooks";
+import {
+  nextStopOf,
+  selectGuidanceStatus,
+  selectSharingProblem,
+  type Job,
+} from "../state/selectors";
 import { Text } from "../ui/Text";
-import { fare, kindAndLoad } from "../wording/orders";
+import { kindAndLoad } from "../wording/orders";
 
 const PHASES = {
   accepted: "To the pickup",
@@ -25,48 +33,51 @@ const PHASES = {
 
 export function ActiveJob({ job }: { job: Job }) {
   const { status, customer } = job;
-  const stop = status === "in_progress" ? job.dropoff : job.pickup;
+  const stop = job[nextStopOf(job)];
+  const atStop = useAppSelector((state) => selectGuidanceStatus(state) === "atStop");
+  const warned = useAppSelector((state) => selectSharingProblem(state) !== null);
+
+  const resting = { atStop, rest: atStop ? HALF : PEEK };
+  const [sheet, setSheet] = useState(resting);
+  if (sheet.atStop !== atStop) setSheet(resting);
 
   return (
     <View testID="active-job-screen" className="flex-1 bg-white">
-      {/* On a short screen the map gives way, so that the address and figures stay in view. */}
-      <View className="h-[45%] shrink">
-        <JobMap job={job} />
-      </View>
-      <View style={floating} className="-mt-5 min-h-[340px] flex-1 rounded-t-3xl bg-white pt-4">
-        <ScrollView key={status} contentContainerClassName="gap-3 px-4 pb-4">
+      <MapWithSheet
+        testID="job-map"
+        map={<JobMap job={job} />}
+        above={<TurnCard job={job} />}
+        head={
+          <View className="gap-2">
+            <JobFigures job={job} atStop={atStop} />
+            <SharingBanner />
+            {!warned && <Hint id={`job-${status}`} />}
+          </View>
+        }
+        list={{ rest: sheet.rest, onRest: (rest) => setSheet({ atStop, rest }) }}
+      >
+        <ScrollView key={status} tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4">
           <View className="gap-0.5">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-              <Text look="overline" color="muted" testID="job-phase">
-                {PHASES[status]}
-              </Text>
-              <View className="flex-row items-center gap-2">
-                <Text look="overline" color="muted">
-                  Collect
-                </Text>
-                <Text look="lead" testID="job-fare">
-                  {fare(job)}
-                </Text>
-              </View>
-            </View>
+            <Text look="overline" color="muted" testID="job-phase">
+              {PHASES[status]}
+            </Text>
             <Text look="section" role="heading" numberOfLines={2}>
               {stop.label}
             </Text>
           </View>
-          <LocationBanner situation="job" />
-          <JobFigures job={job} />
-          <View className="flex-row flex-wrap gap-3">
-            <NavigateButton to={stop} className="min-w-32 grow" />
-            {customer?.phone && <CallButton phone={customer.phone} className="min-w-32 grow" />}
-          </View>
           {customer && <PartyRow party={customer} detail={job.comment ?? kindAndLoad(job)} />}
           <OrderFacts order={job} />
+          <NavigateButton to={stop} />
           {canCancel("provider", status) && <CancelJob job={job} />}
         </ScrollView>
-        <Footer>
-          <Hint id={`job-${status}`} />
+      </MapWithSheet>
+      {/* Under the sheet, so that neither it nor any banner can move these two. */}
+      <View className="gap-1 px-4 pb-3 pt-1">
+        <StepRetryNote />
+        <View className="flex-row gap-2">
+          {customer?.phone && <CallButton phone={customer.phone} />}
           <StepButton job={job} />
-        </Footer>
+        </View>
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 /** Everything about an open order, with the way to its pickup, and Accept. */
+import type { OpenOrder } from "@ride-cargo/core";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
@@ -6,45 +7,55 @@ import { OrderFacts } from "../components/OrderFacts";
 import { AcceptButton } from "../components/provider/AcceptButton";
 import { TimeLeftTile } from "../components/Timers";
 import type { ScreenProps } from "../navigation/routes";
-import { useSelectorOnce } from "../state/hooks";
-import { selectPoint } from "../state/selectors";
+import { useAppSelector, useSelectorOnce } from "../state/hooks";
+import { selectMe, selectPoint } from "../state/selectors";
 import { useOffer } from "../state/useOffer";
-import { useRoute } from "../state/useRoute";
+import { useVehicleRoute } from "../state/useVehicleRoute";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Fact } from "../ui/Fact";
 import { CalendarClockIcon } from "../ui/icons";
 import { Page } from "../ui/Page";
 import { Tile, TileRow } from "../ui/Tile";
-import { fare, farePerKm, tripLength } from "../wording/orders";
+import { fare, farePerHour, farePerKm, tripLength } from "../wording/orders";
 import { distance } from "../wording/quantities";
 import { dayAndTime } from "../wording/times";
 
 export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
   const { offer } = route.params;
+  // A notice can put another order in this one's place.
+  return <Offer key={offer.id} offer={offer} onBack={navigation.goBack} />;
+}
+
+function Offer({ offer, onBack }: { offer: OpenOrder; onBack(): void }) {
   const { pickup, dropoff, scheduledAt } = offer;
   // Where the driver was on opening: a moving start would ask for a new route with every fix.
   const me = useSelectorOnce(selectPoint);
-  const approach = useRoute(me, pickup);
-  const trip = useRoute(pickup, dropoff);
+  const approach = useVehicleRoute(me, pickup, scheduledAt);
+  const trip = useVehicleRoute(pickup, dropoff, scheduledAt);
+  const noWay = trip.refusal ?? approach.refusal;
+  // An order is priced on a car's route, so only a larger vehicle has to wait to learn whether it gets through.
+  const isCar = useAppSelector((state) => selectMe(state)?.vehicle?.type === "car");
+  const checking = !isCar && (trip.isLoading || approach.isLoading);
   const { expiresAt, gone, accept, busy, failure } = useOffer(offer);
 
   return (
     <Page
       testID="order-offer-screen"
       title={offer.kind === "cargo" ? "Cargo order" : "Passenger order"}
-      onBack={navigation.goBack}
+      onBack={onBack}
       footer={
         <>
           {gone ? (
             <Banner tint="bad" text={gone} testID="offer-gone" />
           ) : (
             <>
+              {noWay && <Banner tint="bad" text={noWay} testID="no-way" />}
               <FailureBanner failure={failure} />
-              <AcceptButton busy={busy} onPress={accept} />
+              <AcceptButton busy={busy} disabled={checking} onPress={accept} />
             </>
           )}
-          <Button kind="outline" label="Back" onPress={navigation.goBack} />
+          <Button kind="outline" label="Back" onPress={onBack} />
         </>
       }
     >
@@ -75,10 +86,16 @@ export function OrderOffer({ navigation, route }: ScreenProps<"OrderOffer">) {
           value={
             approach.route
               ? tripLength(approach.route)
-              : `${distance(offer.pickupDistanceKm)} in a straight line`
+              : `${distance(offer.pickupDistanceKm)} direct`
           }
           testID="to-pickup"
         />
+        {approach.route && (
+          <Fact
+            label="With the drive there"
+            value={farePerHour(offer, approach.route.durationMin)}
+          />
+        )}
         <Fact label="Rate" value={farePerKm(offer)} />
       </OrderFacts>
     </Page>

@@ -1,99 +1,123 @@
-/** Provider mode between jobs: the online switch, and the same open orders as pins and as a list. */
+/** Provider mode between jobs: the online switch, and open orders as pins and as a list, or a booking. */
 import type { OpenOrder } from "@ride-cargo/core";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { useCallback, useMemo, useState } from "react";
+import { ScrollView, View } from "react-native";
 import { Hint } from "../components/Hint";
 import { LocationBanner } from "../components/LocationBanner";
 import { HALF, MapWithSheet, PEEK } from "../components/map/MapWithSheet";
 import { ModeSwitch } from "../components/ModeSwitch";
-import { StatusCapsule } from "../components/provider/StatusCapsule";
-import { OnlineSwitch } from "../components/provider/OnlineSwitch";
+import { BookingCard } from "../components/provider/BookingCard";
 import { ListingControls } from "../components/provider/ListingControls";
-import { NoOrders } from "../components/provider/NoOrders";
-import { OpenOrderCard } from "../components/provider/OpenOrderCard";
-import { useAppSelector } from "../state/hooks";
-import { selectPointInRegion } from "../state/selectors";
+import { OnlineSwitch } from "../components/provider/OnlineSwitch";
+import { OpenOrderList } from "../components/provider/OpenOrderList";
+import { OpenOrdersMap } from "../components/provider/OpenOrdersMap";
+import { StatusCapsule } from "../components/provider/StatusCapsule";
 import { useFrozenWhileTouched } from "../hooks/useFrozenWhileTouched";
-
-/** More would zoom the map out until the nearest pins cover each other. */
-const PINS_KEPT_IN_VIEW = 5;
-/** The list's default on a phone. In a browser it is twice this. */
-const DRAW_DISTANCE = 250;
-// The list would otherwise scroll to keep its first row in place, hiding a new order above it.
-const FROM_THE_TOP = { disabled: true };
+import { useAppSelector } from "../state/hooks";
+import {
+  selectBooking,
+  selectLooking,
+  selectOpenOrders,
+  selectProviderStatus,
+} from "../state/selectors";
+import { Banner } from "../ui/Banner";
+import { MapPinIcon } from "../ui/icons";
+import { counted } from "../wording/quantities";
 
 export function ProviderHome() {
   const navigation = useNavigation();
-  const online = useAppSelector((state) => state.availability.online);
-  const filtered = useAppSelector((state) => state.availability.kind !== "all");
+  const status = useAppSelector(selectProviderStatus);
+  const looking = useAppSelector(selectLooking);
+  const booking = useAppSelector(selectBooking);
+  const filtered = useAppSelector((state) => state.availability.filter !== "all");
   const choice = useAppSelector((state) => state.openOrders.listing?.choice);
-  const me = useAppSelector(selectPointInRegion);
   const { unchanged, touch, scroll } = useFrozenWhileTouched();
-  const orders = useAppSelector((state) => state.openOrders.listing?.orders, unchanged);
+  const orders = useAppSelector(selectOpenOrders, unchanged);
 
   // A filter can be the reason for an empty list, so its controls stay in reach.
-  const worthShowing = online && (Boolean(orders?.length) || filtered);
-  const [sheet, setSheet] = useState({ rest: worthShowing ? HALF : PEEK, worthShowing });
-  if (sheet.worthShowing !== worthShowing) {
-    setSheet({
-      worthShowing,
-      rest: worthShowing ? Math.max(sheet.rest, HALF) : online ? sheet.rest : PEEK,
-    });
+  const hasContent = booking !== null || (looking && (Boolean(orders?.length) || filtered));
+  const [rest, setRest] = useState(hasContent ? HALF : PEEK);
+  const [hadContent, setHadContent] = useState(hasContent);
+  if (hadContent !== hasContent) {
+    setHadContent(hasContent);
+    setRest(hasContent ? Math.max(rest, HALF) : looking ? rest : PEEK);
   }
 
-  const list = useRef<FlashListRef<OpenOrder>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [choice]);
-
-  const open = useCallback(
+  // A tap on a count narrows the map and the list to its orders, so that even those at one address can be told apart.
+  const [clusterIds, setClusterIds] = useState<string[]>();
+  const inCluster = useMemo(
+    () => clusterIds && orders?.filter(({ id }) => clusterIds.includes(id)),
+    [orders, clusterIds],
+  );
+  if (clusterIds && !inCluster?.length) setClusterIds(undefined);
+  const cluster = clusterIds?.join();
+  const openCluster = useCallback((members: OpenOrder[]) => {
+    setClusterIds(members.map(({ id }) => id));
+    setRest(HALF);
+  }, []);
+  const openOffer = useCallback(
     (offer: OpenOrder) => navigation.navigate("OrderOffer", { offer }),
     [navigation],
-  );
-  const renderCard: ListRenderItem<OpenOrder> = useCallback(
-    ({ item }) => <OpenOrderCard order={item} onPress={open} />,
-    [open],
   );
 
   return (
     <MapWithSheet
       testID="provider-home-screen"
-      map={{
-        focus: [me, ...(orders ?? []).slice(0, PINS_KEPT_IN_VIEW).map(({ pickup }) => pickup)],
-        moving: me,
-        offers: orders,
-        onOffer: open,
-      }}
+      map={
+        <OpenOrdersMap
+          orders={inCluster ?? orders}
+          cluster={cluster}
+          booking={booking}
+          onOrder={openOffer}
+          onCluster={openCluster}
+        />
+      }
       above={
         <>
           <ModeSwitch overMap />
-          <StatusCapsule online={online} />
+          <StatusCapsule status={status} />
         </>
       }
       head={
         <View className="gap-3">
-          <OnlineSwitch count={orders?.length} />
-          <LocationBanner situation={online ? "online" : "offline"} />
-          <Hint id={!online ? "go-online" : orders?.length ? "pick-order" : "await-orders"} />
+          <OnlineSwitch status={status} count={orders?.length} />
+          <LocationBanner situation={booking ? "booked" : looking ? "online" : "offline"} />
+          {status === "offline" && <Hint id="go-online" />}
+          {status === "online" && <Hint id={orders?.length ? "pick-order" : "await-orders"} />}
         </View>
       }
-      list={{ rest: sheet.rest, onRest: (rest) => setSheet((held) => ({ ...held, rest })) }}
+      list={{ rest, onRest: setRest }}
     >
-      {worthShowing && <ListingControls />}
-      <View className="flex-1" {...touch}>
-        <FlashList
-          {...scroll}
-          ref={list}
-          tabIndex={0}
-          testID="open-orders"
-          data={orders}
-          keyExtractor={({ id }) => id}
-          renderItem={renderCard}
-          drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={FROM_THE_TOP}
-          ListEmptyComponent={<NoOrders answered={orders !== undefined} />}
-        />
-      </View>
+      {booking ? (
+        <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4">
+          <BookingCard booking={booking} />
+        </ScrollView>
+      ) : (
+        <>
+          {inCluster ? (
+            <View className="px-4 pb-3">
+              <Banner
+                tint="neutral"
+                icon={MapPinIcon}
+                text={`${counted(inCluster.length, "order")} here`}
+                action={{ label: "Show all", onPress: () => setClusterIds(undefined) }}
+              />
+            </View>
+          ) : (
+            hasContent && <ListingControls />
+          )}
+          <View className="flex-1" {...touch}>
+            <OpenOrderList
+              {...scroll}
+              orders={inCluster ?? orders}
+              status={status}
+              choice={`${choice} ${cluster}`}
+              onOpen={openOffer}
+            />
+          </View>
+        </>
+      )}
     </MapWithSheet>
   );
 }

@@ -1,7 +1,7 @@
-import { SECOND_MS, type Point } from "@ride-cargo/core";
+import { SECOND_MS, type Fix } from "@ride-cargo/core";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
-import { FRESH_FIX, watchPosition } from "./positionSource";
+import { currentPosition, watchPosition } from "./positionSource";
 import type { LocationAccess, LocationService } from "./types";
 
 /** Shorter than the presence interval, so that requests never pile up. */
@@ -21,11 +21,20 @@ function toAccess({
   return ios?.accuracy === "reduced" || android?.accuracy === "coarse" ? "approximate" : "granted";
 }
 
-const toPoint = ({ coords }: Location.LocationObject): Point => ({
-  // Five decimals are about a metre, and drop the jitter below it.
-  lat: Number(coords.latitude.toFixed(5)),
-  lng: Number(coords.longitude.toFixed(5)),
-});
+/** iOS gives a negative number for what it doesn't know, and a browser null or NaN. */
+const ifKnown = (value: number | null) => (value !== null && value >= 0 ? value : null);
+
+function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  return {
+    // Five decimals are about a metre, and drop the jitter below it.
+    lat: Number(coords.latitude.toFixed(5)),
+    lng: Number(coords.longitude.toFixed(5)),
+    at: Math.round(timestamp),
+    accuracyM: ifKnown(coords.accuracy),
+    speedMps: ifKnown(coords.speed),
+    heading: ifKnown(coords.heading),
+  };
+}
 
 const access = async () => toAccess(await Location.getForegroundPermissionsAsync());
 
@@ -34,8 +43,8 @@ async function findPosition(): ReturnType<LocationService["locate"]> {
   if (!(await Location.hasServicesEnabledAsync())) return { problem: "switched_off" };
   const given = await access();
   if (given !== "granted") return { problem: given === "approximate" ? given : "denied" };
-  return Location.getCurrentPositionAsync(FRESH_FIX).then(
-    (position) => ({ point: toPoint(position) }),
+  return currentPosition().then(
+    (position) => ({ fix: toFix(position) }),
     () => ({ problem: "no_signal" }),
   );
 }
@@ -50,5 +59,5 @@ export const location: LocationService = {
         .then(resolve, reject)
         .finally(() => clearTimeout(timer));
     }),
-  watch: (onPoint) => watchPosition((position) => onPoint(toPoint(position))),
+  watch: (onFix, purpose) => watchPosition((position) => onFix(toFix(position)), purpose),
 };

@@ -4,6 +4,8 @@ import { device } from "./device";
 import { location } from "./location";
 import { photos } from "./photos";
 import { createLocalPush } from "./push";
+import { sound } from "./sound";
+import { speech } from "./speech";
 import type { Services } from "./types";
 
 export const createPhoneServices = (apiUrl: string): Services => ({
@@ -12,5 +14,7 @@ export const createPhoneServices = (apiUrl: string): Services => ({
   location,
   photos,
   push: createLocalPush(device.newId),
+  speech,
+  sound,
   device,
 });

@@ -1,3 +1,6 @@
+import type { OpenOrder } from "@ride-cargo/core";
+import type { SoundName } from "./types";
+
 export interface PushMessage {
   /** Messages on one topic replace each other. */
   topic: string;
@@ -5,6 +8,9 @@ export interface PushMessage {
   body: string;
   /** Stays on screen until the user has read it. */
   lasting: boolean;
+  sound?: SoundName;
+  /** What a tap on it opens. */
+  offer?: OpenOrder;
 }
 
 export interface PushService {

@@ -1,5 +1,5 @@
 /** What the state layer needs from the phone. Free of React Native, so the store runs anywhere. */
-import type { Point } from "@ride-cargo/core";
+import type { Fix } from "@ride-cargo/core";
 import type { ApiClient } from "./apiClient";
 import type { LocalPushService } from "./push";
 import type { KeyValueStore } from "./savedData";
@@ -10,12 +10,27 @@ type Stop = () => void;
 export type LocationAccess = "unasked" | "granted" | "approximate" | "refused" | "denied";
 export type LocationProblem = "denied" | "approximate" | "switched_off" | "no_signal";
 
+export type WatchPurpose = "presence" | "guidance";
+
 export interface LocationService {
   access(): Promise<LocationAccess>;
   ask(): Promise<LocationAccess>;
   /** Always settles, within a time limit. */
-  locate(): Promise<{ point: Point } | { problem: LocationProblem }>;
-  watch(onPoint: (point: Point) => void): Stop;
+  locate(): Promise<{ fix: Fix } | { problem: LocationProblem }>;
+  /** Guidance gets the best fixes that the phone has, at a cost in battery. */
+  watch(onFix: (fix: Fix) => void, purpose: WatchPurpose): Stop;
+}
+
+export interface SpeechService {
+  /** Cuts off whatever is being said. */
+  speak(text: string): void;
+  stop(): void;
+}
+
+export type SoundName = "newOrder" | "cancelled" | "accepted" | "arrived";
+
+export interface SoundService {
+  play(name: SoundName): void;
 }
 
 export type PhotoSource = "camera" | "gallery";
@@ -43,5 +58,7 @@ export interface Services {
   location: LocationService;
   photos: PhotoService;
   push: LocalPushService;
+  speech: SpeechService;
+  sound: SoundService;
   device: DeviceService;
 }

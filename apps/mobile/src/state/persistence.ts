@@ -6,11 +6,20 @@ import type { SavedData } from "../services/savedData";
 import { reducer, type RootState } from "./reducer";
 import type { Notice } from "./slices/notices";
 
-const pickSaved = ({ phone, session, trips, availability, drafts, notices }: RootState) => ({
+const pickSaved = ({
   phone,
   session,
   trips,
   availability,
+  takings,
+  drafts,
+  notices,
+}: RootState) => ({
+  phone,
+  session,
+  trips,
+  availability,
+  takings,
   drafts,
   notices,
 });

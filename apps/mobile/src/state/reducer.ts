@@ -6,10 +6,12 @@ import { connection } from "./slices/connection";
 import { diagnostics } from "./slices/diagnostics";
 import { drafts } from "./slices/drafts";
 import { availability } from "./slices/availability";
+import { guidance } from "./slices/guidance";
 import { notices } from "./slices/notices";
 import { phone } from "./slices/phone";
 import { position } from "./slices/position";
 import { session } from "./slices/session";
+import { takings } from "./slices/takings";
 import { trips } from "./slices/trips";
 
 const slices = combineSlices(
@@ -20,6 +22,8 @@ const slices = combineSlices(
   position,
   session,
   trips,
+  guidance,
+  takings,
   availability,
   openOrders,
   drafts,

@@ -5,6 +5,7 @@ import { api } from "./api";
 import { createSaver, loadState, type SavedState } from "./persistence";
 import { createListeners } from "./listeners";
 import { reducer, type RootState } from "./reducer";
+import { withSimulation } from "./simulation";
 import { noticeRaised } from "./slices/notices";
 
 interface Tools extends Services {
@@ -19,7 +20,12 @@ export type AsyncThunk<T = void> = AppThunk<Promise<T>>;
 export async function openStore(services: Services) {
   const saved = createSavedData<SavedState>(services.disk);
   const save = createSaver(saved, (notice) => void store.dispatch(noticeRaised(notice)));
-  const tools: Tools = { ...services, save };
+  const location = withSimulation(
+    services.location,
+    (): RootState => store.getState(),
+    (action): typeof action => store.dispatch(action),
+  );
+  const tools: Tools = { ...services, location, save };
   const store = configureStore({
     reducer,
     preloadedState: await loadState(saved),

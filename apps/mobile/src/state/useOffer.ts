@@ -3,7 +3,7 @@ import { useState } from "react";
 import { api } from "./api";
 import { acceptOrder } from "./thunks/trips";
 import { isCallFailure, type CallFailure } from "./failures";
-import { useAppDispatch, useAsyncAction } from "./hooks";
+import { useAppDispatch, useAppSelector, useAsyncAction } from "./hooks";
 
 const FINAL_CODES: CallFailure["code"][] = ["already_taken", "cancelled", "expired", "withdrawn"];
 
@@ -28,6 +28,8 @@ export function useOffer(offer: OpenOrder) {
   );
   const { run: accept, busy, failure } = useAsyncAction(() => dispatch(acceptOrder(offer.id)));
 
+  const unconfirmed = useAppSelector((state) => state.trips.unconfirmedAcceptId !== null);
+
   const reason = whyGone(failure) ?? (isFetching ? null : whyGone(error));
   if (reason && !gone) setGone(reason);
 
@@ -36,7 +38,7 @@ export function useOffer(offer: OpenOrder) {
     expiresAt: data?.expiresAt ?? offer.expiresAt,
     gone: gone ?? hidden,
     accept,
-    busy,
+    busy: busy || unconfirmed,
     failure,
   };
 }

@@ -37,7 +37,7 @@ export function Sheet({ head, rests, rest, onRest, onHeadHeight, children }: Pro
     <View
       collapsable={false}
       className="px-4 pb-3 pt-6"
-      onLayout={({ nativeEvent }) => onHeadHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height && onHeadHeight(layout.height)}
     >
       <Pressable
         role="button"

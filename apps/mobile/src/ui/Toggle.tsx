@@ -5,13 +5,15 @@ import { Spinner } from "./Spinner";
 interface Props {
   label: string;
   on: boolean;
+  /** On, but of no effect for now. */
+  suspended?: boolean;
   busy?: boolean;
   disabled?: boolean;
   onChange(on: boolean): void;
 }
 
 /** Larger than the platform's switch, to be hit at arm's length in a cradle. */
-export function Toggle({ label, on, busy, disabled, onChange }: Props) {
+export function Toggle({ label, on, suspended, busy, disabled, onChange }: Props) {
   return (
     <Pressable
       role="switch"
@@ -21,7 +23,8 @@ export function Toggle({ label, on, busy, disabled, onChange }: Props) {
       onPress={() => onChange(!on)}
       className={clsx(
         "h-11 w-[76px] justify-center rounded-full px-1 active:opacity-70",
-        on ? "items-end bg-success" : "items-start bg-muted",
+        on ? "items-end" : "items-start",
+        on && !suspended ? "bg-success" : "bg-muted",
         disabled && "opacity-40",
       )}
     >

@@ -32,6 +32,10 @@ export const fare = (order: Order) => money(order.offeredPrice, order.currency);
 export const farePerKm = ({ offeredPrice, distanceKm, currency }: Order) =>
   distanceKm > 0 ? `${money(offeredPrice / distanceKm, currency)}/km` : null;
 
+/** The drive to the pickup counts, as it is unpaid. */
+export const farePerHour = ({ offeredPrice, durationMin, currency }: Order, toPickupMin: number) =>
+  `${money(Math.round((offeredPrice * 60) / (durationMin + toPickupMin)), currency)}/h`;
+
 export const tripLength = (trip: { distanceKm: number; durationMin: number }) =>
   `${distance(trip.distanceKm)} · ${minutes(trip.durationMin)}`;
 

@@ -1,14 +1,14 @@
 /** An order's status in plain words, for the tracking screen and for notices. */
-import { HOUR_MS, TIMING, type Order } from "@ride-cargo/core";
+import type { Order, OrderStatus } from "@ride-cargo/core";
 import { fare } from "./orders";
-import { dayAndTime } from "./times";
+import { dayAndTime, pickupTime } from "./times";
 
 interface News {
   title: string;
   body: string;
 }
 
-const ABANDONED = `Nothing happened for ${TIMING.abandonedAfterMs / HOUR_MS} hours, so it was closed.`;
+const CLOSED = "The service closed it.";
 
 export function customerNews(order: Order): News {
   const { scheduledAt } = order;
@@ -19,7 +19,7 @@ export function customerNews(order: Order): News {
             title: "Finding a new driver",
             body: "Your driver had to cancel. The order is open again.",
           }
-        : { title: "Finding a driver", body: "Drivers nearby can see your order." };
+        : { title: "Finding a driver", body: "No driver has accepted yet." };
     case "accepted":
       return scheduledAt
         ? { title: "Your driver is booked", body: `Pickup is on ${dayAndTime(scheduledAt)}.` }
@@ -39,7 +39,7 @@ export function customerNews(order: Order): News {
     case "cancelled":
       return {
         title: "Order cancelled",
-        body: order.cancelledBy === "system" ? ABANDONED : "You cancelled this order.",
+        body: order.cancelledBy === "system" ? CLOSED : "You cancelled this order.",
       };
     case "expired":
       return {
@@ -49,6 +49,37 @@ export function customerNews(order: Order): News {
   }
 }
 
+export function driverLeftNews({ status, provider, reopenReason }: Order): News {
+  const why = reopenReason ? ` Their reason: “${reopenReason}”.` : "";
+  if (provider)
+    return {
+      title: "Your driver changed",
+      body: `Your earlier driver cancelled.${why} ${provider.name} took over.`,
+    };
+  const since = status === "open" ? " The order is open again." : "";
+  return { title: "Your driver left", body: `They cancelled the job.${why}${since}` };
+}
+
+export const ACCEPT_UNCONFIRMED: News = {
+  title: "Your accept may have gone through",
+  body: "No answer came. Finding out whether the job is yours…",
+};
+
+/** From what the server then said of the order: its status, or why it is gone. */
+export function acceptFailedNews(status: OrderStatus | undefined, whyGone: string | null): News {
+  const title = "The job isn't yours";
+  if (whyGone) return { title, body: `${whyGone}.` };
+  return {
+    title,
+    body: status === "cancelled" ? "It has been cancelled." : "Your accept didn't get through.",
+  };
+}
+
+export const bookingBeganNews = (job: Order): News => ({
+  title: "Your booking is now your job",
+  body: `Pickup is on ${pickupTime(job.scheduledAt)}.`,
+});
+
 /** Null while the job goes on: its steps are the provider's own doing. */
 export function providerNews(job: Order): News | null {
   if (job.status === "completed")
@@ -56,7 +87,7 @@ export function providerNews(job: Order): News | null {
   if (job.status !== "cancelled") return null;
   if (job.cancelledBy === "provider")
     return { title: "Job cancelled", body: "The customer has been told." };
-  if (job.cancelledBy === "system") return { title: "Job cancelled", body: ABANDONED };
+  if (job.cancelledBy === "system") return { title: "Job cancelled", body: CLOSED };
   return {
     title: "The customer cancelled",
     body: "The job is over. You are free to take another.",

@@ -3,7 +3,13 @@ import dayjs from "dayjs";
 import { minutes } from "./quantities";
 
 /** In the phone's zone. */
-export const dayAndTime = (time: string) => dayjs(time).format("ddd D MMM, HH:mm");
+export const dayAndTime = (time: string | number) => dayjs(time).format("ddd D MMM, HH:mm");
+
+export const weekdayAndDate = (date: string) => dayjs(date).format("dddd D MMMM");
+
+export const dayAndMonth = (date: string) => dayjs(date).format("D MMM");
+
+export const clockTime = (time: number) => dayjs(time).format("HH:mm");
 
 export const dateAndTime = (time: string) => dayjs(time).format("ddd D MMM YYYY, HH:mm");
 

@@ -1,11 +1,14 @@
-/** The phone's map: Google's, through react-native-maps. */
+/** The phone's map: Google's, or Apple's in Expo Go on an iPhone, through react-native-maps. */
 import type { Point } from "@ride-cargo/core";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { createContext, use, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
-import { buildSettings } from "../../services/buildSettings";
+import MapView, { Marker, Polyline, PROVIDER_DEFAULT, PROVIDER_GOOGLE } from "react-native-maps";
+import { mapProvider } from "../../services/buildSettings";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useTimeout } from "../../hooks/useTimeout";
 import {
+  CAMERA_MOVE_MS,
+  cameraPadding,
   FRAME_MARGIN,
   LINE_WIDTH,
   type CanvasProps,
@@ -19,21 +22,35 @@ const toCoordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng }
 /** Long enough for a new padding to reach the native map. */
 const PADDING_DELAY_MS = 100;
 const LEAST_FRAME_HEIGHT = 16;
+/** Apple's camera takes a height in metres. From here it shows about what zoom 0 does. */
+const ZOOM_0_ALTITUDE = 8e7;
+
+const MapContext = createContext({ timesReady: 0, isGoogle: true });
+const MapHeadingContext = createContext(0);
 
 export function MapCanvas(props: CanvasProps) {
   // Google's map crashes the app when it mounts without a key.
-  const [hasKey] = useState(() => buildSettings().hasMapsKey[Platform.OS]);
-  if (hasKey) return <GoogleMap {...props} />;
+  const [provider] = useState(mapProvider);
+  if (provider) return <NativeMap {...props} isGoogle={provider === "google"} />;
   const setting = `GOOGLE_MAPS_${Platform.OS.toUpperCase()}_KEY`;
   return <NoMap covered={props.covered} reason={`This build was made without ${setting}.`} />;
 }
 
-function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasProps) {
+function NativeMap({
+  start,
+  frame,
+  camera,
+  covered,
+  onPan,
+  onSettle,
+  isGoogle,
+  children,
+}: CanvasProps & { isGoogle: boolean }) {
   const map = useRef<MapView>(null);
   // Android says so again after the screen was covered, having put the camera back where it was.
   const [timesReady, setTimesReady] = useState(0);
   const ready = timesReady > 0;
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   // Android stops the camera whenever the padding is set, so the move has to come after it.
   const clearHeight = useDebouncedValue(
     ready ? height - covered.top - covered.bottom : 0,
@@ -53,10 +70,30 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
     map.current?.fitToCoordinates(corners, { edgePadding, animated: true });
   }, [frame, clearHeight, timesPadded]);
 
+  useEffect(() => {
+    if (!camera || timesPadded === 0) return;
+    const { centre, heading, zoom } = camera;
+    // Google's zoom 0 is half as wide.
+    const view = {
+      center: toCoordinate(centre),
+      heading,
+      zoom: zoom + 1,
+      altitude: ZOOM_0_ALTITUDE / 2 ** zoom,
+    };
+    map.current?.animateCamera(view, { duration: CAMERA_MOVE_MS });
+  }, [camera, clearHeight, timesPadded]);
+
+  // A frame turns north up, and a pan leaves the map turned as it was.
+  const [mapHeading, setMapHeading] = useState(0);
+  const heading = camera?.heading ?? (frame ? 0 : mapHeading);
+  if (heading !== mapHeading) setMapHeading(heading);
+  const context = useMemo(() => ({ timesReady, isGoogle }), [timesReady, isGoogle]);
+  const padding = camera ? cameraPadding(covered, height) : covered;
+
   return (
     <MapView
       ref={map}
-      provider={PROVIDER_GOOGLE}
+      provider={isGoogle ? PROVIDER_GOOGLE : PROVIDER_DEFAULT}
       style={StyleSheet.absoluteFill}
       initialRegion={{
         latitude: (start.south + start.north) / 2,
@@ -65,44 +102,76 @@ function GoogleMap({ start, frame, covered, onPan, onSettle, children }: CanvasP
         longitudeDelta: start.east - start.west,
       }}
       // Also keeps Google's logo clear of the sheet. Android has no map to pad before it is ready.
-      mapPadding={ready ? { ...covered, left: 0, right: 0 } : undefined}
+      mapPadding={ready ? { ...padding, left: 0, right: 0 } : undefined}
       userInterfaceStyle="light"
       rotateEnabled={false}
       pitchEnabled={false}
+      showsCompass={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onMapReady={() => setTimesReady((times) => times + 1)}
       onPanDrag={onPan}
-      onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
+      onRegionChangeComplete={({ latitude, longitude, longitudeDelta }, { isGesture }) => {
         if (isGesture) onPan();
-        onSettle?.({ lat: latitude, lng: longitude });
+        onSettle?.(
+          { lat: latitude, lng: longitude },
+          Math.log2((360 * width) / (512 * longitudeDelta)),
+        );
       }}
     >
-      {children}
+      <MapContext value={context}>
+        <MapHeadingContext value={isGoogle ? 0 : heading}>{children}</MapHeadingContext>
+      </MapContext>
     </MapView>
   );
 }
 
-export function MapMarker({ point, label, layer, onPress, testID, children }: MarkerProps) {
+export function MapMarker({
+  point,
+  label,
+  layer,
+  heading,
+  onPress,
+  testID,
+  children,
+}: MarkerProps) {
   // A marker is a snapshot of its view; taking one every frame would drain the battery.
-  const drawn = useDebouncedValue(true, 500, false);
+  const drawn = useTimeout(500);
+  const { isGoogle } = use(MapContext);
+  // Apple's markers can't be turned, but their views are live and can.
+  const rotate = `${(heading ?? 0) - use(MapHeadingContext)}deg`;
+  const turned = heading !== undefined;
   return (
     <Marker
       coordinate={toCoordinate(point)}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={layer}
+      flat={turned}
+      rotation={heading}
       tracksViewChanges={!drawn}
       onPress={onPress}
       accessibilityLabel={label}
       testID={testID}
     >
-      <View collapsable={false}>{children}</View>
+      <View collapsable={false} style={turned && !isGoogle && { transform: [{ rotate }] }}>
+        {children}
+      </View>
     </Marker>
   );
 }
 
-export function MapLine({ path, color }: LineProps) {
+export function MapLine({ path, color, width = LINE_WIDTH, layer }: LineProps) {
   const coordinates = useMemo(() => path.map(toCoordinate), [path]);
-  return <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={LINE_WIDTH} />;
+  // Android puts a line back in its first shape once the map is uncovered, so it is made anew.
+  const { timesReady } = use(MapContext);
+  return (
+    <Polyline
+      key={timesReady}
+      coordinates={coordinates}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={layer}
+    />
+  );
 }

@@ -16,8 +16,11 @@ import { reportFault } from "../../services/faults";
 import { serverAddress } from "../../services/serverAddress";
 import { fonts } from "../../theme";
 import {
+  CAMERA_MOVE_MS,
+  cameraPadding,
   FRAME_MARGIN,
   LINE_WIDTH,
+  type Camera,
   type CanvasProps,
   type Covered,
   type LineProps,
@@ -43,8 +46,6 @@ const corners = ({ west, south, east, north }: Bounds): MapLibre.LngLatBoundsLik
 // MapLibre keeps the letters that it draws first, so their font has to be there by then.
 const LABEL_FONT = `1em ${fonts.medium}`;
 
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-
 function fit(map: MapLibre.Map, frame: Bounds, covered: Covered, duration: number) {
   // The canvas trails a resized container by a frame, and is fitted again when it catches up.
   const room = map.getCanvas().clientHeight - covered.top - covered.bottom;
@@ -57,19 +58,51 @@ function fit(map: MapLibre.Map, frame: Bounds, covered: Covered, duration: numbe
     left: FRAME_MARGIN,
     right: FRAME_MARGIN,
   };
+  // A camera leaves its padding on the map, to which this one would be added.
+  if (map.getPadding().top) map.setPadding({ top: 0, bottom: 0, left: 0, right: 0 });
   map.fitBounds(corners(frame), { padding, duration, linear: true });
 }
 
-export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: CanvasProps) {
+function follow(
+  map: MapLibre.Map,
+  { centre, heading, zoom }: Camera,
+  covered: Covered,
+  duration: number,
+) {
+  const padding = { ...cameraPadding(covered, map.getCanvas().clientHeight), left: 0, right: 0 };
+  map.easeTo({
+    center: centre,
+    bearing: heading,
+    zoom,
+    padding,
+    duration,
+    easing: (share) => share,
+  });
+}
+
+export function MapCanvas({
+  start,
+  frame,
+  camera,
+  covered,
+  onPan,
+  onSettle,
+  children,
+}: CanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [loaded, setLoaded] = useState<Loaded | null>(null);
   const [failed, setFailed] = useState(false);
 
-  const reframe = useEffectEvent((map: MapLibre.Map) => frame && fit(map, frame, covered, 0));
+  const reframe = useEffectEvent((map: MapLibre.Map, animated = false) => {
+    if (camera) follow(map, camera, covered, animated ? CAMERA_MOVE_MS : 0);
+    else if (frame) fit(map, frame, covered, animated ? 500 : 0);
+  });
   const moved = useEffectEvent(
     (event: { originalEvent?: unknown }) => event.originalEvent && onPan(),
   );
-  const settled = useEffectEvent((map: MapLibre.Map) => onSettle?.({ ...map.getCenter().wrap() }));
+  const settled = useEffectEvent((map: MapLibre.Map) =>
+    onSettle?.({ ...map.getCenter().wrap() }, map.getZoom()),
+  );
 
   const create = useEffectEvent((library: typeof MapLibre, element: HTMLElement) => {
     const map = new library.Map({
@@ -77,7 +110,6 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
       style: roadStyle(`${serverAddress()}/tiles/{z}/{x}/{y}`),
       bounds: corners(start),
       attributionControl: false,
-      // It would measure the map after every tap, wherever on the page that lands.
       boxZoom: false,
       dragRotate: false,
       touchPitch: false,
@@ -90,7 +122,7 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
     const sizes = new ResizeObserver(() => {
       const { clientWidth, clientHeight } = element;
       const canvas = map.getCanvas();
-      // Taken off the page, and about to be removed.
+      // Under another screen.
       if (clientHeight === 0) return;
       if (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight) map.resize();
       reframe(map);
@@ -105,11 +137,7 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
 
   useEffect(() => {
     let map: MapLibre.Map | undefined;
-    // Loaded and started after the screen shows, as it weighs a third of the app.
-    afterPaint()
-      .then(() =>
-        Promise.all([import("maplibre-gl"), document.fonts.load(LABEL_FONT).catch(reportFault)]),
-      )
+    Promise.all([import("maplibre-gl"), document.fonts.load(LABEL_FONT).catch(reportFault)])
       .then(([library]) => {
         if (container.current) map = create(library, container.current);
       })
@@ -117,13 +145,12 @@ export function MapCanvas({ start, frame, covered, onPan, onSettle, children }: 
         reportFault(error);
         setFailed(true);
       });
-    // Once the next screen shows, by when the markers and lines have taken themselves off it.
-    return () => void afterPaint().then(() => map?.remove());
+    return () => map?.remove();
   }, []);
 
   useEffect(() => {
-    if (loaded && frame) fit(loaded.map, frame, covered, 500);
-  }, [loaded, frame, covered]);
+    if (loaded) reframe(loaded.map, true);
+  }, [loaded, frame, camera, covered]);
 
   useEffect(() => {
     // MapLibre never asks again for a tile that failed, and would leave a hole in the map.
@@ -147,13 +174,24 @@ function useLoadedMap(): Loaded {
   return loaded;
 }
 
-export function MapMarker({ point, label, layer, onPress, testID, children }: MarkerProps) {
+export function MapMarker({
+  point,
+  label,
+  layer,
+  heading,
+  onPress,
+  testID,
+  children,
+}: MarkerProps) {
   const { library, map } = useLoadedMap();
   const [marker] = useState(() => {
     const element = document.createElement("div");
     element.style.zIndex = String(layer);
     if (!onPress) element.style.pointerEvents = "none";
-    return new library.Marker({ element, subpixelPositioning: true }).setLngLat(point);
+    const rotationAlignment = heading === undefined ? "viewport" : "map";
+    return new library.Marker({ element, rotationAlignment, subpixelPositioning: true }).setLngLat(
+      point,
+    );
   });
 
   useEffect(() => {
@@ -164,6 +202,7 @@ export function MapMarker({ point, label, layer, onPress, testID, children }: Ma
     return () => void marker.remove();
   }, [marker, map]);
   useEffect(() => void marker.setLngLat(point), [marker, point]);
+  useEffect(() => void marker.setRotation(heading), [marker, heading]);
 
   const Shell = onPress ? "button" : "div";
   return createPortal(
@@ -180,7 +219,7 @@ export function MapMarker({ point, label, layer, onPress, testID, children }: Ma
   );
 }
 
-export function MapLine({ path, color }: LineProps) {
+export function MapLine({ path, color, width = LINE_WIDTH }: LineProps) {
   const { map } = useLoadedMap();
   const id = useId();
 
@@ -191,18 +230,18 @@ export function MapLine({ path, color }: LineProps) {
       source: id,
       type: "line",
       layout: { "line-cap": "round", "line-join": "round" },
-      paint: { "line-color": color, "line-width": LINE_WIDTH },
+      paint: { "line-color": color, "line-width": width },
     });
     return () => {
-      // A map that has left the page would be drawn once more.
+      // A map that has left the page has taken its lines with it.
       if (map.getContainer().isConnected) map.removeLayer(id).removeSource(id);
     };
-  }, [map, id, color]);
+  }, [map, id, color, width]);
 
   useEffect(() => {
     const coordinates = path.map(({ lat, lng }) => [lng, lat]);
     void map.getSource<MapLibre.GeoJSONSource>(id)?.setData({ type: "LineString", coordinates });
-  }, [map, id, color, path]);
+  }, [map, id, color, width, path]);
 
   return null;
 }

@@ -1,8 +1,9 @@
 /** A full-screen map with controls floating above it and a sheet below. */
-import { useMemo, useState, type ReactNode } from "react";
+import { isValidElement, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Sheet } from "../../ui/Sheet";
+import { CoveredContext } from "./contexts";
 import { TripMap, type TripMapProps } from "./TripMap";
 
 export const PEEK = 0;
@@ -14,7 +15,7 @@ const LEAST_MAP_HEIGHT = 96;
 const LEAST_FULL_HEIGHT = 320;
 
 interface Props {
-  map: TripMapProps;
+  map: TripMapProps | ReactElement;
   above: ReactNode;
   head: ReactNode;
   children: ReactNode;
@@ -55,13 +56,16 @@ export function MapWithSheet({ map, above, head, children, footer, fitted, list,
     <View
       testID={testID}
       className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent: { layout } }) => setHeight(layout.height)}
+      // A covered screen may measure 0; its sizes are kept for its return.
+      onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}
     >
-      <TripMap {...map} covered={covered} />
+      <CoveredContext value={covered}>
+        {isValidElement(map) ? map : <TripMap {...(map as TripMapProps)} />}
+      </CoveredContext>
       <View
         className="absolute inset-x-0 top-0 items-center gap-2 px-4 pb-2"
         style={{ paddingTop: insets.top + 12, pointerEvents: "box-none" }}
-        onLayout={({ nativeEvent: { layout } }) => setTop(layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => layout.height && setTop(layout.height)}
       >
         {above}
       </View>

@@ -1,7 +1,7 @@
 /** The app's one map. It keeps `focus` in view until the user pans, and again after Recentre. */
-import type { Bounds, OpenOrder, Point } from "@ride-cargo/core";
+import type { Bounds, Point } from "@ride-cargo/core";
 import { useIsFocused } from "@react-navigation/native";
-import { memo, useMemo, useState } from "react";
+import { memo, use, useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useAppSelector } from "../../state/hooks";
 import { selectRegion } from "../../state/selectors";
@@ -9,32 +9,33 @@ import { colors } from "../../theme";
 import { LocateFixedIcon } from "../../ui/icons";
 import { RoundButton } from "../../ui/RoundButton";
 import { Text } from "../../ui/Text";
-import type { Covered } from "./canvasProps";
+import type { Camera } from "./canvasProps";
+import { CoveredContext, ZoomContext } from "./contexts";
 import { boundsAround } from "./framing";
 import { MapCanvas, MapLine } from "./MapCanvas";
-import { MovingMarker, OrderPin, StopMarker } from "./markers";
+import { PositionMarker, StopMarker } from "./markers";
 
 export interface TripMapProps {
   /** Kept in view. With none, the whole region shows. */
   focus: (Point | null | undefined)[];
+  /** Followed in place of `focus`. */
+  camera?: Camera | null;
   /** A change of subject, such as the next leg, takes the view back from the user. */
   subject?: string;
   pickup?: Point | null;
   dropoff?: Point | null;
-  /** The blue dot. */
+  /** The user's own position, as a blue dot. */
   moving?: Point | null;
-  movingLabel?: string;
   path?: Point[];
   /** The way to the pickup, when it is shown beside the trip. */
   approach?: Point[];
-  offers?: OpenOrder[];
-  onOffer?(order: OpenOrder): void;
-  covered?: Covered;
+  /** Further lines and markers. */
+  children?: ReactNode;
+  /** Round buttons, beside Recentre. */
+  controls?: ReactNode;
   onPan?(): void;
   onSettle?(centre: Point): void;
 }
-
-const UNCOVERED: Covered = { top: 0, bottom: 0 };
 
 /** Stands still while another screen covers it, as it is the costliest part of its own. */
 export function TripMap(props: TripMapProps) {
@@ -59,55 +60,51 @@ const FocusedMap = memo(function FocusedMap({ focus, ...props }: TripMapProps) {
 });
 
 const FramedMap = memo(function FramedMap(props: Omit<TripMapProps, "focus"> & { frame: Bounds }) {
-  const {
-    frame,
-    subject = "",
-    pickup,
-    dropoff,
-    moving,
-    path,
-    approach,
-    offers,
-    onOffer,
-    covered = UNCOVERED,
-  } = props;
+  const { frame, camera, subject = "", pickup, dropoff, moving, path, approach } = props;
+  const covered = use(CoveredContext);
+  const [zoom, setZoom] = useState(use(ZoomContext));
   const [pannedOn, setPannedOn] = useState<string | null>(null);
   const panned = pannedOn === subject;
+  if (pannedOn !== null && !panned) setPannedOn(null);
 
   return (
     <>
       <MapCanvas
         start={frame}
-        frame={panned ? null : frame}
+        frame={panned || camera ? null : frame}
+        camera={panned ? null : camera}
         covered={covered}
         onPan={() => {
           setPannedOn(subject);
           props.onPan?.();
         }}
-        onSettle={props.onSettle}
+        onSettle={(centre, settledZoom) => {
+          setZoom(Math.floor(settledZoom));
+          props.onSettle?.(centre);
+        }}
       >
-        {approach && <MapLine path={approach} color={colors.info} />}
         {path && <MapLine path={path} color={colors.primary} />}
-        {onOffer &&
-          offers?.map((order) => <OrderPin key={order.id} order={order} onPress={onOffer} />)}
+        {approach && <MapLine path={approach} color={colors.info} layer={1} />}
+        <ZoomContext value={zoom}>{props.children}</ZoomContext>
         {pickup && <StopMarker end="pickup" point={pickup} />}
         {dropoff && <StopMarker end="dropoff" point={dropoff} />}
-        {moving && <MovingMarker point={moving} label={props.movingLabel ?? "You"} />}
+        {moving && <PositionMarker point={moving} />}
       </MapCanvas>
       <View
         className="absolute right-0 items-end gap-1.5"
         style={{ bottom: covered.bottom, pointerEvents: "box-none" }}
       >
-        {panned && (
-          <View className="pr-4">
+        <View className="flex-row gap-2 pr-4">
+          {panned && (
             <RoundButton
               label="Recentre the map"
               icon={LocateFixedIcon}
               fill="floating"
               onPress={() => setPannedOn(null)}
             />
-          </View>
-        )}
+          )}
+          {props.controls}
+        </View>
         <View className="mb-1 mr-3 rounded bg-white px-1">
           <Text look="credit" color="mutedOnFill" maxFontSizeMultiplier={1.2}>
             © OpenStreetMap contributors

@@ -4,7 +4,10 @@ import type { Bounds, Point } from "@ride-cargo/core";
 const LEAST_HALF_SPAN = 0.003;
 
 function span(values: number[]): [number, number] {
-  const [low, high] = [Math.min(...values), Math.max(...values)];
+  const [low, high] = [
+    values.reduce((a, b) => Math.min(a, b)),
+    values.reduce((a, b) => Math.max(a, b)),
+  ];
   const middle = (low + high) / 2;
   return [Math.min(low, middle - LEAST_HALF_SPAN), Math.max(high, middle + LEAST_HALF_SPAN)];
 }

@@ -1,10 +1,7 @@
-import { TIMING, straightLineKm, type Point } from "@ride-cargo/core";
+import { metresBetween, TIMING, type Point } from "@ride-cargo/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-
-const FRAME_MS = 50;
-/** Further than anyone drives between two fixes. */
-const JUMP_KM = 2;
+import { animate, between, JUMP_M } from "./animation";
 
 /** Slides towards `target` over the time since the previous one, so that steady fixes look like driving. */
 export function useGlide({ lat, lng }: Point): Point {
@@ -18,26 +15,14 @@ export function useGlide({ lat, lng }: Point): Point {
   }, [isFocused]);
 
   useEffect(() => {
-    const from = last.current.point;
-    const startedAt = Date.now();
-    const durationMs =
-      last.current.outdated || straightLineKm(from, { lat, lng }) > JUMP_KM
-        ? 0
-        : Math.min(startedAt - last.current.targetAt, TIMING.pollMs);
-    last.current = { point: from, targetAt: startedAt, outdated: false };
+    const { point: from, targetAt, outdated } = last.current;
+    const to = { lat, lng };
+    const jumps = outdated || metresBetween(from, to) > JUMP_M;
+    last.current = { point: from, targetAt: Date.now(), outdated: false };
     if (from.lat === lat && from.lng === lng) return;
-
-    const timer = setInterval(() => {
-      const share = Math.min(1, (Date.now() - startedAt + 1) / Math.max(durationMs, 1));
-      const point =
-        share === 1
-          ? { lat, lng }
-          : { lat: from.lat + (lat - from.lat) * share, lng: from.lng + (lng - from.lng) * share };
-      last.current.point = point;
-      setShown(point);
-      if (share === 1) clearInterval(timer);
-    }, FRAME_MS);
-    return () => clearInterval(timer);
+    return animate(jumps ? 0 : Math.min(Date.now() - targetAt, TIMING.pollMs), (share) =>
+      setShown((last.current.point = between(from, to, share))),
+    );
   }, [lat, lng]);
 
   return shown;

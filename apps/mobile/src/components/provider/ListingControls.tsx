@@ -6,30 +6,30 @@ import { Icon } from "../../ui/Icon";
 import { ArrowUpDownIcon } from "../../ui/icons";
 import { Segments } from "../../ui/Segments";
 import { Text } from "../../ui/Text";
-import { KIND_SEGMENTS } from "../kinds";
+import { FILTER_NAMES } from "../../wording/providerStatus";
 
-const FILTERS = [
-  { value: "all" as const, label: "All" },
-  ...KIND_SEGMENTS.map(({ value, label }) => ({ value, label })),
-];
+const FILTERS = (["all", "passenger", "cargo", "later"] as const).map((value) => ({
+  value,
+  label: FILTER_NAMES[value],
+}));
 const SORT_NAMES = { nearest: "Nearest", price: "Best paid" } as const;
 /** Below this, the sort's icon would push it onto a second row. */
-const ROOMY_WIDTH = 360;
+const ROOMY_WIDTH = 410;
 
 export const ListingControls = memo(function ListingControls() {
   const dispatch = useAppDispatch();
-  const kind = useAppSelector((state) => state.availability.kind);
+  const filter = useAppSelector((state) => state.availability.filter);
   const sort = useAppSelector((state) => state.availability.sort);
   const { width } = useWindowDimensions();
   const other = sort === "nearest" ? "price" : "nearest";
   return (
     <View className="flex-row flex-wrap gap-1.5 px-4 pb-3">
       <Segments
-        label="Kind of order"
+        label="Filter"
         className="grow"
         segments={FILTERS}
-        value={kind}
-        onChange={(next) => dispatch(listingChosen({ kind: next }))}
+        value={filter}
+        onChange={(next) => dispatch(listingChosen({ filter: next }))}
       />
       <Pressable
         role="button"

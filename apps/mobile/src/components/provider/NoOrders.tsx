@@ -1,23 +1,35 @@
 import { View } from "react-native";
-import { useAppSelector } from "../../state/hooks";
-import { selectMe } from "../../state/selectors";
+import { useAppDispatch, useAppSelector } from "../../state/hooks";
+import { selectMe, type ProviderStatus } from "../../state/selectors";
+import { listingChosen } from "../../state/slices/availability";
+import { Button } from "../../ui/Button";
 import { EmptyNotice } from "../../ui/EmptyNotice";
 import { PowerIcon, RadarIcon } from "../../ui/icons";
 import { Spinner } from "../../ui/Spinner";
+import { Text } from "../../ui/Text";
+import { FILTER_NAMES } from "../../wording/providerStatus";
 import { counted } from "../../wording/quantities";
 
-/** Why the list is empty: offline, not answered yet, filtered out, or nothing that fits. */
-export function NoOrders({ answered }: { answered: boolean }) {
-  const online = useAppSelector((state) => state.availability.online);
-  const kind = useAppSelector((state) => state.availability.kind);
+/** Why the list is empty: not online, not answered yet, filtered out, or nothing that fits. */
+export function NoOrders({ status, answered }: { status: ProviderStatus; answered: boolean }) {
+  const dispatch = useAppDispatch();
+  const filter = useAppSelector((state) => state.availability.filter);
   const vehicle = useAppSelector((state) => selectMe(state)?.vehicle);
 
-  if (!online)
+  if (status === "offline")
     return (
       <EmptyNotice
         icon={PowerIcon}
         title="No orders while offline"
         text="Switch on when you are ready to drive."
+      />
+    );
+  if (status !== "online")
+    return (
+      <EmptyNotice
+        icon={RadarIcon}
+        title="No orders to show"
+        text="They appear here by themselves."
       />
     );
   if (!answered || !vehicle) {
@@ -27,14 +39,20 @@ export function NoOrders({ answered }: { answered: boolean }) {
       </View>
     );
   }
-  if (kind !== "all")
+  if (filter !== "all") {
     return (
-      <EmptyNotice
-        icon={RadarIcon}
-        title={`No ${kind} orders nearby`}
-        text="Choose All to see the other kind too."
-      />
+      <View className="gap-3 px-4 py-2">
+        <Text look="lead" className="text-center">
+          No order nearby passes the {FILTER_NAMES[filter]} filter
+        </Text>
+        <Button
+          kind="outline"
+          label="Clear the filter"
+          onPress={() => dispatch(listingChosen({ filter: "all" }))}
+        />
+      </View>
     );
+  }
   const limits = `${counted(vehicle.seats, "seat")} and ${vehicle.capacityKg} kg`;
   return (
     <EmptyNotice

@@ -1,52 +1,38 @@
-import { LIMITS } from "@ride-cargo/core";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { switchOnline } from "../../state/thunks/position";
 import { useAppDispatch, useAppSelector, useAsyncAction } from "../../state/hooks";
 import type { RootState } from "../../state/reducer";
-import { selectOffline } from "../../state/selectors";
+import { selectOffline, type ProviderStatus } from "../../state/selectors";
 import { onlineSet } from "../../state/slices/availability";
-import { Toggle } from "../../ui/Toggle";
+import { switchOnline } from "../../state/thunks/position";
 import { Text } from "../../ui/Text";
-import { counted } from "../../wording/quantities";
+import { Toggle } from "../../ui/Toggle";
+import { onlineHeading, STATUS_HEADINGS } from "../../wording/providerStatus";
 import { FailureBanner } from "../FailureBanner";
 
-function wordsFor({
-  online,
-  starting,
+const selectMustExplain = ({ position }: RootState) =>
+  position.access === "unasked" || position.access === "refused";
+
+export function OnlineSwitch({
+  status,
   count,
 }: {
-  online: boolean;
-  starting: boolean;
+  status: ProviderStatus;
   count: number | undefined;
 }) {
-  if (starting) return ["Finding your position…", "You go online as soon as it is known."];
-  if (!online) return ["You're offline", "Your position isn't shared."];
-  if (count === undefined) return ["Looking for orders…", "You're online."];
-  if (count === 0)
-    return ["Waiting for orders", `Nothing within ${LIMITS.matchRadiusKm} km fits right now.`];
-  const more = count === LIMITS.openOrdersListed ? "The first " : "";
-  return [`${more}${counted(count, "order")} nearby`, "You're online."];
-}
-
-const selectMustExplain = ({ position, phone }: RootState) =>
-  (position.access === "unasked" || position.access === "refused") && !phone.simulatedPoint;
-
-export function OnlineSwitch({ count }: { count: number | undefined }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const online = useAppSelector((state) => state.availability.online);
+  const filter = useAppSelector((state) => state.availability.filter);
   const starting = useAppSelector((state) => state.position.goingOnline);
   const disconnected = useAppSelector(selectOffline);
   const mustExplain = useAppSelector(selectMustExplain);
-  const stale = useAppSelector((state) => state.openOrders.refreshFailed);
+  const stale = useAppSelector((state) => state.openOrders.refreshFailed) && status === "online";
   const start = useAsyncAction(() => dispatch(switchOnline()));
-  const [title, text] = wordsFor({ online, starting, count });
-
-  const warning =
-    online && disconnected
-      ? "New orders can't reach you."
-      : stale && "Couldn't refresh. Trying again…";
+  const { title, text } =
+    status === "online"
+      ? onlineHeading(count, filter)
+      : STATUS_HEADINGS[starting ? "starting" : status];
 
   function change(on: boolean) {
     if (!on) dispatch(onlineSet(false));
@@ -61,14 +47,15 @@ export function OnlineSwitch({ count }: { count: number | undefined }) {
           <Text look="section" role="heading">
             {title}
           </Text>
-          <Text look="caption" color={warning ? "warningText" : "muted"}>
-            {warning || text}
+          <Text look="caption" color={stale || status === "paused" ? "warningText" : "muted"}>
+            {stale ? "Couldn't refresh. Trying again…" : text}
           </Text>
         </View>
         {/* Going offline needs no connection: it stops the sharing on the phone itself. */}
         <Toggle
           label="Online"
           on={online}
+          suspended={status !== "online"}
           busy={starting}
           disabled={disconnected && !online}
           onChange={change}

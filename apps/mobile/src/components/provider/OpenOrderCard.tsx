@@ -1,10 +1,12 @@
 import type { OpenOrder } from "@ride-cargo/core";
 import { memo } from "react";
 import { View } from "react-native";
+import { useAppSelector } from "../../state/hooks";
+import { selectRoadTime } from "../../state/selectors";
 import { PressableCard } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
-import { fare, farePerKm, kindAndLoad } from "../../wording/orders";
+import { fare, farePerHour, farePerKm, kindAndLoad } from "../../wording/orders";
 import { distance, minutes } from "../../wording/quantities";
 import { pickupTime } from "../../wording/times";
 import { KIND_ICONS } from "../kinds";
@@ -18,10 +20,15 @@ export const OpenOrderCard = memo(function OpenOrderCard({
   order: OpenOrder;
   onPress(order: OpenOrder): void;
 }) {
+  const toPickup = useAppSelector((state) => selectRoadTime(state, order));
   const when = pickupTime(order.scheduledAt);
   const notes = {
-    pickup: `${distance(order.pickupDistanceKm)} away`,
-    dropoff: `${distance(order.distanceKm)} trip`,
+    pickup: toPickup
+      ? `${minutes(toPickup.durationMin)} · ${distance(toPickup.distanceKm)}`
+      : toPickup === null
+        ? "No way there"
+        : `${distance(order.pickupDistanceKm)} direct`,
+    dropoff: `${minutes(order.durationMin)} · ${distance(order.distanceKm)}`,
   };
   const spoken = [
     kindAndLoad(order),
@@ -49,13 +56,13 @@ export const OpenOrderCard = memo(function OpenOrderCard({
             look={order.scheduledAt ? "label" : "caption"}
             color={order.scheduledAt ? "warningText" : "muted"}
           >
-            {when} · {minutes(order.durationMin)} drive
+            {when}
           </Text>
         </View>
         <View className="ml-auto items-end">
           <Text look="price">{fare(order)}</Text>
           <Text look="caption" color="muted">
-            {farePerKm(order)}
+            {toPickup ? farePerHour(order, toPickup.durationMin) : farePerKm(order)}
           </Text>
         </View>
       </View>

@@ -2,8 +2,11 @@
 import { createListenerMiddleware } from "@reduxjs/toolkit";
 import type { Services } from "../../services/types";
 import type { RootState } from "../reducer";
+import { addAvailabilityListeners } from "./availability";
 import { addCacheListeners } from "./cache";
 import { addDraftListeners } from "./drafts";
+import { addGuidanceListeners } from "./guidance";
+import { addNoticeListeners } from "./notices";
 import { addTripListeners } from "./trips";
 import type { ListenerDispatch } from "./types";
 
@@ -14,6 +17,9 @@ export function createListeners(extra: Services) {
     Services
   >({ extra });
   addTripListeners(startListening);
+  addAvailabilityListeners(startListening);
+  addGuidanceListeners(startListening);
+  addNoticeListeners(startListening);
   addDraftListeners(startListening);
   addCacheListeners(startListening);
   return middleware;

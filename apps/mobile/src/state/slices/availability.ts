@@ -3,9 +3,13 @@ import type { OpenOrderSort, OrderKind } from "@ride-cargo/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { api } from "../api";
 
+export type OpenOrderFilter = "all" | OrderKind | "later";
+
 interface AvailabilityState {
   online: boolean;
-  kind: OrderKind | "all";
+  /** When the driver was last at work, by the phone's clock. */
+  activeAt: number;
+  filter: OpenOrderFilter;
   sort: OpenOrderSort;
   /** The server may hold a position, which going offline must erase. */
   positionGiven: boolean;
@@ -13,7 +17,8 @@ interface AvailabilityState {
 
 const initialState: AvailabilityState = {
   online: false,
-  kind: "all",
+  activeAt: 0,
+  filter: "all",
   sort: "nearest",
   positionGiven: false,
 };
@@ -22,16 +27,21 @@ export const availability = createSlice({
   name: "availability",
   initialState,
   reducers: {
-    onlineSet(state, { payload }: PayloadAction<boolean>) {
-      state.online = payload;
+    onlineSet: {
+      prepare: (online: boolean) => ({ payload: { online, activeAt: Date.now() } }),
+      reducer(state, { payload }: PayloadAction<Pick<AvailabilityState, "online" | "activeAt">>) {
+        Object.assign(state, payload);
+      },
     },
-    listingChosen: (
+    activitySeen(state, { payload: now }: PayloadAction<number>) {
+      state.activeAt = now;
+    },
+    listingChosen(
       state,
-      { payload }: PayloadAction<Partial<Pick<AvailabilityState, "kind" | "sort">>>,
-    ) => ({
-      ...state,
-      ...payload,
-    }),
+      { payload }: PayloadAction<Partial<Pick<AvailabilityState, "filter" | "sort">>>,
+    ) {
+      Object.assign(state, payload);
+    },
     positionErased(state) {
       state.positionGiven = false;
     },
@@ -42,4 +52,4 @@ export const availability = createSlice({
     }),
 });
 
-export const { onlineSet, listingChosen, positionErased } = availability.actions;
+export const { onlineSet, activitySeen, listingChosen, positionErased } = availability.actions;

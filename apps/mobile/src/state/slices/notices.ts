@@ -3,6 +3,10 @@ import type { PushMessage } from "../../services/push";
 
 export type Notice = PushMessage;
 
+/** An order's news has its id for a topic. This names another matter of the same order. */
+export const topicOf = (matter: "refused" | "driver-left", orderId: string) =>
+  `${matter}-${orderId}`;
+
 export const notices = createSlice({
   name: "notices",
   initialState: [] as Notice[],
@@ -13,7 +17,9 @@ export const notices = createSlice({
     ],
     noticeRead: (list, { payload }: PayloadAction<string>) =>
       list.filter(({ topic }) => topic !== payload),
+    orderNoticesDropped: (list, { payload: orderId }: PayloadAction<string>) =>
+      list.filter(({ topic }) => !topic.endsWith(orderId)),
   },
 });
 
-export const { noticeRaised, noticeRead } = notices.actions;
+export const { noticeRaised, noticeRead, orderNoticesDropped } = notices.actions;

@@ -1,5 +1,5 @@
 /** The open orders on the provider's list and map. */
-import type { OpenOrder } from "@ride-cargo/core";
+import type { OpenOrder, Point, RouteTime } from "@ride-cargo/core";
 import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { keepUnchanged } from "../keepUnchanged";
 
@@ -13,14 +13,31 @@ interface Listing {
   askedAt: number;
 }
 
+/** The way to a pickup by road. Null when there is none for this vehicle. */
+export type RoadTime = RouteTime | null;
+
+interface RoadTimes {
+  from: Point;
+  byOrderId: Record<string, RoadTime>;
+}
+
 interface OpenOrdersState {
+  roadTimes: RoadTimes | null;
+  /** How long to leave the server alone after it gave no road times. */
+  roadTimesPauseMs: number | null;
   listing: Listing | null;
   seenIds: string[];
   /** The list stays as it was. */
   refreshFailed: boolean;
 }
 
-const initialState: OpenOrdersState = { listing: null, seenIds: [], refreshFailed: false };
+const initialState: OpenOrdersState = {
+  roadTimes: null,
+  roadTimesPauseMs: null,
+  listing: null,
+  seenIds: [],
+  refreshFailed: false,
+};
 
 export const openOrders = createSlice({
   name: "openOrders",
@@ -42,8 +59,15 @@ export const openOrders = createSlice({
     refreshFailed(state) {
       state.refreshFailed = true;
     },
+    roadTimesReceived(state, { payload }: PayloadAction<RoadTimes>) {
+      state.roadTimes = keepUnchanged(state.roadTimes, payload);
+    },
+    roadTimesPaused(state, { payload }: PayloadAction<number | null>) {
+      state.roadTimesPauseMs = payload;
+    },
     openOrdersCleared: () => initialState,
   },
 });
 
-export const { listed, refreshFailed, openOrdersCleared } = openOrders.actions;
+export const { listed, refreshFailed, roadTimesReceived, roadTimesPaused, openOrdersCleared } =
+  openOrders.actions;

@@ -8,6 +8,8 @@ import { keepUnchanged } from "../keepUnchanged";
 interface PhoneState {
   region: Region | null;
   dismissedHints: Partial<Record<HintId, true>>;
+  soundsOn: boolean;
+  voiceMuted: boolean;
   /** Stands in for GPS, on a demo server only. */
   simulatedPoint: Point | null;
   /** Of accounts that signed out, until the server has heard of it. */
@@ -17,6 +19,8 @@ interface PhoneState {
 const initialState: PhoneState = {
   region: null,
   dismissedHints: {},
+  soundsOn: true,
+  voiceMuted: false,
   simulatedPoint: null,
   tokensToRevoke: [],
 };
@@ -27,6 +31,12 @@ export const phone = createSlice({
   reducers: {
     hintDismissed(state, { payload }: PayloadAction<HintId>) {
       state.dismissedHints[payload] = true;
+    },
+    soundsSet(state, { payload }: PayloadAction<boolean>) {
+      state.soundsOn = payload;
+    },
+    voiceMutedSet(state, { payload }: PayloadAction<boolean>) {
+      state.voiceMuted = payload;
     },
     simulatedPointSet(state, { payload }: PayloadAction<Point | null>) {
       if (state.region?.demo) state.simulatedPoint = payload;
@@ -45,4 +55,11 @@ export const phone = createSlice({
     }),
 });
 
-export const { hintDismissed, simulatedPointSet, revocationQueued, tokenRevoked } = phone.actions;
+export const {
+  hintDismissed,
+  soundsSet,
+  voiceMutedSet,
+  simulatedPointSet,
+  revocationQueued,
+  tokenRevoked,
+} = phone.actions;

@@ -1,12 +1,14 @@
 /** The account's latest order and latest job, as last heard, and the steps not yet delivered. */
 import {
   isActive,
+  isInFuture,
   isJob,
   isRouted,
+  type GuidedRoute,
   type Order,
   type Point,
   type Role,
-  type Route,
+  type RouteProgress,
   type RoutedOrder,
   type StatusChange,
 } from "@ride-cargo/core";
@@ -16,14 +18,19 @@ import { keepUnchanged } from "../keepUnchanged";
 
 interface PendingStep extends StatusChange {
   orderId: string;
+  /** A try at sending it has failed. */
+  retrying?: true;
 }
 
 interface Leg {
   /** The job and the end of it that the route leads to. */
   key: string;
   origin: Point;
-  /** Null when no road leads there from `origin`. */
-  route: Route | null;
+  /** Null when no road leads there from `origin`, for the reason in `refusal`. */
+  route: GuidedRoute | null;
+  refusal: string | null;
+  /** As it was at the last turn or instruction, to go on from after a restart. */
+  progress: RouteProgress | null;
 }
 
 interface TripsState {
@@ -33,6 +40,8 @@ interface TripsState {
   /** The ended order whose outcome the customer has seen, rated or skipped. */
   closedOrderId: string | null;
   leg: Leg | null;
+  /** An order whose accept got no answer, until the server has said who has it. */
+  unconfirmedAcceptId: string | null;
 }
 
 const initialState: TripsState = {
@@ -40,6 +49,7 @@ const initialState: TripsState = {
   pending: { customer: null, provider: null },
   closedOrderId: null,
   leg: null,
+  unconfirmedAcceptId: null,
 };
 
 export const awaitsRating = (order: Order) => order.status === "completed" && order.rating === null;
@@ -68,6 +78,10 @@ export const trips = createSlice({
     ) {
       state.pending[role] ??= step;
     },
+    stepFailed(state, { payload: role }: PayloadAction<Role>) {
+      const step = state.pending[role];
+      if (step) step.retrying = true;
+    },
     stepRefused(state, { payload: role }: PayloadAction<Role>) {
       state.pending[role] = null;
     },
@@ -80,18 +94,26 @@ export const trips = createSlice({
       state.latest[role] = null;
       forget(state, role);
     },
-    legRouted(state, { payload }: PayloadAction<Leg>) {
-      state.leg = payload;
+    legRouted(state, { payload }: PayloadAction<Omit<Leg, "progress">>) {
+      state.leg = { ...payload, progress: null };
+    },
+    progressSaved({ leg }, { payload }: PayloadAction<RouteProgress>) {
+      if (leg) leg.progress = payload;
+    },
+    unconfirmedAcceptSet(state, { payload: id }: PayloadAction<string | null>) {
+      state.unconfirmedAcceptId = id;
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(orderReceived, (state, { payload: { order, userId } }) => {
+    builder.addCase(orderReceived, (state, { payload: { order, userId, now } }) => {
       const role = roleIn(order, userId, state.latest);
       if (!role) return;
       const held = state.latest[role];
-      if (held && isOutdated(order, held, role)) return;
+      if (held && isOutdated(order, held, role, now)) return;
+      // A driver's own position would come back with every other poll, and render the whole job again.
+      const kept = role === "provider" ? { ...order, tracking: null } : order;
       // Without addresses it is over, and its customer's data has been deleted.
-      state.latest[role] = isRouted(order) ? keepUnchanged(held, order) : null;
+      state.latest[role] = isRouted(kept) ? keepUnchanged(held, kept) : null;
 
       if (order.id !== held?.id || !isActive(order.status)) forget(state, role);
       else if (state.pending[role]?.status === order.status) state.pending[role] = null;
@@ -99,7 +121,7 @@ export const trips = createSlice({
 });
 
 /** Answers can overtake each other on a bad connection. */
-function isOutdated(order: Order, held: Order, role: Role): boolean {
+function isOutdated(order: Order, held: Order, role: Role, now: number): boolean {
   // A customer's orders follow one another.
   if (order.id !== held.id && role === "customer") return order.createdAt < held.createdAt;
   const revives = !isActive(held.status) && isActive(order.status);
@@ -107,9 +129,18 @@ function isOutdated(order: Order, held: Order, role: Role): boolean {
   if (order.id !== held.id) return !revives && order.updatedAt < held.updatedAt;
   if (revives) return true;
   if (order.updatedAt !== held.updatedAt) return order.updatedAt < held.updatedAt;
-  return Boolean(
-    order.tracking && held.tracking && order.tracking.updatedAt < held.tracking.updatedAt,
-  );
+  if (!order.tracking || !held.tracking) return false;
+  const heldAt = Date.parse(held.tracking.updatedAt);
+  return Date.parse(order.tracking.updatedAt) < heldAt && !isInFuture(heldAt, now);
 }
 
-export const { stepTapped, stepRefused, orderClosed, tripVanished, legRouted } = trips.actions;
+export const {
+  stepTapped,
+  stepFailed,
+  stepRefused,
+  orderClosed,
+  tripVanished,
+  legRouted,
+  progressSaved,
+  unconfirmedAcceptSet,
+} = trips.actions;

@@ -2,7 +2,7 @@ import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { reportFault } from "../../services/faults";
 import { api, UNTRACKED } from "../api";
 import { isRetryable, toFailure } from "../failures";
-import { selectOffline } from "../selectors";
+import { selectJob, selectOffline } from "../selectors";
 import { noticeRaised } from "../slices/notices";
 import { tokenRevoked } from "../slices/phone";
 import { preferencesSettled, pushRegistered } from "../slices/session";
@@ -11,7 +11,8 @@ import { canCall, canPoll, every, type Task } from "./task";
 
 /** Also finds an order or job that began on another phone, or whose reply never came. */
 const refreshAccount: Task = {
-  when: (state) => canPoll(state) && state.session.token,
+  // Anew with each job, for the count of withdrawals before it.
+  when: (state) => canPoll(state) && `${state.session.token} ${selectJob(state)?.id}`,
   start: every(30 * SECOND_MS, refreshProfile()),
 };
 
@@ -27,12 +28,20 @@ const sendPreferences: Task = {
   }),
 };
 
+const NEW_ORDER_SOUND_GAP_MS = 10 * SECOND_MS;
+
 const receivePush: Task = {
   when: (state) => state.session.token,
-  start(dispatch, _, { push, device }) {
+  start(dispatch, getState, { push, device, sound }) {
+    let newOrderSoundAt = -Infinity;
     const stopListening = push.onMessage((message) => {
       dispatch(noticeRaised(message));
+      if (message.sound === "newOrder") {
+        if (performance.now() - newOrderSoundAt < NEW_ORDER_SOUND_GAP_MS) return;
+        newOrderSoundAt = performance.now();
+      }
       device.buzz();
+      if (message.sound && getState().phone.soundsOn) sound.play(message.sound);
     });
     push.register().then((token) => dispatch(pushRegistered(token)), reportFault);
     return () => {

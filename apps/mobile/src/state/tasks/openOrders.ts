@@ -1,13 +1,23 @@
-import { isAvailable, TIMING, type OpenOrder } from "@ride-cargo/core";
+import { isAvailable, LIMITS, MINUTE_MS, TIMING, type OpenOrder } from "@ride-cargo/core";
+import type { PushMessage } from "../../services/push";
 import { fare, kindAndLoad } from "../../wording/orders";
 import { distance } from "../../wording/quantities";
 import { api, UNTRACKED } from "../api";
+import { toFailure } from "../failures";
 import type { RootState } from "../reducer";
 import { selectLooking, serverTime } from "../selectors";
 import { openOrdersCleared, listed, refreshFailed } from "../slices/openOrders";
+import { reportFailed } from "../slices/position";
 import { canPoll, every, type Task } from "./task";
 
-const choiceOf = ({ availability }: RootState) => `${availability.kind}:${availability.sort}`;
+const FILTERS = {
+  all: {},
+  passenger: { kind: "passenger" },
+  cargo: { kind: "cargo" },
+  later: { when: "later" },
+} as const;
+
+const choiceOf = ({ availability }: RootState) => `${availability.filter}:${availability.sort}`;
 
 /** The position that the server matches on, if it is still fresh enough to be matched. */
 function matchedPoint(state: RootState) {
@@ -21,11 +31,13 @@ function matchedPoint(state: RootState) {
     : null;
 }
 
-const newOrdersMessage = (first: OpenOrder, count: number) => ({
+const newOrdersMessage = (first: OpenOrder, count: number): PushMessage => ({
   topic: "new-order",
   title: count === 1 ? "New order" : `${count} new orders`,
-  body: `${kindAndLoad(first)} · ${fare(first)} · ${distance(first.pickupDistanceKm)} away`,
+  body: `${kindAndLoad(first)} · ${fare(first)} · ${distance(first.pickupDistanceKm)} direct`,
   lasting: false,
+  sound: "newOrder",
+  offer: first,
 });
 
 const refreshOpenOrders: Task = {
@@ -35,10 +47,10 @@ const refreshOpenOrders: Task = {
     const asked = getState();
     const point = matchedPoint(asked);
     if (!point) return;
-    const { kind, sort } = asked.availability;
-    const query = { ...point, sort, kind: kind === "all" ? undefined : kind };
+    const { filter, sort } = asked.availability;
+    const query = { ...point, sort, ...FILTERS[filter] };
     const askedAt = performance.now();
-    const { data: orders } = await dispatch(
+    const { data: orders, error } = await dispatch(
       api.endpoints.openOrders.initiate({ query }, UNTRACKED),
     );
 
@@ -46,12 +58,19 @@ const refreshOpenOrders: Task = {
     const choice = choiceOf(asked);
     const overtaken = choice !== choiceOf(getState()) || askedAt < (listing?.askedAt ?? 0);
     if (overtaken || !selectLooking(getState())) return;
+    if (error && toFailure(error).code === "offline") dispatch(reportFailed());
     if (!orders) return dispatch(refreshFailed());
     dispatch(listed({ orders, choice, askedAt }));
 
     // The first answer, and the first under a new filter, hold nothing that just arrived.
-    const arrivals =
-      listing?.choice === choice ? orders.filter(({ id }) => !seenIds.includes(id)) : [];
+    if (listing?.choice !== choice) return;
+    // On a full list, an old order also moves up whenever another is taken.
+    const since =
+      listing.orders.length < LIMITS.openOrdersListed ? 0 : serverTime(getState()) - MINUTE_MS;
+    const arrivals = orders.filter(
+      ({ id, createdAt, reopenedAt }) =>
+        !seenIds.includes(id) && Date.parse(reopenedAt ?? createdAt) > since,
+    );
     if (arrivals[0]) push.deliver(newOrdersMessage(arrivals[0], arrivals.length));
   }),
 };

@@ -1,15 +1,19 @@
-import { TIMING, SECOND_MS } from "@ride-cargo/core";
+import { headingOf, TIMING, SECOND_MS } from "@ride-cargo/core";
 import { api, UNTRACKED } from "../api";
-import { checkAccess, locate, takeFix } from "../thunks/position";
+import { checkAccess, freshFix, locate, takeFix } from "../thunks/position";
 import { isRetryable, toFailure } from "../failures";
 import type { RootState } from "../reducer";
-import { selectSharing, selectSignedIn, serverTime } from "../selectors";
+import {
+  ageOf,
+  selectActiveJob,
+  selectProgress,
+  selectSharing,
+  selectSignedIn,
+  serverTime,
+} from "../selectors";
 import { positionErased } from "../slices/availability";
-import { fixReported } from "../slices/position";
+import { fixReported, reportFailed } from "../slices/position";
 import { canCall, canPoll, every, type Task } from "./task";
-
-/** A watcher falls silent when parked; past this age the phone is asked outright. */
-const FRESH_FIX_MS = 5 * SECOND_MS;
 
 const sharingInForeground = (state: RootState) =>
   selectSharing(state) && state.connection.isForeground;
@@ -19,24 +23,26 @@ const isSending = (state: RootState) => canPoll(state) && selectSharing(state);
 /** The server ignores a report that seems older than the last, so one is redone if the clock was wrong. */
 const clockOf = ({ connection }: RootState) => `clock ${connection.clockResets}`;
 
-const findMe: Task = {
+const findPosition: Task = {
   when: (state) =>
-    selectSignedIn(state) &&
-    state.connection.isForeground &&
-    `${state.position.access}:${state.phone.simulatedPoint !== null}`,
+    selectSignedIn(state) && state.connection.isForeground && `${state.position.access}`,
   start: every(30 * SECOND_MS, async (dispatch, getState) => {
-    if ((await dispatch(checkAccess())) && !isSending(getState())) await dispatch(locate());
+    if (!(await dispatch(checkAccess()))) return;
+    if (!isSending(getState()) || !getState().position.fix) await dispatch(locate());
   }),
 };
+
+const purposeOf = (state: RootState) => (selectActiveJob(state) ? "guidance" : "presence");
 
 const watchPosition: Task = {
   when: (state) =>
     sharingInForeground(state) &&
     state.position.access === "granted" &&
-    !state.phone.simulatedPoint &&
     // A watch opened while location was off never starts, so it is opened again afterwards.
-    state.position.problem !== "switched_off",
-  start: (dispatch, _, { location }) => location.watch((point) => dispatch(takeFix(point))),
+    state.position.problem !== "switched_off" &&
+    purposeOf(state),
+  start: (dispatch, getState, { location }) =>
+    location.watch((fix) => dispatch(takeFix(fix)), purposeOf(getState())),
 };
 
 const stayAwake: Task = {
@@ -47,19 +53,24 @@ const stayAwake: Task = {
 const sendPosition: Task = {
   when: (state) => isSending(state) && clockOf(state),
   start: every(TIMING.presenceMs, async (dispatch, getState) => {
-    const held = getState().position.fix;
     const clock = clockOf(getState());
-    const fresh = held && Math.abs(serverTime(getState()) - held.at) < FRESH_FIX_MS;
-    const fix = fresh ? held : await dispatch(locate());
-    if (!fix || !selectSharing(getState())) return;
+    const fix = await dispatch(freshFix());
+    const state = getState();
+    if (!fix || !selectSharing(state)) return;
+    const point = { lat: fix.lat, lng: fix.lng };
+    const at = serverTime(state) - ageOf(state, fix);
+    const heading = selectProgress(state)?.motion.heading ?? headingOf(null, fix) ?? undefined;
     const body = {
       online: true as const,
-      ...fix.point,
-      recordedAt: new Date(fix.at).toISOString(),
+      ...point,
+      heading,
+      recordedAt: new Date(at).toISOString(),
     };
     const { error } = await dispatch(api.endpoints.reportPresence.initiate({ body }, UNTRACKED));
-    if (!error && selectSharing(getState()) && clock === clockOf(getState()))
-      dispatch(fixReported(fix));
+    if (!selectSharing(getState()) || clock !== clockOf(getState())) return;
+    if (!error) dispatch(fixReported({ point, at }));
+    // Unless a later one has got through meanwhile.
+    else if (getState().position.reported === state.position.reported) dispatch(reportFailed());
   }),
 };
 
@@ -79,4 +90,4 @@ const erasePosition: Task = {
   }),
 };
 
-export const presenceTasks = [findMe, watchPosition, stayAwake, sendPosition, erasePosition];
+export const presenceTasks = [findPosition, watchPosition, stayAwake, sendPosition, erasePosition];

@@ -1,4 +1,5 @@
 /** Work that runs for as long as the state calls for it, so that no screen owns a timer. */
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { reportFault } from "../../services/faults";
 import type { RootState } from "../reducer";
 import { selectOffline, selectSignedIn } from "../selectors";
@@ -20,6 +21,14 @@ export const every =
     const timer = setInterval(run, intervalMs);
     run();
     return () => clearInterval(timer);
+  };
+
+/** Dispatches `action` once the task has run for `delayMs` without starting afresh. */
+export const after =
+  (delayMs: number, action: UnknownAction): AppThunk<Stop> =>
+  (dispatch) => {
+    const timer = setTimeout(() => dispatch(action), delayMs);
+    return () => clearTimeout(timer);
   };
 
 export const canCall = (state: RootState) => selectSignedIn(state) && !selectOffline(state);

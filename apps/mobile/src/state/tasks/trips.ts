@@ -1,11 +1,13 @@
 import { TIMING, roleSchema, type Role } from "@ride-cargo/core";
+import { acceptFailedNews } from "../../wording/statusNews";
 import { api, UNTRACKED } from "../api";
 import { fetchOrder } from "../thunks/trips";
+import { bookingBegan } from "../events";
 import { isRetryable, toFailure } from "../failures";
 import type { RootState } from "../reducer";
-import { selectActiveOrder, selectJob } from "../selectors";
-import { noticeRaised } from "../slices/notices";
-import { stepRefused, tripVanished } from "../slices/trips";
+import { selectActiveJob, selectActiveOrder, selectBooking, selectJob } from "../selectors";
+import { noticeRaised, topicOf } from "../slices/notices";
+import { stepFailed, stepRefused, tripVanished, unconfirmedAcceptSet } from "../slices/trips";
 import type { AppThunk } from "../store";
 import { canCall, canPoll, every, type Task } from "./task";
 
@@ -42,21 +44,58 @@ const deliverStep = (role: Role): Task => ({
     const step = getState().trips.pending[role];
     if (!step) return;
     await save(getState());
-    const { orderId: id, ...body } = step;
+    const { orderId: id, status, reason } = step;
     const { error } = await dispatch(
-      api.endpoints.changeStatus.initiate({ params: { id }, body }, UNTRACKED),
+      api.endpoints.changeStatus.initiate({ params: { id }, body: { status, reason } }, UNTRACKED),
     );
     const failure = error && toFailure(error);
-    if (!failure || isRetryable(failure) || failure.code === "unauthorized") return;
+    const isPending = () => {
+      const pending = getState().trips.pending[role];
+      return pending?.orderId === id && pending.status === status;
+    };
+    if (!failure || failure.code === "unauthorized" || !isPending()) return;
+    if (isRetryable(failure)) return dispatch(stepFailed(role));
 
     // The order has moved on. If it has ended, or got there anyway, that news says it all.
     const heard = await dispatch(poll(role));
-    if (!heard || getState().trips.pending[role] !== step) return;
+    if (!heard || !isPending()) return;
     dispatch(stepRefused(role));
     const title =
-      step.status === "cancelled" ? "It couldn't be cancelled" : "That step didn't go through";
-    dispatch(noticeRaised({ topic: `refused-${id}`, title, body: failure.message, lasting: true }));
+      status === "cancelled" ? "It couldn't be cancelled" : "That step didn't go through";
+    dispatch(
+      noticeRaised({ topic: topicOf("refused", id), title, body: failure.message, lasting: true }),
+    );
   }),
 });
 
-export const tripTasks = roleSchema.options.flatMap((role) => [follow(role), deliverStep(role)]);
+const confirmAccept: Task = {
+  when: (state) => canPoll(state) && state.trips.unconfirmedAcceptId,
+  start: every(TIMING.pollMs, async (dispatch, getState) => {
+    const id = getState().trips.unconfirmedAcceptId;
+    if (!id) return;
+    const { data: order, error } = await dispatch(fetchOrder(id));
+    const failure = error && toFailure(error);
+    if (failure && (isRetryable(failure) || failure.code === "unauthorized")) return;
+    if (getState().trips.unconfirmedAcceptId !== id) return;
+    dispatch(unconfirmedAcceptSet(null));
+    if (selectJob(getState())?.id === id) return;
+    const whyGone = failure?.httpStatus === 410 ? failure.message : null;
+    dispatch(
+      noticeRaised({ topic: id, lasting: true, ...acceptFailedNews(order?.status, whyGone) }),
+    );
+  }),
+};
+
+const awaitBooking: Task = {
+  when: (state) => selectBooking(state)?.id,
+  start: (dispatch, getState) => () => {
+    const job = selectActiveJob(getState());
+    if (job?.scheduledAt) dispatch(bookingBegan(job));
+  },
+};
+
+export const tripTasks = [
+  ...roleSchema.options.flatMap((role) => [follow(role), deliverStep(role)]),
+  confirmAccept,
+  awaitBooking,
+];

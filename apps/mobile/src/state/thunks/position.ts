@@ -1,67 +1,70 @@
-import type { Point } from "@ride-cargo/core";
-import { selectRegion, serverTime } from "../selectors";
+import { isPrecise, SECOND_MS, TIMING, type Fix } from "@ride-cargo/core";
+import type { RootState } from "../reducer";
+import { ageOf } from "../selectors";
 import { onlineSet } from "../slices/availability";
-import { simulatedPointSet } from "../slices/phone";
-import {
-  accessChecked,
-  fixFailed,
-  fixForgotten,
-  fixTaken,
-  goingOnlineSet,
-  type Fix,
-} from "../slices/position";
-import type { AppThunk } from "../store";
+import { accessChecked, fixFailed, fixTaken, goingOnlineSet } from "../slices/position";
+import type { AppThunk, AsyncThunk } from "../store";
+
+/** A watcher may fall silent when parked; past this age the phone is asked outright. */
+export const FRESH_FIX_MS = 5 * SECOND_MS;
+
+const isRecent = (state: RootState, fix: Fix) => ageOf(state, fix) <= TIMING.staleAfterMs;
+
+/** A phone may hand over a cached fix after a newer one, or a rough one between two good ones. */
+function outranks(state: RootState, held: Fix, fix: Fix) {
+  if (ageOf(state, held) < ageOf(state, fix)) return true;
+  return isPrecise(held) && !isPrecise(fix) && ageOf(state, held) < FRESH_FIX_MS;
+}
 
 export const takeFix =
-  (point: Point): AppThunk<Fix> =>
-  (dispatch, getState) =>
-    dispatch(fixTaken({ point, at: serverTime(getState()) })).payload;
+  (fix: Fix): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const held = state.position.fix;
+    if (isRecent(state, fix)) dispatch(fixTaken(held && outranks(state, held, fix) ? held : fix));
+  };
 
-/** A new fix, or null with the reason left in the state. It never prompts. */
+/** The best fix to be had, or null with the reason left in the state. It never prompts. */
 export const locate =
-  (): AppThunk<Promise<Fix | null>> =>
+  (): AsyncThunk<Fix | null> =>
   async (dispatch, getState, { location }) => {
-    const held = getState().position.fix;
-    const found = getState().phone.simulatedPoint ? null : await location.locate();
-    // Read again, as the simulation may have been switched on while the phone searched.
-    const point =
-      getState().phone.simulatedPoint ?? (found && "point" in found ? found.point : null);
-    if (point) return dispatch(takeFix(point));
-    if (!found || !("problem" in found)) return null;
+    const before = getState().position.fix;
+    const found = await location.locate();
+    if ("fix" in found && isRecent(getState(), found.fix)) {
+      dispatch(takeFix(found.fix));
+      return getState().position.fix;
+    }
+    const problem = "problem" in found ? found.problem : "no_signal";
     // The watcher may have found what this request could not.
     const { fix } = getState().position;
-    if (found.problem === "no_signal" && fix && fix !== held) return fix;
-    dispatch(fixFailed(found.problem));
+    if (problem === "no_signal" && fix && fix !== before) return fix;
+    dispatch(fixFailed(problem));
     return null;
   };
 
+export const freshFix = (): AsyncThunk<Fix | null> => async (dispatch, getState) => {
+  const { fix } = getState().position;
+  return fix && ageOf(getState(), fix) < FRESH_FIX_MS ? fix : dispatch(locate());
+};
+
 /** Resolves to whether there is any point in locating, if only to learn why it fails. */
 export const checkAccess =
-  (): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { location }) => {
-    const access = dispatch(accessChecked(await location.access())).payload;
-    return access !== "unasked" || getState().phone.simulatedPoint !== null;
-  };
+  (): AsyncThunk<boolean> =>
+  async (dispatch, _, { location }) =>
+    dispatch(accessChecked(await location.access())).payload !== "unasked";
 
 /** Raises the phone's own prompt, so it comes only after the explainer. */
 export const askForLocation =
-  (): AppThunk<Promise<void>> =>
+  (): AsyncThunk =>
   async (dispatch, _, { location }) => {
     dispatch(accessChecked(await location.ask()));
   };
 
 /** Online only with a position in hand; otherwise `position.problem` says why not. */
-export const switchOnline = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+export const switchOnline = (): AsyncThunk => async (dispatch, getState) => {
   dispatch(goingOnlineSet(true));
   const fix = await dispatch(locate()).finally(() => dispatch(goingOnlineSet(false)));
   if (fix && getState().session.mode === "provider") dispatch(onlineSet(true));
 };
 
-export const simulatePosition =
-  (on: boolean): AppThunk =>
-  (dispatch, getState) => {
-    dispatch(simulatedPointSet(on ? (selectRegion(getState())?.center ?? null) : null));
-    dispatch(fixForgotten());
-    const point = getState().phone.simulatedPoint;
-    if (point) dispatch(takeFix(point));
-  };
+export { simulatePosition } from "../simulation";

@@ -1,8 +1,10 @@
 import type { Role, Step } from "@ride-cargo/core";
+import { ACCEPT_UNCONFIRMED } from "../../wording/statusNews";
 import { api, UNTRACKED } from "../api";
 import { isRetryable, toFailure } from "../failures";
-import { selectJob, selectOffline } from "../selectors";
-import { stepTapped } from "../slices/trips";
+import { selectJob, selectOffline, selectSignedIn } from "../selectors";
+import { noticeRaised } from "../slices/notices";
+import { stepTapped, unconfirmedAcceptSet } from "../slices/trips";
 import type { AppThunk, AsyncThunk } from "../store";
 import { refreshProfile } from "./account";
 
@@ -16,7 +18,10 @@ export const fetchActiveOrders = (): AsyncThunk => async (dispatch) => {
   await Promise.all(ids.map((id) => dispatch(fetchOrder(id))));
 };
 
-/** Never queued: an order taken minutes later, unasked, would be worse than one missed. */
+/**
+ * Never queued: an order taken minutes later, unasked, would be worse than one missed. With no
+ * answer, a task finds out who won.
+ */
 export const acceptOrder =
   (id: string): AsyncThunk =>
   async (dispatch, getState) => {
@@ -24,13 +29,12 @@ export const acceptOrder =
       api.endpoints.acceptOrder.initiate({ params: { id } }, UNTRACKED),
     );
     if (!error) return;
-    let failure = toFailure(error);
+    const failure = toFailure(error);
     if (failure.code === "active_job") await dispatch(fetchActiveOrders());
-    if (isRetryable(failure)) {
-      const { error: verdict } = await dispatch(fetchOrder(id));
-      if (verdict && toFailure(verdict).httpStatus === 410) failure = toFailure(verdict);
-    }
-    if (selectJob(getState())?.id !== id) throw failure;
+    if (selectJob(getState())?.id === id || !selectSignedIn(getState())) return;
+    if (!isRetryable(failure) || failure.code === "rate_limited") throw failure;
+    dispatch(unconfirmedAcceptSet(id));
+    dispatch(noticeRaised({ topic: id, lasting: true, ...ACCEPT_UNCONFIRMED }));
   };
 
 /** Stores the step; the delivery task sends it until the server answers, across restarts. */

@@ -1,6 +1,6 @@
 /** Owns what is saved on the phone: one versioned document, so that it is never half-written. */
 
-import { FORMAT_VERSION, migrate } from "./savedDataMigrations";
+import { FORMAT_VERSION, migrate } from "./migrations";
 
 const KEY = "ride-cargo/state";
 

@@ -1,8 +1,5 @@
-import { z } from "zod";
-
-const toFormat2 = z
-  .looseObject({ duty: z.looseObject({}) })
-  .transform(({ duty, ...state }) => ({ ...state, availability: duty }));
+import type { z } from "zod";
+import { toFormat2 } from "./toFormat2";
 
 /** Each takes the format before it, from 1 on. Never edit one that has been released. */
 const MIGRATIONS: z.ZodType[] = [toFormat2];

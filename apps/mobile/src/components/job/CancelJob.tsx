@@ -1,19 +1,13 @@
-import { TIMING, SECOND_MS } from "@ride-cargo/core";
+import { LIMITS, NO_SHOW_REASON, SECOND_MS, TIMING, WITHDRAWAL_REASONS } from "@ride-cargo/core";
 import { useState } from "react";
 import { takeStep } from "../../state/thunks/trips";
 import { useAppDispatch, useAppSelector, useNow } from "../../state/hooks";
-import { selectOffline, type Job } from "../../state/selectors";
+import { selectMe, selectOffline, type Job } from "../../state/selectors";
+import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Choices } from "../../ui/Choices";
 import { Dialog } from "../../ui/Dialog";
-
-const NO_SHOW = "Customer didn't show";
-const REASONS = [
-  "Vehicle problem",
-  "Can't get to the pickup",
-  "Not as described in the order",
-  "Something else came up",
-];
+import { waitStartOf } from "./JobFigures";
 
 export function CancelJob({ job }: { job: Job }) {
   const blocked = useAppSelector(
@@ -37,8 +31,8 @@ function ReasonDialog({ job, blocked, onClose }: { job: Job; blocked: boolean; o
   const dispatch = useAppDispatch();
   const now = useNow(SECOND_MS);
   const [reason, setReason] = useState<string | null>(null);
-  const waitedOut =
-    job.arrivedAt !== null && now - Date.parse(job.arrivedAt) >= TIMING.noShowAfterMs;
+  const waitedOut = now - (waitStartOf(job) ?? now) >= TIMING.noShowAfterMs;
+  const withThisOne = useAppSelector((state) => (selectMe(state)?.recentWithdrawals ?? 0) + 1);
 
   function cancel() {
     onClose();
@@ -48,13 +42,20 @@ function ReasonDialog({ job, blocked, onClose }: { job: Job; blocked: boolean; o
   return (
     <Dialog
       title="Why are you cancelling?"
-      text="The customer is told, and the order goes to other drivers."
+      text="The customer is told your reason, and the order goes to other drivers."
       closeLabel="Keep job"
       onClose={onClose}
     >
+      {withThisOne >= LIMITS.withdrawalsAnHour && (
+        <Banner
+          tint="caution"
+          text={`This makes ${withThisOne} cancelled jobs within an hour. You then can't accept another for up to an hour.`}
+          testID="withdrawal-warning"
+        />
+      )}
       <Choices
         label="Reason"
-        options={waitedOut ? [...REASONS, NO_SHOW] : REASONS}
+        options={WITHDRAWAL_REASONS.filter((option) => waitedOut || option !== NO_SHOW_REASON)}
         value={reason}
         onChange={setReason}
       />

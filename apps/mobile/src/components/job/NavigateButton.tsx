@@ -10,7 +10,7 @@ import { HINTS } from "../../wording/hints";
 import { useOpenOtherApp } from "../useOpenOtherApp";
 
 /** Hands the stop to the phone's navigation app, after saying once what that costs. */
-export function NavigateButton({ to, className }: { to: Place; className?: string }) {
+export function NavigateButton({ to }: { to: Place }) {
   const dispatch = useAppDispatch();
   const openOtherApp = useOpenOtherApp();
   const explained = useAppSelector((state) => state.phone.dismissedHints["job-navigate"]);
@@ -28,7 +28,6 @@ export function NavigateButton({ to, className }: { to: Place; className?: strin
         kind="outline"
         icon={NavigationIcon}
         label="Navigate"
-        className={className}
         onPress={explained ? open : () => setExplaining(true)}
       />
       {explaining && (

@@ -1,0 +1,7 @@
+import { createContext } from "react";
+import type { Covered } from "./canvasProps";
+
+export const CoveredContext = createContext<Covered>({ top: 0, bottom: 0 });
+
+/** The whole zoom at which the map last came to rest. Until then, that of a town. */
+export const ZoomContext = createContext(11);

@@ -1,0 +1,5 @@
+/** A browser refuses sound until its page has been tapped. */
+export const prepareAudio = async () => navigator.userActivation.hasBeenActive;
+
+/** A page has no say over other programs' music. */
+export function duckOthers(_on: boolean) {}

@@ -1,0 +1,105 @@
+/** Format 1, as far as format 2 changes it. */
+import { z } from "zod";
+
+const point = z.looseObject({ lat: z.number(), lng: z.number(), label: z.string().optional() });
+const order = z.looseObject({
+  id: z.string(),
+  status: z.string(),
+  pickup: point,
+  dropoff: point,
+  tracking: z.looseObject({}).nullable(),
+});
+const leg = z.object({
+  key: z.string(),
+  origin: point,
+  route: z.looseObject({ distanceKm: z.number(), durationMin: z.number() }).nullable(),
+});
+const drafts = z.looseObject({
+  forms: z.looseObject({}),
+  trip: z.looseObject({ dropoff: point.nullable() }),
+  attempt: z.unknown(),
+});
+const format1 = z.looseObject({
+  phone: z.looseObject({ region: z.looseObject({}).nullable() }),
+  session: z.looseObject({ me: z.looseObject({}).nullable() }),
+  trips: z.looseObject({
+    latest: z.object({ customer: order.nullable(), provider: order.nullable() }),
+    leg: leg.nullable(),
+  }),
+  duty: z.looseObject({ kind: z.string() }),
+  drafts,
+});
+
+type Order = z.output<typeof order> | null;
+
+/** The next poll fills the new fields in. */
+const withOrderFields = (held: Order) =>
+  held && {
+    reference: "",
+    overdueAt: null,
+    reopenReason: null,
+    ...held,
+    tracking: held.tracking && { heading: null, routeId: null, ...held.tracking },
+  };
+
+/** A route had no turns, so this one leg is guided by its line and the distance left. */
+function withSteps({ key, origin, route }: z.output<typeof leg>, job: NonNullable<Order>) {
+  const { lat, lng } = key.endsWith("pickup") ? job.pickup : job.dropoff;
+  const step = { modifier: null, exit: null, street: null };
+  const steps = route && [
+    {
+      ...step,
+      ...origin,
+      type: "depart",
+      text: "Follow the route",
+      distanceM: route.distanceKm * 1000,
+      durationSec: route.durationMin * 60,
+    },
+    {
+      ...step,
+      lat,
+      lng,
+      type: "arrive",
+      text: "Arrive at your stop",
+      distanceM: 0,
+      durationSec: 0,
+    },
+  ];
+  const refusal = route ? null : "No route between these points";
+  return { key, origin, route: route && { ...route, steps }, refusal, progress: null };
+}
+
+/** The details of a placed order stayed behind as a draft, and would ride along with the next. */
+function withoutPlacedOrder(held: z.output<typeof drafts>, placed: Order) {
+  const isPlaced =
+    placed &&
+    placed.status !== "completed" &&
+    !held.attempt &&
+    placed.dropoff.label === held.trip.dropoff?.label;
+  if (!isPlaced) return held;
+  const { order, ...forms } = held.forms;
+  return { ...held, forms, trip: { kind: "passenger", pickup: null, dropoff: null } };
+}
+
+export const toFormat2 = format1.transform(
+  ({ phone, session, trips, duty: { kind, ...duty }, ...state }) => {
+    const { customer, provider } = trips.latest;
+    const { rating, ...forms } = state.drafts.forms;
+    if (rating && customer) forms[`rating:${customer.id}`] = rating;
+    return {
+      ...state,
+      phone: {
+        ...phone,
+        region: phone.region && { priceScale: 1, supportContact: null, ...phone.region },
+      },
+      session: { ...session, me: session.me && { recentWithdrawals: 0, ...session.me } },
+      trips: {
+        ...trips,
+        latest: { customer: withOrderFields(customer), provider: withOrderFields(provider) },
+        leg: trips.leg && provider && withSteps(trips.leg, provider),
+      },
+      availability: { ...duty, filter: kind },
+      drafts: withoutPlacedOrder({ ...state.drafts, forms }, customer),
+    };
+  },
+);
