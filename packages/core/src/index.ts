@@ -8,6 +8,7 @@ export * from "./fields/text";
 export * from "./fields/typedNumber";
 export * from "./guidance";
 export * from "./rules/geometry";
+export * from "./rules/mapLinks";
 export * from "./rules/matching";
 export * from "./rules/price";
 export * from "./rules/timing";

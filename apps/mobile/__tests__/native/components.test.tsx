@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
-import { fitToCoordinates } from "react-native-maps";
+import { animateCamera, fitToCoordinates } from "react-native-maps";
 import { MapCanvas, MapLine, MapMarker } from "../../src/components/map/MapCanvas";
 import { DateTimeInput } from "../../src/ui/DateTimeInput";
 import { openDialog } from "../support/dateDialogs";
@@ -26,7 +27,7 @@ describe("MapCanvas", () => {
   const margin = () => fitToCoordinates.mock.lastCall[1].edgePadding.top;
 
   function layOut(height) {
-    fireEvent(map(), "layout", { nativeEvent: { layout: { height } } });
+    fireEvent(map(), "layout", { nativeEvent: { layout: { width: 400, height } } });
     pause();
   }
 
@@ -36,13 +37,24 @@ describe("MapCanvas", () => {
     layOut(800);
   }
 
-  test("without this platform's key, names the setting and mounts no map", () => {
-    setBuild({ hasMapsKey: { ios: true, android: true, [Platform.OS]: false } });
+  test("with no key, an iPhone shows its own map, and Android names the setting", () => {
+    setBuild({ hasMapsKey: { ios: false, android: false } });
     render(canvas());
-    expect(screen.queryByTestId("map")).toBeNull();
-    expect(
-      screen.getByText(`GOOGLE_MAPS_${Platform.OS.toUpperCase()}_KEY`, { exact: false }),
-    ).toBeOnTheScreen();
+    if (Platform.OS === "ios") expect(map().props.provider).toBeUndefined();
+    else expect(screen.getByTestId("no-map")).toHaveTextContent(/GOOGLE_MAPS_ANDROID_KEY/);
+  });
+
+  test("Expo Go shows a map whatever the keys, whose markers turn to their heading", () => {
+    setBuild({ hasMapsKey: { ios: true, android: false } });
+    isRunningInExpoGo.mockReturnValueOnce(true);
+    render(canvas({ children: <MapMarker point={{ lat: 1, lng: 2 }} label="Van" heading={90} /> }));
+    const { rotation, flat, children } = screen.getByLabelText("Van").props;
+    expect([map().props.provider, rotation, flat, children.props.style]).toEqual(
+      Platform.select({
+        ios: [undefined, 90, true, { transform: [{ rotate: "90deg" }] }],
+        android: ["google", 90, true, false],
+      }),
+    );
   });
 
   test("is Google's, and is padded only once ready and framed only once padded", () => {
@@ -79,6 +91,26 @@ describe("MapCanvas", () => {
     expect(fitToCoordinates).toHaveBeenCalledTimes(2);
   });
 
+  test("makes a line anew once the map is ready anew, as Android restores its first shape", () => {
+    const lineTo = (lat) => ({ children: <MapLine path={[{ lat, lng: 11.9 }]} color="red" /> });
+    showReady(lineTo(57.7));
+    screen.rerender(canvas(lineTo(57.8)));
+    const before = screen.UNSAFE_getByType("Polyline");
+    fireEvent(map(), "mapReady");
+    const after = screen.UNSAFE_getByType("Polyline");
+    expect([after === before, after.props.coordinates[0].latitude]).toEqual([false, 57.8]);
+  });
+
+  test("follows a camera, with its centre in the lower third of what isn't covered", () => {
+    showReady({ frame: null, camera: { centre: { lat: 57.7, lng: 11.9 }, heading: 90, zoom: 16 } });
+    expect(animateCamera.mock.lastCall[0]).toMatchObject({
+      center: { latitude: 57.7, longitude: 11.9 },
+      heading: 90,
+      zoom: 17,
+    });
+    expect(map().props.mapPadding).toMatchObject({ top: 280, bottom: 300 });
+  });
+
   test("never asks for a frame that has no room", () => {
     showReady();
     layOut(450);
@@ -89,8 +121,13 @@ describe("MapCanvas", () => {
 
   test.each([true, false])("reports where it settles, and a pan if by gesture: %s", (isGesture) => {
     showReady();
-    fireEvent(map(), "regionChangeComplete", { latitude: 57.75, longitude: 11.95 }, { isGesture });
-    expect(onSettle).toHaveBeenCalledWith({ lat: 57.75, lng: 11.95 });
+    fireEvent(
+      map(),
+      "regionChangeComplete",
+      { latitude: 57.75, longitude: 11.95, longitudeDelta: 0.0686646 },
+      { isGesture },
+    );
+    expect(onSettle).toHaveBeenCalledWith({ lat: 57.75, lng: 11.95 }, expect.closeTo(12));
     expect(onPan).toHaveBeenCalledTimes(Number(isGesture));
   });
 

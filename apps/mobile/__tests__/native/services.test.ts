@@ -1,12 +1,16 @@
 import NetInfo from "@react-native-community/netinfo";
+import { players, setAudioModeAsync } from "expo-audio";
 import { notificationAsync } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
+import * as Speech from "expo-speech";
 import { AppState, Linking, Platform } from "react-native";
 import { device } from "../../src/services/device";
 import { location } from "../../src/services/location";
 import { dial, navigateTo } from "../../src/services/otherApps";
 import { serverAddress } from "../../src/services/serverAddress";
+import { sound } from "../../src/services/sound";
+import { speech } from "../../src/services/speech";
 import { positionAt, setBuild } from "../support/hardware";
 
 const [[netinfoSettings]] = NetInfo.configure.mock.calls;
@@ -33,7 +37,7 @@ describe("location", () => {
 
   test("doesn't make iOS search for ten-metre accuracy before it answers once", async () => {
     await location.locate();
-    location.watch(() => {})();
+    location.watch(() => {}, "presence")();
     const { Balanced, High } = Location.Accuracy;
     expect(Location.getCurrentPositionAsync.mock.lastCall[0].accuracy).toBe(
       Platform.OS === "ios" ? Balanced : High,
@@ -43,8 +47,8 @@ describe("location", () => {
 
   test("gives a fix to the metre, and never lets Android raise its settings dialog", async () => {
     Location.getCurrentPositionAsync.mockResolvedValue(positionAt({ lat: 57.7089049, lng: 11.9 }));
-    expect(await location.locate()).toEqual({ point: { lat: 57.7089, lng: 11.9 } });
-    location.watch(() => {})();
+    expect(await location.locate()).toMatchObject({ fix: { lat: 57.7089, lng: 11.9 } });
+    location.watch(() => {}, "presence")();
     for (const request of [Location.getCurrentPositionAsync, Location.watchPositionAsync])
       expect(request.mock.lastCall[0]).toMatchObject({ mayShowUserSettingsDialog: false });
   });
@@ -67,16 +71,67 @@ describe("location", () => {
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  test.each([
+    [
+      { accuracy: 12, speed: 9, heading: 270 },
+      { accuracyM: 12, speedMps: 9, heading: 270 },
+    ],
+    [
+      { accuracy: 65, speed: -1, heading: -1 },
+      { accuracyM: 65, speedMps: null, heading: null },
+    ],
+  ])("keeps a fix's own time, and reads %j as %j", async (coords, fix) => {
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      ...positionAt({ lat: 1, lng: 2 }, coords),
+      timestamp: 1234.5,
+    });
+    expect(await location.locate()).toEqual({ fix: { lat: 1, lng: 2, at: 1235, ...fix } });
+  });
+
   test("passes watched fixes on, and ends a watch that is stopped before it has begun", async () => {
-    const [remove, onPoint] = [jest.fn(), jest.fn()];
+    const [remove, onFix] = [jest.fn(), jest.fn()];
     Location.watchPositionAsync.mockResolvedValue({ remove });
-    const stop = location.watch(onPoint);
+    const stop = location.watch(onFix, "guidance");
     Location.watchPositionAsync.mock.lastCall[1](positionAt({ lat: 1, lng: 2 }));
     stop();
     await turn();
-    expect(onPoint).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+    expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ lat: 1, lng: 2 }));
+    expect(Location.watchPositionAsync.mock.lastCall[0]).toMatchObject({
+      accuracy: Location.Accuracy.BestForNavigation,
+      timeInterval: 1000,
+    });
     expect(remove).toHaveBeenCalledTimes(1);
   });
+});
+
+test("speech and sounds play through the ring switch, and lower the music only while they last", async () => {
+  speech.speak("In 300 metres, turn left");
+  await turn();
+  speech.speak("Overtaken");
+  speech.speak("Turn left");
+  await turn();
+  expect(setAudioModeAsync.mock.calls).toEqual([
+    [{ playsInSilentMode: true, interruptionMode: "duckOthers" }],
+  ]);
+  const [[, first], [text, last]] = Speech.speak.mock.calls;
+  expect([text, last.language, Speech.stop.mock.calls.length]).toEqual(["Turn left", "en", 3]);
+
+  const [silence] = players;
+  first.onStopped();
+  expect([silence.loop, silence.play.mock.calls.length, silence.pause.mock.calls.length]).toEqual([
+    true,
+    2,
+    0,
+  ]);
+  last.onDone();
+  expect(silence.pause).toHaveBeenCalledTimes(1);
+
+  for (const _ of [1, 2]) {
+    sound.play("newOrder");
+    await turn();
+  }
+  expect(players[1].play).toHaveBeenCalledTimes(2);
+  expect(players[1].seekTo.mock.calls).toEqual([[0]]);
 });
 
 describe("device", () => {

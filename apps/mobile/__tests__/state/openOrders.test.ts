@@ -20,12 +20,12 @@ test("a new order gives one haptic and a notice", async () => {
 
 test("a filter change gives neither", async () => {
   const { phone } = await driverOnline();
-  await phone.run(listingChosen({ kind: "cargo" }));
+  await phone.run(listingChosen({ filter: "cargo" }));
   const ride = await newOrder();
   await pass(TIMING.pollMs);
   expect(listed(phone)).toEqual([]);
 
-  await phone.run(listingChosen({ kind: "all" }));
+  await phone.run(listingChosen({ filter: "all" }));
   await pass(TIMING.pollMs);
   expect([listed(phone), phone.notices(), phone.buzzes]).toEqual([[ride], [], 0]);
 });
@@ -52,7 +52,7 @@ test("an unchanged list is a 304, and stays the same objects", async () => {
 
 test.each([
   ["a newer list", () => pass(TIMING.pollMs)],
-  ["another filter", (phone) => phone.run(listingChosen({ kind: "cargo" }))],
+  ["another filter", (phone) => phone.run(listingChosen({ filter: "cargo" }))],
   ["going offline", (phone) => phone.run(onlineSet(false))],
 ])("an older list doesn't undo %s", async (_, overtake) => {
   await newOrder();

@@ -182,3 +182,29 @@ test.each([-HOUR_MS, HOUR_MS])("a phone clock %i ms off doesn't freeze the marke
   expect((await customer.read(id)).tracking).toMatchObject({ ...phone.point, stale: false });
   expect(Math.abs(serverTime(phone.state()) - trueTime())).toBeLessThan(MINUTE_MS);
 });
+
+describe("Close the app online", () => {
+  test.each([
+    ["open it next morning: offline", 9 * HOUR_MS, false],
+    ["open it after a short break: online", 50 * MINUTE_MS, true],
+  ])("and %s", async (_, awayMs, online) => {
+    const { phone } = await driverOnline();
+    const before = positionsSent(phone);
+    phone.kill();
+    await skip(awayMs);
+    await phone.launch();
+    expect([phone.state().availability.online, positionsSent(phone) > before]).toEqual([
+      online,
+      online,
+    ]);
+  });
+
+  test("during a job that is cancelled overnight: offline", async () => {
+    const { phone, customer, id } = await driverOnJob();
+    await phone.setForeground(false);
+    await customer.step(id, "cancelled");
+    await skip(9 * HOUR_MS);
+    await phone.setForeground(true);
+    expect([phone.state().availability.online, phone.watching()]).toEqual([false, false]);
+  });
+});

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { TIMING } from "@ride-cargo/core";
 import { signIn } from "../../src/state/thunks/account";
 import { takeStep } from "../../src/state/thunks/trips";
-import { selectJob, selectSignedIn } from "../../src/state/selectors";
+import { selectJob, selectLiveProgress, selectSignedIn } from "../../src/state/selectors";
 import { hintDismissed } from "../../src/state/slices/phone";
 import { driverOnJob, newPhone } from "../support/phone";
 import { pass, PASSWORD, takeFaults } from "../support/world";
@@ -16,8 +16,12 @@ test("data saved in format 1 opens whole", async () => {
   phone.link.cut();
   await phone.launch();
   const { state } = JSON.parse(FORMAT_1);
-  const { duty, ...unchanged } = state;
-  expect(phone.state()).toMatchObject({ ...unchanged, availability: duty });
+  const {
+    duty: { kind, ...duty },
+    ...unchanged
+  } = state;
+  expect(phone.state()).toMatchObject({ ...unchanged, availability: { ...duty, filter: kind } });
+  expect(selectLiveProgress(phone.state()).leftSec).toBeCloseTo(360);
   expect(selectJob(phone.state()).id).toBe(state.trips.pending.provider.orderId);
 });
 

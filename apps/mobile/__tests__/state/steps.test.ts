@@ -3,6 +3,7 @@ import { modeChosen } from "../../src/state/slices/session";
 import { takeStep } from "../../src/state/thunks/trips";
 import { selectJob, selectLooking } from "../../src/state/selectors";
 import { noticeRead } from "../../src/state/slices/notices";
+import { refusal } from "../support/link";
 import { driverOnJob, phoneOf } from "../support/phone";
 import { pass, settle } from "../support/world";
 
@@ -93,7 +94,7 @@ test("a withdrawal tells the customer that a new driver is being sought", async 
   const { phones } = await bothAtPickup();
   await phones.provider.run(takeStep("provider", "cancelled", "Flat tyre"));
   await pass(TIMING.pollMs);
-  expect(phones.customer.notices()).toEqual(["Finding a new driver"]);
+  expect(phones.customer.notices()).toEqual(["Your driver left"]);
   expect(phones.provider.state().openOrders.listing.orders).toEqual([]);
 });
 
@@ -136,8 +137,7 @@ test("a customer's cancel leaves a notice that outlasts a restart, until it is r
 
 test("a step is delivered from the background, and through a 503", async () => {
   const { phone, customer, id } = await driverOnJob();
-  const text = JSON.stringify({ code: "unavailable", message: "Try again" });
-  phone.link.next("changeStatus", { status: 503, type: "application/json", text });
+  phone.link.next("changeStatus", refusal(503, "unavailable"));
   await phone.run(takeStep("provider", "arrived"));
   await phone.setForeground(false);
   await pass(TIMING.pollMs);

@@ -66,6 +66,10 @@ export async function launch(person?, ...actions) {
 }
 
 let consoleError: jest.SpyInstance;
+
+/** What React has logged so far. Any that a test doesn't take fails it. */
+export const takeRenderErrors = () => consoleError.mock.calls.splice(0);
+
 beforeEach(() => {
   consoleError = jest.spyOn(console, "error");
 });

@@ -5,11 +5,7 @@ import { isCallFailure } from "./failures";
 import { providerApi } from "./providerApi";
 
 /** The road that the provider's own vehicle can take from a position or a stop, on a booking's date. */
-export function useVehicleRoute(
-  start: (Point & { label?: string }) | null,
-  end: Place,
-  at: string | null,
-) {
+export function useVehicleRoute(start: Point | Place | null, end: Place, at: string | null) {
   const {
     currentData: route,
     error,
@@ -18,9 +14,8 @@ export function useVehicleRoute(
     start
       ? {
           from: toPointPair(start),
-          fromLabel: start.label,
+          fromStop: "label" in start ? "true" : undefined,
           to: toPointPair(end),
-          toLabel: end.label,
           at: at ?? undefined,
         }
       : skipToken,

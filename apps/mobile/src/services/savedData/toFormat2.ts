@@ -1,10 +1,9 @@
 /** Format 1, as far as format 2 changes it. */
 import { z } from "zod";
 
-const point = z.looseObject({ lat: z.number(), lng: z.number(), label: z.string().optional() });
+const point = z.looseObject({ lat: z.number(), lng: z.number() });
 const order = z.looseObject({
   id: z.string(),
-  status: z.string(),
   pickup: point,
   dropoff: point,
   tracking: z.looseObject({}).nullable(),
@@ -14,11 +13,6 @@ const leg = z.object({
   origin: point,
   route: z.looseObject({ distanceKm: z.number(), durationMin: z.number() }).nullable(),
 });
-const drafts = z.looseObject({
-  forms: z.looseObject({}),
-  trip: z.looseObject({ dropoff: point.nullable() }),
-  attempt: z.unknown(),
-});
 const format1 = z.looseObject({
   phone: z.looseObject({ region: z.looseObject({}).nullable() }),
   session: z.looseObject({ me: z.looseObject({}).nullable() }),
@@ -27,7 +21,7 @@ const format1 = z.looseObject({
     leg: leg.nullable(),
   }),
   duty: z.looseObject({ kind: z.string() }),
-  drafts,
+  drafts: z.looseObject({ forms: z.looseObject({}) }),
 });
 
 type Order = z.output<typeof order> | null;
@@ -69,18 +63,6 @@ function withSteps({ key, origin, route }: z.output<typeof leg>, job: NonNullabl
   return { key, origin, route: route && { ...route, steps }, refusal, progress: null };
 }
 
-/** The details of a placed order stayed behind as a draft, and would ride along with the next. */
-function withoutPlacedOrder(held: z.output<typeof drafts>, placed: Order) {
-  const isPlaced =
-    placed &&
-    placed.status !== "completed" &&
-    !held.attempt &&
-    placed.dropoff.label === held.trip.dropoff?.label;
-  if (!isPlaced) return held;
-  const { order, ...forms } = held.forms;
-  return { ...held, forms, trip: { kind: "passenger", pickup: null, dropoff: null } };
-}
-
 export const toFormat2 = format1.transform(
   ({ phone, session, trips, duty: { kind, ...duty }, ...state }) => {
     const { customer, provider } = trips.latest;
@@ -99,7 +81,7 @@ export const toFormat2 = format1.transform(
         leg: trips.leg && provider && withSteps(trips.leg, provider),
       },
       availability: { ...duty, filter: kind },
-      drafts: withoutPlacedOrder({ ...state.drafts, forms }, customer),
+      drafts: { ...state.drafts, forms },
     };
   },
 );

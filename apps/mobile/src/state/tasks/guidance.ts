@@ -49,7 +49,6 @@ const routeLeg: Task = {
     const query = {
       from: toPointPair(origin),
       to: toPointPair(stop),
-      toLabel: stop.label,
       heading,
     };
     const { data: route = null, error } = await dispatch(
