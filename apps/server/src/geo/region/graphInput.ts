@@ -1,5 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { osmBlocks } from "../osmWriter";
+import { graphTags, isTimedTurnRestriction } from "../routing/graphTags";
 import type { RoutingData } from "./network";
 import type { TrafficSide } from "./trafficSide";
 
@@ -13,8 +14,9 @@ export function writeGraphInput(data: RoutingData, side: TrafficSide, file: stri
   }
   function* ways() {
     for (const { id, refs, tags } of data.ways) {
-      yield { id, refs, tags: { driving_side: side, ...tags } };
+      yield { id, refs, tags: { driving_side: side, ...graphTags(tags) } };
     }
   }
-  return writeFile(file, osmBlocks({ nodes: nodes(), ways: ways(), relations: data.relations }));
+  const relations = data.relations.filter(({ tags }) => !isTimedTurnRestriction(tags));
+  return writeFile(file, osmBlocks({ nodes: nodes(), ways: ways(), relations }));
 }

@@ -2,6 +2,7 @@
 import { parentPort } from "node:worker_threads";
 import { isInside } from "@ride-cargo/core";
 import { buildStore } from "../places/build/buildStore";
+import { saveClosures } from "../routing/closures";
 import { buildTiles } from "../tiles/buildTiles";
 import { boundsOf, centerOf, tripsNear } from "./area";
 import { writeGraphInput } from "./graphInput";
@@ -12,6 +13,7 @@ import { trafficSideOf } from "./trafficSide";
 export interface ImportPaths {
   osmFile: string;
   graphInput: string;
+  graph: string;
   tiles: string;
   places: string;
 }
@@ -26,11 +28,12 @@ const drivablePart = (network: Network) => ({
 });
 
 /** A function of its own, so that the roads' tags can be freed before the map is drawn. */
-async function prepareGraph({ osmFile, graphInput }: ImportPaths): Promise<Network> {
+async function prepareGraph({ osmFile, graphInput, graph }: ImportPaths): Promise<Network> {
   const { network, routing } = await readNetwork(osmFile);
   const side = trafficSideOf(routing);
   report(`Traffic keeps to the ${side}.`);
   await writeGraphInput(routing, side, graphInput);
+  saveClosures(routing.ways, graph);
   return network;
 }
 
