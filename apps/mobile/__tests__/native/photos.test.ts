@@ -1,4 +1,5 @@
-import { crops } from "expo-image-manipulator";
+import UPNG from "@pdf-lib/upng";
+import { crops, saves } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { photos } from "../../src/services/photos";
 import { picked } from "../support/hardware";
@@ -11,6 +12,31 @@ test.each([
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(picked(`file:///${file}`));
   expect(await photos.pick("gallery")).toEqual({ uri: `file:///${size}.jpeg` });
   expect(crops.at(-1)).toEqual(crop);
+});
+
+test("a transparent PNG is laid on white before it becomes a JPEG", async () => {
+  const pixels = [
+    [0, 0, 0, 0],
+    [200, 0, 0, 255],
+    [0, 0, 0, 128],
+    [0, 100, 200, 51],
+  ];
+  const png = Buffer.from(UPNG.encode([Uint8Array.from(pixels.flat()).buffer], 2, 2, 0));
+  const uri = `data:image/png;base64,${png.toString("base64")}`;
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri, mimeType: "image/png" }],
+  });
+
+  expect(await photos.pick("gallery")).toEqual({ uri: "file:///2x2.jpeg" });
+  const [saved] = UPNG.toRGBA8(UPNG.decode(Buffer.from(saves.at(-1).base64, "base64")));
+  expect([...new Uint8Array(saved)]).toEqual(
+    [
+      [255, 255, 255, 255],
+      [200, 0, 0, 255],
+      [127, 127, 127, 255],
+      [204, 224, 244, 255],
+    ].flat(),
+  );
 });
 
 describe.each([

@@ -2,13 +2,14 @@ import { MINUTE_MS, TIMING, SECOND_MS } from "@ride-cargo/core";
 import { placeOrder, rateTrip } from "../../src/state/thunks/orders";
 import { takeStep } from "../../src/state/thunks/trips";
 import { selectActiveOrder, selectShownOrder } from "../../src/state/selectors";
-import { tripEdited } from "../../src/state/slices/drafts";
+import { formEdited, tripEdited } from "../../src/state/slices/drafts";
 import { orderClosed } from "../../src/state/slices/trips";
 import { phoneOf } from "../support/phone";
 import {
   driveTo,
   makeCustomer,
   makeJob,
+  makeOrder,
   makeProvider,
   pass,
   PLACES,
@@ -31,7 +32,7 @@ async function customerAtHome() {
   const customer = await makeCustomer(server);
   const statuses = async () =>
     (await customer.call("history", { query: {} })).items.map(({ status }) => status);
-  return { phone: await phoneOf(customer), statuses };
+  return { phone: await phoneOf(customer), customer, statuses };
 }
 
 async function placeUnheard(phone, order) {
@@ -48,7 +49,37 @@ describe("a lost reply to Place order", () => {
     await expect(phone.run(placeOrder(RIDE))).rejects.toMatchObject({ code: "unreachable" });
     await settle();
     expect(selectActiveOrder(phone.state()).status).toBe("open");
+    expect([await statuses(), phone.notices()]).toEqual([["open"], []]);
+  });
+
+  test.each([
+    ["price", { offeredPrice: 25 }],
+    ["stop", { dropoff: PLACES.farm }],
+    ["comment", { comment: "Side door" }],
+  ])("says which order stands when the retry has another %s", async (_, correction) => {
+    const { phone, statuses } = await customerAtHome();
+    await placeUnheard(phone, RIDE);
+    phone.link.mend();
+    await phone.run(placeOrder({ ...RIDE, ...correction }));
     expect(await statuses()).toEqual(["open"]);
+    expect(phone.state().notices).toMatchObject([
+      {
+        title: "Your earlier order stands",
+        body: expect.stringMatching(/€20.00.*North Airfield/),
+        lasting: true,
+      },
+    ]);
+  });
+
+  test("keeps a correction that wasn't sent yet, for after the earlier order is cancelled", async () => {
+    const { phone } = await customerAtHome();
+    await placeUnheard(phone, RIDE);
+    await phone.run(tripEdited({ dropoff: PLACES.farm }));
+    await phone.reconnect();
+    expect(phone.notices()).toEqual(["Your earlier order stands"]);
+    await phone.run(takeStep("customer", "cancelled"));
+    expect(phone.notices()).toEqual(["Order cancelled"]);
+    expect(phone.state().drafts.trip.dropoff).toEqual(PLACES.farm);
   });
 
   test("gives one order and one upload when it is tapped again after a restart", async () => {
@@ -127,14 +158,45 @@ test("a missed rating is offered on return, and a lost reply to it can be retrie
   expect(await provider.call("me")).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
 });
 
-test("a skipped rating doesn't come back after the next order is cancelled", async () => {
+test("a skipped rating doesn't come back after the next order, nor does giving it bring that back", async () => {
   const { customer, id } = await makeJob(server, "completed");
   const phone = await phoneOf(customer);
   await phone.run(orderClosed(id));
-  await phone.run(tripEdited({ dropoff: PLACES.airfield }));
   await phone.run(placeOrder(RIDE));
   await phone.run(takeStep("customer", "cancelled"));
   await pass(10 * SECOND_MS);
   expect(selectShownOrder(phone.state())).toBeNull();
-  expect(phone.state().drafts.trip.dropoff).toEqual(PLACES.airfield);
+
+  await phone.run(rateTrip({ orderId: id, stars: 4 }));
+  expect(selectShownOrder(phone.state())).toBeNull();
+});
+
+describe("a draft", () => {
+  async function withDraft() {
+    const home = await customerAtHome();
+    const values = { comment: "Door code 1234", cargoPhotoUrl: SOFA.cargoPhotoUrl };
+    await home.phone.run(tripEdited({ kind: "cargo", dropoff: PLACES.airfield }));
+    await home.phone.run(formEdited({ form: "order", values }));
+    return { ...home, values };
+  }
+
+  test("goes with its order, so nothing of it rides along after a cancel", async () => {
+    const { phone, values } = await withDraft();
+    await phone.run(placeOrder({ ...SOFA, ...values }));
+    await phone.run(takeStep("customer", "cancelled"));
+    const { forms, trip, attempt } = phone.state().drafts;
+    expect([forms, trip, attempt]).toEqual([
+      {},
+      { kind: "passenger", pickup: null, dropoff: null },
+      null,
+    ]);
+  });
+
+  test("stays when an order is placed on another phone", async () => {
+    const { phone, customer, values } = await withDraft();
+    await makeOrder(customer);
+    await phone.launch();
+    expect(selectActiveOrder(phone.state())).not.toBeNull();
+    expect(phone.state().drafts.forms.order).toEqual(values);
+  });
 });

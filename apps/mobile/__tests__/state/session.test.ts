@@ -1,6 +1,7 @@
 import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { createLocalPush } from "../../src/services/push";
 import * as account from "../../src/state/thunks/account";
+import { register } from "../../src/state/thunks/register";
 import { takeStep } from "../../src/state/thunks/trips";
 import { selectCanProvide, selectJob, selectSignedIn } from "../../src/state/selectors";
 import { formEdited } from "../../src/state/slices/drafts";
@@ -99,7 +100,7 @@ test("passwords are never saved, nor kept in the store", async () => {
   expect(phone.saved).toContain(details.email);
   expect(everything()).not.toContain(PASSWORD);
 
-  await phone.run(account.register(details, false));
+  await phone.run(register(details, false));
   await phone.run(formEdited({ form: "profile", values: { currentPassword: PASSWORD } }));
   expect(selectSignedIn(phone.state())).toBe(true);
   expect(everything()).not.toContain(PASSWORD);

@@ -1,7 +1,7 @@
 import { deleteMyData, signOut } from "../state/thunks/account";
 import { useAppDispatch, useAppSelector, useAsyncAction } from "../state/hooks";
 import type { RootState } from "../state/reducer";
-import { selectActiveOrder, selectJob } from "../state/selectors";
+import { selectActiveOrder, selectJob, selectOffline } from "../state/selectors";
 import { Button } from "../ui/Button";
 import { Dialog } from "../ui/Dialog";
 import { FailureBanner } from "./FailureBanner";
@@ -32,16 +32,24 @@ export function SignOutDialog({ onClose }: { onClose(): void }) {
 
 export function DeletionDialog({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
+  const offline = useAppSelector(selectOffline);
   const { run, busy, failure } = useAsyncAction(() => dispatch(deleteMyData()));
   return (
     <Dialog
       title="Delete your data?"
       text="You are signed out everywhere and can't sign in again. Your profile, vehicle, photos, addresses and comments are removed within 30 days. This can't be undone."
       closeLabel="Keep my account"
+      busy={busy}
       onClose={onClose}
     >
       <FailureBanner failure={failure} onRetry={run} />
-      <Button kind="destructive" label="Yes, delete my data" busy={busy} onPress={run} />
+      <Button
+        kind="destructive"
+        label="Yes, delete my data"
+        busy={busy}
+        disabled={offline}
+        onPress={run}
+      />
     </Dialog>
   );
 }

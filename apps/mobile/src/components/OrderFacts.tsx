@@ -1,4 +1,4 @@
-import type { Order } from "@ride-cargo/core";
+import { isActive, type Order } from "@ride-cargo/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Divider } from "../ui/Card";
@@ -21,6 +21,7 @@ export function QuotedText({ label, text }: { label: string; text: string | null
 
 /** Everything that was ordered. `children` are further facts, shown first. */
 export function OrderFacts({ order, children }: { order: Order; children?: ReactNode }) {
+  const time = order.scheduledAt ?? (isActive(order.status) ? null : order.createdAt);
   return (
     <Card testID="order-facts">
       <Stops pickup={order.pickup} dropoff={order.dropoff} />
@@ -39,7 +40,7 @@ export function OrderFacts({ order, children }: { order: Order; children?: React
       {children}
       <Fact label="Trip" value={tripLength(order)} />
       <Fact label="Load" value={kindAndLoad(order)} />
-      <Fact label="When" value={pickupTime(order.scheduledAt)} testID="pickup-time" />
+      <Fact label="When" value={pickupTime(time)} testID="pickup-time" />
       <Fact label="Price" value={fare(order)} testID="order-price" />
     </Card>
   );

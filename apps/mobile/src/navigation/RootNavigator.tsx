@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screenLayout } from "../components/ErrorBoundary";
+import { Earnings } from "../screens/Earnings";
 import { EditProfile } from "../screens/EditProfile";
 import { ForgotPassword } from "../screens/ForgotPassword";
 import { NewPassword } from "../screens/NewPassword";
@@ -10,16 +11,19 @@ import { OrderRecord } from "../screens/OrderRecord";
 import { PermissionExplainer } from "../screens/PermissionExplainer";
 import { PinPlace } from "../screens/PinPlace";
 import { PlaceSearch } from "../screens/PlaceSearch";
+import { RatePastTrip } from "../screens/RatePastTrip";
 import { RegistrationChoice } from "../screens/RegistrationChoice";
 import { SignIn } from "../screens/SignIn";
 import { UserData } from "../screens/UserData";
 import { VehicleData } from "../screens/VehicleData";
 import { Welcome } from "../screens/Welcome";
-import { useAppSelector } from "../state/hooks";
+import { useAppSelector, useSelectorOnce } from "../state/hooks";
 import { selectSignedIn } from "../state/selectors";
 import { colors } from "../theme";
+import { navigationRef } from "./navigationRef";
 import type { StackRoutes } from "./routes";
 import { Tabs } from "./Tabs";
+import { stackUpTo } from "./useGuestStep";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -31,10 +35,17 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 export function RootNavigator({ onReady }: { onReady(): void }) {
   const signedIn = useAppSelector(selectSignedIn);
   const expired = useAppSelector(({ session }) => session.token === null && session.me !== null);
+  const interrupted = useSelectorOnce((state) => state.drafts.guestStep);
   const welcome = <Stack.Screen name="Welcome" component={Welcome} />;
   const signIn = <Stack.Screen name="SignIn" component={SignIn} />;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onReady={onReady}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      initialState={interrupted ? stackUpTo(interrupted) : undefined}
+      onReady={onReady}
+    >
       <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
         {signedIn ? (
           <>
@@ -44,6 +55,8 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
             <Stack.Screen name="OrderDetails" component={OrderDetails} />
             <Stack.Screen name="OrderOffer" component={OrderOffer} />
             <Stack.Screen name="OrderRecord" component={OrderRecord} />
+            <Stack.Screen name="RatePastTrip" component={RatePastTrip} />
+            <Stack.Screen name="Earnings" component={Earnings} />
             <Stack.Screen name="EditProfile" component={EditProfile} />
             <Stack.Screen name="VehicleData" component={VehicleData} />
             <Stack.Screen name="PermissionExplainer" component={PermissionExplainer} />

@@ -15,9 +15,11 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PlaceSearch: { end: TripEnd };
   PinPlace: { end: TripEnd };
-  OrderDetails: { kind: OrderKind; pickup: Place; dropoff: Place };
+  OrderDetails: { kind: OrderKind; pickup: Place; dropoff: Place; expiredOffer?: number };
   OrderOffer: { offer: OpenOrder };
   OrderRecord: { order: Order; side: Role };
+  RatePastTrip: { order: Order };
+  Earnings: undefined;
   EditProfile: undefined;
   VehicleData: undefined;
   PermissionExplainer: { thenGoOnline: boolean };

@@ -1,44 +1,45 @@
 /** Changes the account's own details. */
+import { FormEmail } from "../components/form/FormEmail";
+import { FormPage } from "../components/form/FormPage";
 import { FormPhoto } from "../components/form/FormPhoto";
 import { FormText } from "../components/form/FormText";
 import { profileForm } from "../components/form/schemas";
-import { SubmitButton } from "../components/form/SubmitButton";
 import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import type { ScreenProps } from "../navigation/routes";
 import { changeProfile } from "../state/thunks/account";
-import { useAppDispatch, useAppSelector } from "../state/hooks";
+import { useAppDispatch, useSelectorOnce } from "../state/hooks";
 import { selectMe } from "../state/selectors";
 import { formCleared } from "../state/slices/drafts";
-import { Page } from "../ui/Page";
 
 export function EditProfile({ navigation }: ScreenProps<"EditProfile">) {
   const dispatch = useAppDispatch();
-  const { email = "", name = "", phone = "", photoUrl = "" } = useAppSelector(selectMe) ?? {};
+  const { email = "", name = "", phone = "", photoUrl = "" } = useSelectorOnce(selectMe) ?? {};
   const form = useDraftForm({
     draft: "profile",
-    schema: profileForm(email),
+    schema: profileForm({ email, phone }),
     defaults: { email, name, phone, photoUrl, password: "", currentPassword: "" },
-    async send(change) {
-      await dispatch(changeProfile(change));
+    async send(_, edited) {
+      await dispatch(changeProfile(edited));
       dispatch(formCleared("profile"));
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) navigation.popTo("Tabs");
     },
   });
   const { control } = form;
 
   return (
-    <Page
+    <FormPage
       testID="edit-profile-screen"
       title="Your details"
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Save" />}
+      form={form}
+      submitLabel="Save"
     >
       <UnsavedDraft form={form} />
-      <FormPhoto control={control} name="photoUrl" draft="profile" label="Your photo" />
+      <FormPhoto form={form} name="photoUrl" label="Your photo" />
       <FormText control={control} name="name" kind="name" label="Name" />
       <FormText control={control} name="phone" kind="phone" label="Phone" />
-      <FormText control={control} name="email" kind="email" label="E-mail" />
+      <FormEmail control={control} name="email" />
       <FormText
         control={control}
         name="password"
@@ -52,6 +53,6 @@ export function EditProfile({ navigation }: ScreenProps<"EditProfile">) {
         label="Current password"
         help="Needed only to change your e-mail or password"
       />
-    </Page>
+    </FormPage>
   );
 }

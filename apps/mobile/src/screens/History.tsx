@@ -1,15 +1,17 @@
 /** Orders and jobs, newest first, a page at a time. */
 import type { Order, Role } from "@ride-cargo/core";
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { FailureBanner } from "../components/FailureBanner";
 import { HistoryCard } from "../components/HistoryCard";
 import { api } from "../state/api";
-import { isCallFailure } from "../state/failures";
+import { failureOf } from "../state/failures";
 import { useAppSelector } from "../state/hooks";
 import { selectMe } from "../state/selectors";
+import { usePullToRefresh } from "../state/usePullToRefresh";
+import { Button } from "../ui/Button";
 import { EmptyNotice } from "../ui/EmptyNotice";
 import { HistoryIcon } from "../ui/icons";
 import { Page } from "../ui/Page";
@@ -43,24 +45,31 @@ export function History() {
 function Trips({ filter }: { filter: Role | "all" }) {
   const navigation = useNavigation();
   const myId = useAppSelector((state) => selectMe(state)?.id);
-  const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    api.useHistoryInfiniteQuery(filter);
+  const query = api.useHistoryInfiniteQuery(filter, { refetchOnMountOrArgChange: true });
+  const { currentData, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+    query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  const pullToRefresh = usePullToRefresh(refetch);
   const orders = useMemo(() => currentData?.pages.flatMap(({ items }) => items), [currentData]);
-  const failure = !isFetching && isCallFailure(error) ? error : null;
   const open = useCallback(
     (order: Order, side: Role) => navigation.navigate("OrderRecord", { order, side }),
     [navigation],
   );
 
+  const failure = failureOf(query);
+  const retry = isFetchNextPageError ? fetchNextPage : refetch;
+  const banner = failure && (
+    <View className="px-4 pb-3">
+      <FailureBanner failure={failure} onRetry={() => void retry()} />
+    </View>
+  );
+
   return (
     <>
-      {failure && (
-        <View className="px-4 pb-3">
-          <FailureBanner failure={failure} onRetry={() => void refetch()} />
-        </View>
-      )}
+      {!isFetchNextPageError && banner}
       <FlashList
         key={filter}
+        {...pullToRefresh}
         tabIndex={0}
         testID="history-list"
         data={orders}
@@ -74,20 +83,35 @@ function Trips({ filter }: { filter: Role | "all" }) {
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={1}
-        onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
+        onEndReached={() =>
+          hasNextPage && !isFetching && !isFetchNextPageError && void fetchNextPage()
+        }
         ListEmptyComponent={
           orders && (
             <EmptyNotice icon={HistoryIcon} title="No trips yet" text={NOTHING_YET[filter]} />
           )
         }
-        ListFooterComponent={<ListEnd loading={isFetching} />}
+        ListFooterComponent={
+          isFetchNextPageError ? (
+            banner
+          ) : (
+            <ListEnd loading={isFetching} onMore={hasNextPage ? fetchNextPage : null} />
+          )
+        }
       />
     </>
   );
 }
 
-function ListEnd({ loading }: { loading: boolean }) {
+/** The button is for an end that was reached during a refresh, which the list doesn't report again. */
+function ListEnd({ loading, onMore }: { loading: boolean; onMore: (() => unknown) | null }) {
   return (
-    <View className="h-12 justify-center">{loading && <Spinner label="Loading trips" />}</View>
+    <View className="min-h-12 justify-center">
+      {loading ? (
+        <Spinner label="Loading trips" />
+      ) : (
+        onMore && <Button kind="quiet" label="Show older trips" onPress={onMore} />
+      )}
+    </View>
   );
 }

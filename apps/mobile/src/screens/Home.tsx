@@ -4,14 +4,16 @@ import { useNavigation } from "@react-navigation/native";
 import { JobReminder } from "../components/customer/JobReminder";
 import { KindChoice } from "../components/customer/KindChoice";
 import { StopField } from "../components/customer/StopField";
+import { UnmappedNumber } from "../components/customer/UnmappedNumber";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import { LocationBanner } from "../components/LocationBanner";
 import { MapWithSheet } from "../components/map/MapWithSheet";
+import { TripMap } from "../components/map/TripMap";
 import { ModeSwitch } from "../components/ModeSwitch";
 import { useAppSelector } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
-import { useNamedPoint } from "../state/useNamedPoint";
+import { useNamedPoint, useNamedStop } from "../state/useNamedPoint";
 import { useRoute } from "../state/useRoute";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -19,7 +21,9 @@ import { Text } from "../ui/Text";
 
 export function Home() {
   const navigation = useNavigation();
-  const { kind, pickup: chosenPickup, dropoff } = useAppSelector((state) => state.drafts.trip);
+  const draft = useAppSelector((state) => state.drafts.trip);
+  const chosenPickup = useNamedStop(draft.pickup);
+  const dropoff = useNamedStop(draft.dropoff);
   const me = useAppSelector(selectPointInRegion);
   const here = useNamedPoint(chosenPickup ? null : me);
   const pickup = chosenPickup ?? here.place;
@@ -28,20 +32,22 @@ export function Home() {
   const sameSpot = pickup && dropoff && sameSpotProblem(pickup, dropoff);
   const { path, failure, retry } = useRoute(sameSpot ? null : pickup, dropoff);
   const ready = pickup && dropoff && !unnamed && !sameSpot && failure?.code !== "no_route";
-  const trip = ready ? { kind, pickup, dropoff } : null;
+  const trip = ready ? { kind: draft.kind, pickup, dropoff } : null;
 
   return (
     <MapWithSheet
       fitted
       testID="home-screen"
-      map={{
-        subject: `${chosenPickup?.label}:${dropoff?.label}`,
-        focus: [pickup ?? me, dropoff, ...(path ?? [])],
-        pickup: chosenPickup,
-        dropoff,
-        moving: me,
-        path,
-      }}
+      map={
+        <TripMap
+          subject={`${chosenPickup?.label}:${dropoff?.label}`}
+          focus={[pickup ?? me, dropoff, ...(path ?? [])]}
+          pickup={chosenPickup}
+          dropoff={dropoff}
+          moving={me}
+          path={path}
+        />
+      }
       above={<ModeSwitch overMap />}
       head={
         <Text look="section" role="heading">
@@ -59,7 +65,9 @@ export function Home() {
       <JobReminder />
       <LocationBanner situation="ordering" />
       <StopField end="pickup" label={unnamed ? "Your position" : pickup?.label} />
+      <UnmappedNumber end="pickup" />
       <StopField end="dropoff" label={dropoff?.label} />
+      <UnmappedNumber end="dropoff" />
       {sameSpot && <Banner tint="bad" text={sameSpot} />}
       <FailureBanner failure={failure} onRetry={retry} />
       <KindChoice />

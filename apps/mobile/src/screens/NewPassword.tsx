@@ -1,16 +1,18 @@
 /** Takes the mailed code and the new password. */
 import { LIMITS, passwordResetSchema } from "@ride-cargo/core";
+import { FormPage } from "../components/form/FormPage";
 import { FormText } from "../components/form/FormText";
-import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
 import type { ScreenProps } from "../navigation/routes";
+import { useGuestStep } from "../navigation/useGuestStep";
 import { resetPassword } from "../state/thunks/account";
 import { useAppDispatch } from "../state/hooks";
-import { Page } from "../ui/Page";
+import { Button } from "../ui/Button";
 
 export function NewPassword({ navigation, route }: ScreenProps<"NewPassword">) {
   const { email } = route.params;
   const dispatch = useAppDispatch();
+  useGuestStep(route);
   const form = useDraftForm({
     schema: passwordResetSchema,
     defaults: { email, code: "", password: "" },
@@ -25,15 +27,17 @@ export function NewPassword({ navigation, route }: ScreenProps<"NewPassword">) {
   });
 
   return (
-    <Page
+    <FormPage
       testID="new-password-screen"
       title="New password"
-      subtitle={`If ${email} has an account, a code is on its way. It works for ${LIMITS.resetCodeMinutes} minutes; go back to ask for another.`}
+      subtitle={`If ${email} has an account, a code was sent there. It works for ${LIMITS.resetCodeMinutes} minutes.`}
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Set password" />}
+      form={form}
+      submitLabel="Set password"
     >
       <FormText control={form.control} name="code" kind="code" label="Code" />
       <FormText control={form.control} name="password" kind="newPassword" label="New password" />
-    </Page>
+      <Button kind="quiet" label="Ask for a new code" onPress={navigation.goBack} />
+    </FormPage>
   );
 }

@@ -1,14 +1,15 @@
 /** The load, the time and the price, then Place order. */
-import { describeOfferBounds } from "@ride-cargo/core";
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { FailureBanner } from "../components/FailureBanner";
+import { FormPage } from "../components/form/FormPage";
 import { FormPhoto } from "../components/form/FormPhoto";
+import { FormPrice } from "../components/form/FormPrice";
 import { FormSchedule } from "../components/form/FormSchedule";
 import { FormSeats } from "../components/form/FormSeats";
 import { FormText } from "../components/form/FormText";
-import { EMPTY_ORDER_FORM, orderForm, suggestionFor } from "../components/form/orderForm";
-import { SubmitButton } from "../components/form/SubmitButton";
+import { EMPTY_ORDER_FORM, orderForm, quoteFor } from "../components/form/orderForm";
+import { OrderSummary } from "../components/form/OrderSummary";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import { MapPreview } from "../components/map/MapPreview";
@@ -16,40 +17,49 @@ import { Stops } from "../components/Stops";
 import type { ScreenProps } from "../navigation/routes";
 import { placeOrder } from "../state/thunks/orders";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
-import { selectOffline, selectRegion, serverTime } from "../state/selectors";
+import type { RootState } from "../state/reducer";
+import { selectRegion, serverTime } from "../state/selectors";
 import { useRoute } from "../state/useRoute";
 import { Card, Divider } from "../ui/Card";
 import { Fact } from "../ui/Fact";
-import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
 import { tripLength } from "../wording/orders";
 import { money } from "../wording/quantities";
 
-export function OrderDetails({ navigation, route: { params } }: ScreenProps<"OrderDetails">) {
-  const { kind, pickup, dropoff } = params;
-  const dispatch = useAppDispatch();
-  const currency = useAppSelector((state) => selectRegion(state)?.currency);
-  const offline = useAppSelector(selectOffline);
-  const { route, path, failure, retry } = useRoute(pickup, dropoff);
+/** From the draft, since the form's rules need the route that this decides. */
+function selectBookedTime({ drafts }: RootState) {
+  const time = drafts.forms.order?.scheduledAt;
+  return typeof time === "string" && time ? time : null;
+}
 
-  const trip = { kind, pickup, dropoff, route };
+export function OrderDetails({ navigation, route: { params } }: ScreenProps<"OrderDetails">) {
+  const { kind, pickup, dropoff, expiredOffer } = params;
+  const dispatch = useAppDispatch();
+  const tariff = useAppSelector(selectRegion);
+  const bookedTime = useAppSelector(selectBookedTime);
+  const { route, lastRoute, path, failure, retry } = useRoute(pickup, dropoff, bookedTime);
+
+  const trip = { kind, pickup, dropoff, route: lastRoute, tariff };
   const form = useDraftForm({
     draft: "order",
     schema: orderForm(trip, () => dispatch((_, getState) => serverTime(getState()))),
     defaults: EMPTY_ORDER_FORM,
     send: (order) => dispatch(placeOrder(order)),
   });
-  const { control, trigger } = form;
+  const { control, markMistakes } = form;
 
-  const suggestion = suggestionFor(trip, useWatch({ control, name: "cargoWeightKg" }));
-  useEffect(() => void trigger("offeredPrice"), [trigger, suggestion]);
+  const quote = quoteFor(trip, useWatch({ control, name: "cargoWeightKg" }));
+  useEffect(markMistakes, [markMistakes, quote?.suggestion]);
 
   return (
-    <Page
+    <FormPage
       testID="order-details-screen"
       title={kind === "cargo" ? "Your delivery" : "Your ride"}
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Place order" disabled={offline || !route} />}
+      form={form}
+      summary={<OrderSummary control={control} kind={kind} quote={quote} />}
+      submitLabel="Place order"
+      submitDisabled={!route}
     >
       <MapPreview
         height={180}
@@ -62,15 +72,13 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
       <Card>
         <Stops pickup={pickup} dropoff={dropoff} />
         {!failure && <Divider />}
-        {!route && !failure && <Spinner label="Finding the route" />}
-        {route && <Fact label="Trip" value={tripLength(route)} testID="trip-length" />}
-        {suggestion !== undefined && (
-          <Fact
-            label="Suggested price"
-            value={currency ? money(suggestion, currency) : suggestion.toFixed(2)}
-            testID="suggested-price"
-          />
-        )}
+        {!lastRoute && !failure && <Spinner label="Finding the route" />}
+        {lastRoute && <Fact label="Trip" value={tripLength(lastRoute)} testID="trip-length" />}
+        <Fact
+          label="Suggested price"
+          value={quote && money(quote.suggestion, quote.tariff.currency)}
+          testID="suggested-price"
+        />
       </Card>
       <Hint id="order-details" />
       {kind === "cargo" ? (
@@ -78,16 +86,7 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
       ) : (
         <FormSeats control={control} name="passengers" label="Passengers" />
       )}
-      <FormText
-        control={control}
-        name="offeredPrice"
-        kind="decimal"
-        label={currency ? `Your price (${currency})` : "Your price"}
-        fallback={suggestion?.toFixed(2)}
-        help={
-          suggestion === undefined ? undefined : `Anything in ${describeOfferBounds(suggestion)}`
-        }
-      />
+      {quote && <FormPrice control={control} quote={quote} expiredOffer={expiredOffer} />}
       <FormSchedule control={control} name="scheduledAt" />
       {kind === "cargo" && (
         <>
@@ -97,13 +96,7 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
             kind="sentences"
             label="What is it? (optional)"
           />
-          <FormPhoto
-            removable
-            control={control}
-            name="cargoPhotoUrl"
-            draft="order"
-            label="Cargo photo (optional)"
-          />
+          <FormPhoto removable form={form} name="cargoPhotoUrl" label="Cargo photo (optional)" />
         </>
       )}
       <FormText
@@ -113,6 +106,6 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
         label="Comment (optional)"
         help="Nearby drivers can read this before they accept."
       />
-    </Page>
+    </FormPage>
   );
 }

@@ -1,12 +1,21 @@
-/** One order from History, to read only. */
+/** One order from History, as it stands now. Its customer can rate it or order it again. */
+import { isActive, isRouted } from "@ride-cargo/core";
 import { View } from "react-native";
 import { DriverCard } from "../components/customer/DriverCard";
+import { OrderAgain } from "../components/customer/OrderAgain";
+import { FailureBanner } from "../components/FailureBanner";
 import { MapPreview } from "../components/map/MapPreview";
 import { OrderFacts, QuotedText } from "../components/OrderFacts";
 import { PartyRow } from "../components/PartyRow";
 import { StatusBadge } from "../components/StatusBadge";
+import { SupportRow } from "../components/SupportRow";
 import type { ScreenProps } from "../navigation/routes";
+import { api } from "../state/api";
+import { failureOf } from "../state/failures";
+import { awaitsRating } from "../state/slices/trips";
+import { usePullToRefresh } from "../state/usePullToRefresh";
 import { useRoute } from "../state/useRoute";
+import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Fact } from "../ui/Fact";
 import { Page } from "../ui/Page";
@@ -21,16 +30,37 @@ const CANCELLERS = {
 } as const;
 
 export function OrderRecord({ navigation, route }: ScreenProps<"OrderRecord">) {
-  const { order, side } = route.params;
+  const { order: listed, side } = route.params;
+  const query = api.useOrderRecordQuery({ params: { id: listed.id } });
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const order = query.currentData ?? listed;
   const { pickup, dropoff, rating, cancelledBy } = order;
-  const { path } = useRoute(pickup, dropoff);
+  const { path } = useRoute(pickup, dropoff, order.scheduledAt);
 
   return (
     <Page
       testID="order-record-screen"
       title={side === "customer" ? "Your order" : "Your job"}
       onBack={navigation.goBack}
+      pullToRefresh={pullToRefresh}
+      footer={
+        side === "customer" &&
+        !isActive(order.status) &&
+        isRouted(order) && (
+          <>
+            {awaitsRating(order) && (
+              <Button
+                kind="outline"
+                label="Rate this trip"
+                onPress={() => navigation.navigate("RatePastTrip", { order })}
+              />
+            )}
+            <OrderAgain order={order} />
+          </>
+        )
+      }
     >
+      <FailureBanner failure={failureOf(query)} onRetry={pullToRefresh.onRefresh} />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <StatusBadge status={order.status} />
         <Text look="caption" color="muted">
@@ -68,6 +98,10 @@ export function OrderRecord({ navigation, route }: ScreenProps<"OrderRecord">) {
           <QuotedText label="Comment" text={rating.comment} />
         </Card>
       )}
+      <Card>
+        <Fact label="Reference" value={order.reference} testID="order-reference" />
+      </Card>
+      <SupportRow />
     </Page>
   );
 }

@@ -1,19 +1,20 @@
 /** The customer's order, live: its status in plain words, the driver, and where they are. */
-import { canCancel, isActive, legTarget, type RoutedOrder } from "@ride-cargo/core";
+import { isActive, legTarget, type RoutedOrder } from "@ride-cargo/core";
 import { View } from "react-native";
 import { Arrival } from "../components/customer/Arrival";
 import { CancelOrder } from "../components/customer/CancelOrder";
 import { DriverCard } from "../components/customer/DriverCard";
 import { JobReminder } from "../components/customer/JobReminder";
+import { OrderAgain } from "../components/customer/OrderAgain";
 import { Hint } from "../components/Hint";
 import { MapWithSheet } from "../components/map/MapWithSheet";
+import { TrackingMap } from "../components/map/TrackingMap";
 import { ModeSwitch } from "../components/ModeSwitch";
 import { OrderFacts } from "../components/OrderFacts";
 import { StatusBadge } from "../components/StatusBadge";
 import { TimeLeftTile } from "../components/Timers";
 import { useAppDispatch } from "../state/hooks";
 import { orderClosed } from "../state/slices/trips";
-import { useRoute } from "../state/useRoute";
 import { Button } from "../ui/Button";
 import { Tile, TileRow } from "../ui/Tile";
 import { Text } from "../ui/Text";
@@ -22,24 +23,14 @@ import { customerNews } from "../wording/statusNews";
 
 export function OrderTracking({ order }: { order: RoutedOrder }) {
   const dispatch = useAppDispatch();
-  const { status, pickup, dropoff, provider, tracking } = order;
-  const { path } = useRoute(pickup, dropoff);
+  const { status, provider, tracking, scheduledAt } = order;
   const { title, body } = customerNews(order);
+  const booked = status === "accepted" && scheduledAt && !tracking;
 
   return (
     <MapWithSheet
       testID="order-tracking-screen"
-      map={{
-        subject: status,
-        focus: tracking
-          ? [tracking, order[legTarget(status) ?? "pickup"]]
-          : [pickup, dropoff, ...(path ?? [])],
-        pickup,
-        dropoff,
-        path,
-        moving: tracking,
-        movingLabel: "Your driver",
-      }}
+      map={<TrackingMap order={order} />}
       above={<ModeSwitch overMap />}
       head={
         <View className="gap-1">
@@ -57,7 +48,14 @@ export function OrderTracking({ order }: { order: RoutedOrder }) {
     >
       <JobReminder />
       {!isActive(status) && (
-        <Button label="Back to Home" onPress={() => dispatch(orderClosed(order.id))} />
+        <>
+          <OrderAgain order={order} />
+          <Button
+            kind="quiet"
+            label="Back to Home"
+            onPress={() => dispatch(orderClosed(order.id))}
+          />
+        </>
       )}
       {status === "open" && order.expiresAt && (
         <TileRow>
@@ -66,8 +64,8 @@ export function OrderTracking({ order }: { order: RoutedOrder }) {
         </TileRow>
       )}
       {provider && <DriverCard provider={provider} aside={<Arrival order={order} />} />}
-      {isActive(status) && <Hint id={`track-${status}`} />}
-      {canCancel("customer", status) && <CancelOrder hasDriver={provider !== null} />}
+      {isActive(status) && <Hint id={booked ? "track-booked" : `track-${status}`} />}
+      {isActive(status) && <CancelOrder order={order} />}
       <OrderFacts order={order} />
     </MapWithSheet>
   );

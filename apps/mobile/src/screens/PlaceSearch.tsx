@@ -1,18 +1,18 @@
 /** Full-screen search for either end of the trip. */
-import type { Place } from "@ride-cargo/core";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
+import { PlaceRows } from "../components/customer/PlaceRows";
 import { FailureBanner } from "../components/FailureBanner";
 import { Hint } from "../components/Hint";
 import type { ScreenProps } from "../navigation/routes";
 import { api } from "../state/api";
-import { isCallFailure } from "../state/failures";
+import { failureOf } from "../state/failures";
 import { useAppDispatch, useAppSelector, useSelectorOnce } from "../state/hooks";
 import { selectPointInRegion } from "../state/selectors";
-import { tripEdited, type TripEnd } from "../state/slices/drafts";
+import { tripEdited, type Stop, type TripEnd } from "../state/slices/drafts";
 import { EmptyNotice } from "../ui/EmptyNotice";
-import { LocateFixedIcon, MapIcon, MapPinIcon, SearchIcon } from "../ui/icons";
+import { HistoryIcon, LocateFixedIcon, MapIcon, MapPinIcon, SearchIcon } from "../ui/icons";
 import { LinkRow, RowGroup } from "../ui/LinkRow";
 import { Page } from "../ui/Page";
 import { Spinner } from "../ui/Spinner";
@@ -22,24 +22,34 @@ import { useDebouncedValue } from "../hooks/useDebouncedValue";
 const TITLES = { pickup: "Where from?", dropoff: "Where to?" } as const;
 const TYPING_PAUSE_MS = 150;
 
-export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
-  const { end } = route.params;
-  const dispatch = useAppDispatch();
+/** The answer for exactly this text, never the one before it. */
+function useSearch(q: string, end: TripEnd) {
   // Fixed on opening, so that results don't reorder as the position drifts.
   const near = useSelectorOnce((state) => {
     const [me, { pickup, dropoff }] = [selectPointInRegion(state), state.drafts.trip];
     return end === "pickup" ? (me ?? dropoff) : (pickup ?? me);
   });
+  const paused = useDebouncedValue(q, TYPING_PAUSE_MS) === q;
+  const search = api.useSearchPlacesQuery(
+    q && paused ? { query: { q, lat: near?.lat, lng: near?.lng } } : skipToken,
+  );
+  return {
+    places: search.currentData,
+    failure: failureOf(search),
+    retry: () => void search.refetch(),
+  };
+}
+
+export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
+  const { end } = route.params;
+  const dispatch = useAppDispatch();
   const located = useAppSelector((state) => selectPointInRegion(state) !== null);
   const [typed, setTyped] = useState("");
-  const q = useDebouncedValue(typed.trim(), TYPING_PAUSE_MS);
-  const { data, error, isFetching, refetch } = api.useSearchPlacesQuery(
-    q ? { query: { q, lat: near?.lat, lng: near?.lng } } : skipToken,
-  );
-  const failure = !isFetching && isCallFailure(error) ? error : null;
-  const places = q && !failure ? data : undefined;
+  const searching = typed.trim() !== "";
+  const { places, failure, retry } = useSearch(typed.trim(), end);
+  const recent = api.useRecentPlacesQuery().data;
 
-  function choose(place: Place | null) {
+  function choose(place: Stop | null) {
     dispatch(tripEdited({ [end]: place }));
     navigation.popTo("Tabs");
   }
@@ -58,31 +68,19 @@ export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-6">
-        {!q && <Hint id="search-place" />}
-        <FailureBanner failure={failure} onRetry={() => void refetch()} />
-        {isFetching && !places?.length && <Spinner label="Searching" />}
-        {places?.length === 0 && !isFetching && (
+        {!searching && <Hint id="search-place" />}
+        <FailureBanner failure={failure} onRetry={retry} />
+        {searching && !places && !failure && <Spinner label="Searching" />}
+        {places?.length === 0 && (
           <EmptyNotice
             icon={SearchIcon}
             title="Nothing found"
             text="Check the spelling, or pin the place on the map."
           />
         )}
+        <PlaceRows places={places} icon={MapPinIcon} onChoose={choose} testID="place-suggestion" />
         <RowGroup>
-          {places?.map((place) => {
-            const [name = "", ...rest] = place.label.split(", ");
-            return (
-              <LinkRow
-                key={`${place.label}${place.lat}`}
-                testID="place-suggestion"
-                icon={MapPinIcon}
-                label={name}
-                detail={rest.join(", ")}
-                onPress={() => choose(place)}
-              />
-            );
-          })}
-          {end === "pickup" && located && !q && (
+          {end === "pickup" && located && !searching && (
             <LinkRow icon={LocateFixedIcon} label="Where I am" onPress={() => choose(null)} />
           )}
           <LinkRow
@@ -91,6 +89,10 @@ export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
             onPress={() => navigation.navigate("PinPlace", { end })}
           />
         </RowGroup>
+        {/* Last, so that arriving late they move no row from under a finger. */}
+        {!searching && (
+          <PlaceRows places={recent} icon={HistoryIcon} onChoose={choose} testID="recent-place" />
+        )}
       </ScrollView>
     </Page>
   );

@@ -6,10 +6,12 @@ import { DeletionDialog, SignOutDialog } from "../components/AccountDialogs";
 import { RatingLine } from "../components/customer/DriverCard";
 import { ModeSwitch } from "../components/ModeSwitch";
 import { Avatar } from "../components/Photo";
+import { SoundSwitch } from "../components/SoundSwitch";
+import { SupportRow } from "../components/SupportRow";
 import { refreshProfile } from "../state/thunks/account";
-import { simulatePosition } from "../state/thunks/position";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectMe, selectRegion } from "../state/selectors";
+import { selectSimulating, simulatePosition } from "../state/simulation";
 import { Card } from "../ui/Card";
 import { CarIcon, FlaskConicalIcon, LogOutIcon, TrashIcon, UserIcon } from "../ui/icons";
 import { LinkRow, RowGroup } from "../ui/LinkRow";
@@ -22,7 +24,7 @@ export function Profile() {
   const navigation = useNavigation();
   const me = useAppSelector(selectMe);
   const demo = useAppSelector((state) => selectRegion(state)?.demo);
-  const simulating = useAppSelector((state) => state.phone.simulatedPoint !== null);
+  const simulating = useAppSelector(selectSimulating);
   const [dialog, setDialog] = useState<"signOut" | "deletion" | null>(null);
   useFocusEffect(useCallback(() => void dispatch(refreshProfile()), [dispatch]));
   if (!me) return null;
@@ -46,6 +48,7 @@ export function Profile() {
         </View>
       </Card>
       <ModeSwitch />
+      <SoundSwitch />
       <RowGroup>
         <LinkRow
           icon={UserIcon}
@@ -67,6 +70,7 @@ export function Profile() {
           />
         )}
       </RowGroup>
+      <SupportRow />
       <RowGroup>
         <LinkRow icon={LogOutIcon} label="Sign out" onPress={() => setDialog("signOut")} />
         <LinkRow

@@ -3,39 +3,48 @@ import type { Order } from "@ride-cargo/core";
 import { Controller } from "react-hook-form";
 import { DriverCard } from "../components/customer/DriverCard";
 import { JobReminder } from "../components/customer/JobReminder";
+import { FormPage } from "../components/form/FormPage";
 import { FormText } from "../components/form/FormText";
 import { ratingForm } from "../components/form/schemas";
-import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
-import { rateTrip } from "../state/thunks/orders";
+import { closeOrder, rateTrip } from "../state/thunks/orders";
 import { useAppDispatch } from "../state/hooks";
-import { orderClosed } from "../state/slices/trips";
 import { Button } from "../ui/Button";
-import { Page } from "../ui/Page";
 import { StarPicker } from "../ui/StarPicker";
 import { customerNews } from "../wording/statusNews";
 
-export function RateTrip({ order }: { order: Order }) {
+interface Props {
+  order: Order;
+  /** Given when it was opened over another screen, and not in Home's place. */
+  onBack?(): void;
+}
+
+export function RateTrip({ order, onBack }: Props) {
   const dispatch = useAppDispatch();
   const news = customerNews(order);
   const form = useDraftForm({
-    draft: "rating",
+    draft: `rating:${order.id}`,
     schema: ratingForm,
     defaults: { stars: 0, comment: "" },
-    send: (rating) => dispatch(rateTrip({ orderId: order.id, ...rating })),
+    async send(rating) {
+      await dispatch(rateTrip({ orderId: order.id, ...rating }));
+      onBack?.();
+    },
   });
 
   return (
-    <Page
+    <FormPage
       testID="rate-trip-screen"
       title="How did it go?"
-      subtitle={`${news.title}. ${news.body}`}
+      subtitle={onBack ? undefined : `${news.title}. ${news.body}`}
+      onBack={onBack}
+      form={form}
+      submitLabel="Send rating"
       footer={
-        <>
-          <SubmitButton form={form} label="Send rating" />
-          <Button kind="quiet" label="Skip" onPress={() => dispatch(orderClosed(order.id))} />
-        </>
+        !onBack && (
+          <Button kind="quiet" label="Skip" onPress={() => dispatch(closeOrder(order.id))} />
+        )
       }
     >
       <JobReminder />
@@ -47,6 +56,6 @@ export function RateTrip({ order }: { order: Order }) {
       />
       <FormText control={form.control} name="comment" kind="sentences" label="Comment (optional)" />
       <Hint id="rate-trip" />
-    </Page>
+    </FormPage>
   );
 }

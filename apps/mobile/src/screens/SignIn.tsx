@@ -1,13 +1,12 @@
 /** E-mail and password. Also where a refused token leads. */
 import { credentialsSchema } from "@ride-cargo/core";
+import { FormPage } from "../components/form/FormPage";
 import { FormText } from "../components/form/FormText";
-import { SubmitButton } from "../components/form/SubmitButton";
 import { useDraftForm } from "../components/form/useDraftForm";
 import type { ScreenProps } from "../navigation/routes";
 import { signIn } from "../state/thunks/account";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { Button } from "../ui/Button";
-import { Page } from "../ui/Page";
 
 export function SignIn({ navigation, route }: ScreenProps<"SignIn">) {
   const dispatch = useAppDispatch();
@@ -19,14 +18,15 @@ export function SignIn({ navigation, route }: ScreenProps<"SignIn">) {
   });
 
   return (
-    <Page
+    <FormPage
       testID="sign-in-screen"
       title="Sign in"
       subtitle={
         expired ? "You were signed out. Sign in again to carry on where you were." : "Welcome back."
       }
       onBack={() => navigation.popTo("Welcome")}
-      footer={<SubmitButton form={form} label="Sign in" />}
+      form={form}
+      submitLabel="Sign in"
     >
       <FormText control={form.control} name="email" kind="email" label="E-mail" />
       <FormText
@@ -34,13 +34,13 @@ export function SignIn({ navigation, route }: ScreenProps<"SignIn">) {
         name="password"
         kind="password"
         label="Password"
-        onSubmitEditing={() => form.submit()}
+        onSubmitEditing={form.submit}
       />
       <Button
         kind="quiet"
         label="Forgot password?"
         onPress={() => navigation.navigate("ForgotPassword", { email: form.getValues("email") })}
       />
-    </Page>
+    </FormPage>
   );
 }

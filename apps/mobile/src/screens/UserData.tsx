@@ -1,18 +1,21 @@
 /** Creates the account. Full registration goes on to Vehicle Data once it is signed in. */
+import { FormEmail } from "../components/form/FormEmail";
+import { FormPage } from "../components/form/FormPage";
 import { FormPhoto } from "../components/form/FormPhoto";
 import { FormText } from "../components/form/FormText";
 import { registrationForm } from "../components/form/schemas";
-import { SubmitButton } from "../components/form/SubmitButton";
+import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
 import type { ScreenProps } from "../navigation/routes";
-import { register } from "../state/thunks/account";
+import { useGuestStep } from "../navigation/useGuestStep";
+import { register } from "../state/thunks/register";
 import { useAppDispatch } from "../state/hooks";
-import { Page } from "../ui/Page";
 
 export function UserData({ navigation, route }: ScreenProps<"UserData">) {
   const { withVehicle } = route.params;
   const dispatch = useAppDispatch();
+  useGuestStep(route);
   const form = useDraftForm({
     draft: "registration",
     schema: registrationForm,
@@ -22,19 +25,21 @@ export function UserData({ navigation, route }: ScreenProps<"UserData">) {
   const { control } = form;
 
   return (
-    <Page
+    <FormPage
       testID="user-data-screen"
       title="Your details"
       subtitle={withVehicle ? "First you, then your vehicle." : "This is all it takes to order."}
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Create account" />}
+      form={form}
+      submitLabel="Create account"
     >
       <Hint id="user-data" />
-      <FormText control={control} name="email" kind="email" label="E-mail" />
+      <UnsavedDraft form={form} />
+      <FormEmail control={control} name="email" />
       <FormText control={control} name="password" kind="newPassword" label="Password" />
       <FormText control={control} name="name" kind="name" label="Name" />
       <FormText control={control} name="phone" kind="phone" label="Phone" />
-      <FormPhoto control={control} name="photoUrl" draft="registration" label="Your photo" />
-    </Page>
+      <FormPhoto form={form} name="photoUrl" label="Your photo" />
+    </FormPage>
   );
 }

@@ -1,11 +1,12 @@
 /** Adds or edits the account's one vehicle, which is what makes it a provider's. */
 import { vehicleTypeSchema, type Vehicle } from "@ride-cargo/core";
+import { useEffect } from "react";
 import { Controller } from "react-hook-form";
+import { FormPage } from "../components/form/FormPage";
 import { FormPhoto } from "../components/form/FormPhoto";
 import { FormSeats } from "../components/form/FormSeats";
 import { FormText } from "../components/form/FormText";
 import { vehicleForm } from "../components/form/schemas";
-import { SubmitButton } from "../components/form/SubmitButton";
 import { UnsavedDraft } from "../components/form/UnsavedDraft";
 import { useDraftForm } from "../components/form/useDraftForm";
 import { Hint } from "../components/Hint";
@@ -14,9 +15,9 @@ import { submitVehicle } from "../state/thunks/account";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import { selectJob, selectMe } from "../state/selectors";
 import { formCleared } from "../state/slices/drafts";
+import { vehicleWantedSet } from "../state/slices/session";
 import { Banner } from "../ui/Banner";
 import { Labelled } from "../ui/Labelled";
-import { Page } from "../ui/Page";
 import { Segments } from "../ui/Segments";
 import { VEHICLE_NAMES } from "../wording/orders";
 
@@ -41,28 +42,35 @@ export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
     draft: "vehicle",
     schema: vehicleForm,
     defaults: valuesOf(vehicle),
-    async send(details) {
-      await dispatch(submitVehicle(details));
+    async send(details, edited) {
+      await dispatch(submitVehicle(details, edited));
       dispatch(formCleared("vehicle"));
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) navigation.popTo("Tabs");
     },
   });
   const { control } = form;
+  // Until it is left, a restart half-way through registering comes back here.
+  useEffect(
+    () => navigation.addListener("blur", () => dispatch(vehicleWantedSet(false))),
+    [navigation, dispatch],
+  );
 
   return (
-    <Page
+    <FormPage
       testID="vehicle-data-screen"
       title="Your vehicle"
       subtitle="Customers see it once you accept their order."
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label="Save vehicle" disabled={onJob} />}
+      form={form}
+      submitLabel="Save vehicle"
+      submitDisabled={onJob}
     >
       {onJob ? (
         <Banner tint="caution" text="The vehicle can't be changed during a job." />
       ) : (
         <Hint id="vehicle-data" />
       )}
-      {vehicle && <UnsavedDraft form={form} />}
+      <UnsavedDraft form={form} />
       <Labelled label="Type">
         <Controller
           control={control}
@@ -74,7 +82,7 @@ export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
       </Labelled>
       <FormText control={control} name="make" kind="word" label="Make" />
       <FormText control={control} name="model" kind="word" label="Model" />
-      <FormPhoto control={control} name="photoUrl" draft="vehicle" label="Vehicle photo" />
+      <FormPhoto form={form} name="photoUrl" label="Vehicle photo" />
       <FormText control={control} name="plate" kind="plate" label="Plate (optional)" />
       <FormText control={control} name="colour" kind="word" label="Colour (optional)" />
       <FormSeats control={control} name="seats" label="Seats" help="Not counting yours" />
@@ -85,6 +93,6 @@ export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
         label="Cargo capacity (kg)"
         help="0 if you carry passengers only"
       />
-    </Page>
+    </FormPage>
   );
 }

@@ -22,6 +22,8 @@ export interface CallFailure {
   fields: Record<string, string>;
   /** How long the server asked to be left alone. */
   retryAfterMs?: number;
+  /** With a 401, when there is no account to sign in to again. */
+  accountDeleted?: true;
 }
 
 export type CallOutcome<T> = ({ data: T } | { failure: CallFailure }) & {

@@ -1,3 +1,4 @@
+import { toByteArray } from "base64-js";
 import { SaveFormat, type ImageRef } from "expo-image-manipulator";
 
 const PREFIX = "data:image/jpeg;base64,";
@@ -13,7 +14,7 @@ export async function keepAsJpeg(image: ImageRef): Promise<string> {
 }
 
 export async function toUploadForm(uri: string): Promise<FormData> {
-  const bytes = Uint8Array.from(atob(uri.slice(PREFIX.length)), (byte) => byte.charCodeAt(0));
+  const bytes = new Uint8Array(toByteArray(uri.slice(PREFIX.length)));
   const form = new FormData();
   form.append("file", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
   return form;

@@ -1,8 +1,11 @@
 import { LIMITS } from "@ride-cargo/core";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { onWhite } from "./photoBackground";
 import { keepAsJpeg, toUploadForm } from "./photoFile";
 import type { PhotoService } from "./types";
+
+const JPEG = "image/jpeg";
 
 const SOURCES = {
   camera: {
@@ -18,7 +21,8 @@ const SOURCES = {
 /** Crops here too, because the browser's picker doesn't, and only ever shrinks. */
 async function toSquareJpeg({ assets }: ImagePicker.ImagePickerResult): Promise<string | null> {
   if (!assets?.[0]) return null;
-  const upright = await ImageManipulator.manipulate(assets[0].uri).renderAsync();
+  const { uri, mimeType = JPEG } = assets[0];
+  const upright = await ImageManipulator.manipulate(uri).renderAsync();
   const side = Math.min(upright.width, upright.height);
   const size = Math.min(side, LIMITS.photoPixels);
   const square = await ImageManipulator.manipulate(upright)
@@ -30,7 +34,7 @@ async function toSquareJpeg({ assets }: ImagePicker.ImagePickerResult): Promise<
     })
     .resize({ width: size, height: size })
     .renderAsync();
-  return keepAsJpeg(square);
+  return keepAsJpeg(mimeType === JPEG ? square : await onWhite(square));
 }
 
 export const photos: PhotoService = {

@@ -1,7 +1,18 @@
-import type { CallInput, CallResult, EndpointName, OrderPage, Role } from "@ride-cargo/core";
-import { createApi } from "@reduxjs/toolkit/query/react";
+import type { CallInput, CallResult, EndpointName, OrderPage, Place, Role } from "@ride-cargo/core";
+import { createApi, retry } from "@reduxjs/toolkit/query/react";
 import type { Services } from "../services/types";
 import { baseQuery } from "./baseQuery";
+import { isCallFailure, isRetryable, type CallFailure } from "./failures";
+import { recentPlacesOf } from "./recentPlaces";
+
+type Outcome<N extends EndpointName> = Promise<{ data: CallResult<N> } | { error: CallFailure }>;
+
+const RETRIES = 2;
+
+const withRetries = retry(baseQuery, {
+  retryCondition: (error, _call, { attempt }) =>
+    attempt <= RETRIES && isCallFailure(error) && isRetryable(error),
+});
 
 export const api = createApi({
   baseQuery,
@@ -20,9 +31,20 @@ export const api = createApi({
     return {
       takings: read("takings", ["Trips"]),
       searchPlaces: read("searchPlaces"),
-      namePoint: read("namePoint"),
+      // Its failure isn't shown, and would leave the driver with coordinates for an address.
+      namePoint: build.query<CallResult<"namePoint">, CallInput<"namePoint">>({
+        queryFn: (input, queryApi) =>
+          withRetries({ name: "namePoint", input }, queryApi, {}) as Outcome<"namePoint">,
+      }),
+      recentPlaces: build.query<Place[], void>({
+        query: () => ({ name: "history", input: { query: { role: "customer" } } }),
+        transformResponse: recentPlacesOf,
+        providesTags: ["Trips"],
+      }),
       route: read("route"),
       order: { ...read("order"), keepUnusedDataFor: 0 },
+      // Apart from `order`, whose answers would make an old trip the one that Home shows.
+      orderRecord: { ...read("order", ["Trips"]), keepUnusedDataFor: 0 },
       history: build.infiniteQuery<OrderPage, Role | "all", string | null>({
         infiniteQueryOptions: {
           initialPageParam: null,
@@ -63,10 +85,7 @@ export const api = createApi({
       upload: build.mutation<CallResult<"upload">, string>({
         async queryFn(uri, { extra }, _options, call) {
           const form = await (extra as Services).photos.toUploadForm(uri);
-          const result = await call({ name: "upload", input: { form } });
-          return result.error
-            ? { error: result.error }
-            : { data: result.data as CallResult<"upload"> };
+          return call({ name: "upload", input: { form } }) as Outcome<"upload">;
         },
       }),
     };

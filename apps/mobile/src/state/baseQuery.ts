@@ -10,6 +10,7 @@ import {
 import type { BaseQueryFn } from "@reduxjs/toolkit/query";
 import { UNREACHABLE, type CallFailure, type CallOutcome } from "../services/apiClient";
 import type { Services } from "../services/types";
+import { forgetDeletedAccount } from "./deletedAccount";
 import { sessionExpired } from "./events";
 import {
   callWentUnanswered,
@@ -72,6 +73,9 @@ export const baseQuery: BaseQueryFn<Call, unknown, CallFailure> = async (
   // An answer for an account that has since signed out must not reach the next one.
   if (token !== null && token !== after.session.token) return { error: UNREACHABLE };
   if (!("failure" in outcome)) return { data: outcome.data };
-  if (outcome.failure.code === "unauthorized" && token !== null) dispatch(sessionExpired());
+  if (outcome.failure.code === "unauthorized" && token !== null) {
+    if (outcome.failure.accountDeleted) forgetDeletedAccount(dispatch);
+    else dispatch(sessionExpired());
+  }
   return { error: outcome.failure };
 };

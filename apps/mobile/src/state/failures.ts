@@ -7,6 +7,10 @@ export { isRetryable, type CallFailure } from "../services/apiClient";
 export const isCallFailure = (error: unknown): error is CallFailure =>
   typeof error === "object" && error !== null && "httpStatus" in error;
 
+/** Why a query failed, unless it is being tried again. */
+export const failureOf = ({ isFetching, error }: { isFetching: boolean; error?: unknown }) =>
+  !isFetching && isCallFailure(error) ? error : null;
+
 const UNEXPECTED: CallFailure = {
   httpStatus: null,
   code: "internal",

@@ -2,24 +2,32 @@ import { straightLineKm, type Place, type Point } from "@ride-cargo/core";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useMemo } from "react";
 import { api } from "./api";
+import type { Stop } from "./slices/drafts";
 
 /** Further than a passenger travels between two fixes. */
 const NEARBY_KM = 0.5;
 
-/** A point with its address, or with its coordinates for a label when the lookup fails. */
-export function useNamedPoint(point: Point | null, paused = false) {
-  const { data, currentData, isFetching } = api.useNamePointQuery(
-    point && !paused ? { query: point } : skipToken,
-  );
-  const naming = isFetching || (paused && point !== null);
+const coordinatesOf = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** A point with its address, or with its coordinates for a label when the lookup keeps failing. */
+export function useNamedPoint(point: Point | null) {
+  const {
+    data,
+    currentData,
+    isFetching: naming,
+  } = api.useNamePointQuery(point ? { query: { lat: point.lat, lng: point.lng } } : skipToken);
   // While a point that just moved is looked up, its previous label is the better guess.
-  const found = naming ? data : currentData;
+  const latest = naming ? data : currentData;
+  const found = point && latest && straightLineKm(latest, point) < NEARBY_KM ? latest : null;
   const label = found?.label;
   const place = useMemo(
-    (): Place | null =>
-      point && { ...point, label: label ?? `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}` },
+    (): Place | null => point && { ...point, label: label ?? coordinatesOf(point) },
     [point, label],
   );
-  const named = Boolean(point && found && straightLineKm(found, point) < NEARBY_KM);
-  return { place, naming, named };
+  return { place, naming, named: found !== null, farFromRoad: currentData?.nearRoad === false };
+}
+
+/** A stop that was pinned while no address could be had gets one as soon as it can. */
+export function useNamedStop(stop: Stop | null): Stop | null {
+  return useNamedPoint(stop && stop.label === coordinatesOf(stop) ? stop : null).place ?? stop;
 }

@@ -1,7 +1,8 @@
 import clsx from "clsx";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "./Icon";
 import { CircleAlertIcon, XIcon, type LucideIcon } from "./icons";
+import { Pressable } from "./Pressable";
 import { RoundButton } from "./RoundButton";
 import { TINTS, type Tint } from "./tints";
 import { Text } from "./Text";

@@ -1,7 +1,7 @@
 import clsx from "clsx";
-import { Pressable } from "react-native";
 import { Icon } from "./Icon";
 import type { LucideIcon } from "./icons";
+import { Pressable } from "./Pressable";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 

@@ -1,11 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { use } from "react";
 import { Platform, View } from "react-native";
 import { colors } from "../theme";
 import { Button } from "./Button";
 import type { DateTimeProps } from "./dateTimeProps";
 import { CalendarClockIcon } from "./icons";
+import { Locked } from "./Locked";
 
 export function DateTimeInput({ label, value, shown, earliest, latest, onChange }: DateTimeProps) {
+  const locked = use(Locked);
   const range = { value: new Date(value), minimumDate: earliest, maximumDate: latest };
   const choose = (_event: unknown, date: Date) => onChange(date.toISOString());
 
@@ -14,6 +17,7 @@ export function DateTimeInput({ label, value, shown, earliest, latest, onChange 
       <View className="min-h-11 items-start justify-center">
         <DateTimePicker
           {...range}
+          disabled={locked}
           mode="datetime"
           display="compact"
           themeVariant="light"

@@ -1,5 +1,7 @@
 import dayjs from "dayjs";
+import { use } from "react";
 import type { DateTimeProps } from "./dateTimeProps";
+import { Locked } from "./Locked";
 
 const local = (time: string | Date) => dayjs(time).format("YYYY-MM-DDTHH:mm");
 
@@ -8,6 +10,7 @@ export function DateTimeInput({ label, value, earliest, latest, onChange }: Date
     <input
       type="datetime-local"
       aria-label={label}
+      disabled={use(Locked)}
       // Uncontrolled, so that a re-render can't wipe a half-typed date.
       defaultValue={value && local(value)}
       min={local(earliest)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { Button } from "./Button";
+import { Locked } from "./Locked";
 import { Text } from "./Text";
 
 interface Props {
@@ -8,18 +9,20 @@ interface Props {
   text?: string;
   closeLabel: string;
   onClose(): void;
+  /** Locks every control, as closing could no longer stop the work. */
+  busy?: boolean;
   children: ReactNode;
 }
 
 /** Shown while mounted. The backdrop ignores taps, so the second half of a double tap does nothing. */
-export function Dialog({ title, text, closeLabel, onClose, children }: Props) {
+export function Dialog({ title, text, closeLabel, onClose, busy = false, children }: Props) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => !busy && onClose()}
     >
       <View className="flex-1 items-center justify-center bg-backdrop/60 px-5 py-14">
         <ScrollView
@@ -34,8 +37,10 @@ export function Dialog({ title, text, closeLabel, onClose, children }: Props) {
               {text}
             </Text>
           )}
-          {children}
-          <Button kind="quiet" label={closeLabel} onPress={onClose} />
+          <Locked value={busy}>
+            {children}
+            <Button kind="quiet" label={closeLabel} onPress={onClose} />
+          </Locked>
         </ScrollView>
       </View>
     </Modal>

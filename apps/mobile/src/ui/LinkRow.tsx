@@ -1,8 +1,9 @@
 import { Children, Fragment, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Divider } from "./Card";
 import { Icon } from "./Icon";
 import { ChevronRightIcon, type LucideIcon } from "./icons";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
 interface Props {

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ArrowLeftIcon } from "./icons";
+import { Locked } from "./Locked";
 import { RoundButton } from "./RoundButton";
 import { Text } from "./Text";
-import { useFieldInView } from "../hooks/useFieldInView";
+import { ScrollIntoViewContext, useFieldInView } from "../hooks/useFieldInView";
 
-interface Props {
+export interface PageProps {
   title: string;
   subtitle?: string;
   /** Left out by a tab's own page, which has the tab bar under it. */
@@ -15,40 +16,47 @@ interface Props {
   footer?: ReactNode;
   /** For content that scrolls or fills by itself. */
   fixed?: boolean;
+  /** Locks every control on the page. */
+  busy?: boolean;
+  pullToRefresh?: { refreshing: boolean; onRefresh(): void };
   children: ReactNode;
   testID: string;
 }
 
-export function Page({ title, subtitle, onBack, footer, fixed, children, testID }: Props) {
+export function Page(props: PageProps) {
+  const { title, subtitle, onBack, footer, fixed, busy = false, pullToRefresh, children } = props;
   const insets = useSafeAreaInsets();
-  const fieldInView = useFieldInView();
+  const { scrollIntoView, scrollViewProps } = useFieldInView();
   return (
-    <View
-      testID={testID}
-      className="flex-1 bg-white"
-      style={{ paddingTop: insets.top, paddingBottom: onBack ? insets.bottom : 0 }}
-    >
-      <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
-        {onBack && <RoundButton label="Go back" icon={ArrowLeftIcon} onPress={onBack} />}
-        <Text look="title" role="heading" className="flex-1">
-          {title}
-        </Text>
+    <Locked value={busy}>
+      <View
+        testID={props.testID}
+        className="flex-1 bg-white"
+        style={{ paddingTop: insets.top, paddingBottom: onBack ? insets.bottom : 0 }}
+      >
+        <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
+          {onBack && <RoundButton label="Go back" icon={ArrowLeftIcon} onPress={onBack} />}
+          <Text look="title" role="heading" className="flex-1">
+            {title}
+          </Text>
+        </View>
+        {fixed ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <ScrollView
+            {...scrollViewProps}
+            tabIndex={0}
+            refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-4 px-4 pb-6 pt-2"
+          >
+            {subtitle && <Text color="muted">{subtitle}</Text>}
+            <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+          </ScrollView>
+        )}
+        {footer && <Footer>{footer}</Footer>}
       </View>
-      {fixed ? (
-        <View className="flex-1">{children}</View>
-      ) : (
-        <ScrollView
-          {...fieldInView}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-4 px-4 pb-6 pt-2"
-        >
-          {subtitle && <Text color="muted">{subtitle}</Text>}
-          {children}
-        </ScrollView>
-      )}
-      {footer && <Footer>{footer}</Footer>}
-    </View>
+    </Locked>
   );
 }
 

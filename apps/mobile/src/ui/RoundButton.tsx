@@ -1,8 +1,8 @@
 import clsx from "clsx";
-import { Pressable } from "react-native";
 import { floating, type ColorName } from "../theme";
 import { Icon } from "./Icon";
 import type { LucideIcon } from "./icons";
+import { Pressable } from "./Pressable";
 
 const FILLS = { soft: "bg-fill", floating: "bg-white", bare: "" } as const;
 

@@ -1,6 +1,7 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "./Icon";
 import { StarIcon } from "./icons";
+import { Pressable } from "./Pressable";
 
 const STARS = [1, 2, 3, 4, 5];
 

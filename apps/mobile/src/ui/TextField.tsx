@@ -1,9 +1,10 @@
 import clsx from "clsx";
-import { useState, type Ref } from "react";
+import { use, useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { colors } from "../theme";
 import { EyeIcon, EyeOffIcon } from "./icons";
 import { Labelled, type FieldNotes } from "./Labelled";
+import { Locked } from "./Locked";
 import { RoundButton } from "./RoundButton";
 
 export type TextFieldProps = FieldNotes & TextInputProps & { ref?: Ref<TextInput> };
@@ -17,6 +18,7 @@ export function TextField({
   onBlur,
   ...input
 }: TextFieldProps) {
+  const locked = use(Locked);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
@@ -25,11 +27,13 @@ export function TextField({
         className={clsx(
           "flex-row items-center rounded-xl border",
           error ? "border-primary" : focused ? "border-black" : "border-divider",
+          locked && "opacity-40",
         )}
       >
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          editable={!locked}
           placeholderTextColor={colors.muted}
           secureTextEntry={secureTextEntry && !revealed}
           textAlignVertical={input.multiline ? "top" : "center"}

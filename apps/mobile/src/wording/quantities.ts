@@ -1,10 +1,18 @@
+import { currencyDecimals } from "@ride-cargo/core";
+
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
 export function money(amount: number, currency: string): string {
+  const decimals = currencyDecimals(currency);
   // Building a formatter is slow on phones, and a list asks a hundred times.
   const format =
     moneyFormats.get(currency) ??
-    new Intl.NumberFormat("en", { style: "currency", currency, minimumFractionDigits: 2 });
+    new Intl.NumberFormat("en", {
+      style: "currency",
+      currency,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
   moneyFormats.set(currency, format);
   return format.format(amount);
 }

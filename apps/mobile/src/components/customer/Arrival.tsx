@@ -1,4 +1,4 @@
-import { isStale, SECOND_MS, type Order } from "@ride-cargo/core";
+import { isInFuture, isStale, SECOND_MS, waitingSince, type Order } from "@ride-cargo/core";
 import { View } from "react-native";
 import { useNow } from "../../state/hooks";
 import { Text } from "../../ui/Text";
@@ -6,18 +6,23 @@ import { minutes } from "../../wording/quantities";
 import { ago, stopwatch } from "../../wording/times";
 
 /** Judged by the phone's clock too, so that an ETA also goes stale while no poll gets through. */
-function figuresOf({ status, arrivedAt, tracking }: Order, now: number) {
+function figuresOf({ status, arrivedAt, scheduledAt, tracking }: Order, now: number) {
   const seenAt = tracking && Date.parse(tracking.updatedAt);
   const stale = seenAt !== null && (tracking?.stale || isStale(seenAt, now));
   const etaMin = stale ? null : tracking?.etaMin;
+  const bookedFor = scheduledAt === null ? null : Date.parse(scheduledAt);
   return [
     status === "arrived" &&
       arrivedAt && {
         id: "waiting-timer",
         label: "Waiting",
-        value: stopwatch(now - Date.parse(arrivedAt)),
+        value: stopwatch(now - waitingSince(Date.parse(arrivedAt), bookedFor)),
       },
-    stale && { id: "last-seen", label: "Last seen", value: ago(now - seenAt) },
+    stale && {
+      id: "last-seen",
+      label: "Last seen",
+      value: isInFuture(seenAt, now) ? "A while ago" : ago(Math.max(now - seenAt, 0)),
+    },
     typeof etaMin === "number" && { id: "eta", label: "ETA", value: minutes(etaMin) },
   ].filter((figure) => typeof figure === "object" && figure !== null);
 }
@@ -32,7 +37,7 @@ export function Arrival({ order }: { order: Order }) {
           <Text look="overline" color={id === "last-seen" ? "warningText" : "muted"}>
             {label}
           </Text>
-          <Text look={id === "last-seen" ? "lead" : "price"}>{value}</Text>
+          <Text look={id === "last-seen" ? "lead" : "section"}>{value}</Text>
         </View>
       ))}
     </View>

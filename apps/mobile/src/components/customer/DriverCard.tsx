@@ -41,12 +41,10 @@ export function DriverCard({ provider, aside }: { provider: ProviderCard; aside?
           <View className="flex-row flex-wrap items-center gap-3">
             <ZoomablePhoto photo={vehicle.photoUrl} label="Vehicle photo" size={48} />
             <View className="min-w-28 flex-1">
-              <Text look="strong" numberOfLines={3}>
-                {vehicleName(vehicle)}
+              <Text look="label" numberOfLines={3}>
+                {vehicleName(vehicle)} · {VEHICLE_NAMES[vehicle.type]}
               </Text>
-              <Text look="label">
-                {[VEHICLE_NAMES[vehicle.type], vehicle.plate].filter(Boolean).join(" · ")}
-              </Text>
+              {vehicle.plate && <Text look="price">{vehicle.plate}</Text>}
             </View>
             {phone && <CallButton phone={phone} className="ml-auto" />}
           </View>

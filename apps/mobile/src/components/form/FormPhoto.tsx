@@ -1,36 +1,36 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useController, type FieldValues } from "react-hook-form";
-import { Pressable, View } from "react-native";
+import { useController, type FieldValues, type Path } from "react-hook-form";
+import { View } from "react-native";
 import type { PhotoSource } from "../../services/types";
 import { pickPhoto, recoverPhoto } from "../../state/thunks/photos";
 import { useAppDispatch, useAppSelector, useAsyncAction } from "../../state/hooks";
-import type { FormName } from "../../state/slices/drafts";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Icon } from "../../ui/Icon";
 import { CameraIcon, ImagePlusIcon, XIcon, type LucideIcon } from "../../ui/icons";
 import { Labelled } from "../../ui/Labelled";
+import { Pressable } from "../../ui/Pressable";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
 import { Photo } from "../Photo";
 import { useSettingsAction } from "../useSettingsAction";
-import type { FieldOf } from "./FormText";
+import type { DraftForm } from "./useDraftForm";
 
 const DENIED = {
   camera: "Camera access is denied. Allow it in settings, or use the gallery.",
   gallery: "Photo access is denied. Allow it in settings, or use the camera.",
 } as const;
 
-interface Props<Typed extends FieldValues, Parsed> extends FieldOf<Typed, Parsed> {
-  draft: FormName;
+interface Props<Typed extends FieldValues, Parsed extends FieldValues> {
+  form: DraftForm<Typed, Parsed>;
+  name: Path<Typed>;
   label: string;
   removable?: boolean;
 }
 
-export function FormPhoto<Typed extends FieldValues, Parsed>({
-  control,
+export function FormPhoto<Typed extends FieldValues, Parsed extends FieldValues>({
+  form: { control, draft, waitForPhoto },
   name,
-  draft,
   label,
   removable,
 }: Props<Typed, Parsed>) {
@@ -43,13 +43,17 @@ export function FormPhoto<Typed extends FieldValues, Parsed>({
   const photo: string = value;
   const [denied, setDenied] = useState<PhotoSource | null>(null);
 
-  const { run, busy, failure } = useAsyncAction(async (source: PhotoSource | null) => {
+  async function prepare(source: PhotoSource | null) {
     const picked = source
-      ? await dispatch(pickPhoto(draft, source))
+      ? await dispatch(pickPhoto(draft ?? null, source))
       : { uri: await dispatch(recoverPhoto()) };
     setDenied("denied" in picked ? source : null);
     if ("uri" in picked && picked.uri) onChange(picked.uri);
-  });
+  }
+
+  const { run, busy, failure } = useAsyncAction((source: PhotoSource | null) =>
+    waitForPhoto(prepare(source)),
+  );
 
   const interrupted = useAppSelector((state) => state.drafts.awaitingPhoto === draft);
   const recover = useEffectEvent(() => {

@@ -39,13 +39,13 @@ const TEXT_KINDS = {
 } as const satisfies Record<string, Partial<TextFieldProps>>;
 
 type Props<Typed extends FieldValues, Parsed> = FieldOf<Typed, Parsed> &
-  Pick<TextFieldProps, "label" | "help" | "placeholder" | "onSubmitEditing"> & {
+  Pick<TextFieldProps, "label" | "help" | "placeholder" | "onChangeText" | "onSubmitEditing"> & {
     kind: keyof typeof TEXT_KINDS;
     /** Shown while the field's value is null. */
     fallback?: string;
   };
 
-const TYPING_PAUSE_MS = 700;
+export const TYPING_PAUSE_MS = 700;
 
 function Field<Typed extends FieldValues, Parsed>({
   control,
@@ -65,11 +65,11 @@ function Field<Typed extends FieldValues, Parsed>({
   return (
     <TextField
       {...TEXT_KINDS[kind]}
+      onChangeText={onChange}
       {...props}
       ref={ref}
       value={text}
       error={typing ? undefined : fieldState.error?.message}
-      onChangeText={onChange}
       onFocus={() => setFocused(true)}
       onBlur={() => {
         setFocused(false);

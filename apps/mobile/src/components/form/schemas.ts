@@ -2,9 +2,11 @@
 import {
   newRatingSchema,
   newVehicleSchema,
+  phoneFieldKeeping,
   profileChangeSchema,
   registrationSchema,
   typedNumber,
+  type User,
 } from "@ride-cargo/core";
 import { z } from "zod";
 import { relayIssues } from "./relayIssues";
@@ -14,24 +16,27 @@ const chosenPhoto = z.string().min(1, "Add a photo");
 export const registrationForm = registrationSchema.extend({ photoUrl: chosenPhoto });
 
 export const vehicleForm = newVehicleSchema.extend({
-  capacityKg: typedNumber(newVehicleSchema.shape.capacityKg),
+  capacityKg: typedNumber(newVehicleSchema.shape.capacityKg, { whole: true }),
   photoUrl: chosenPhoto,
 });
 
 export const ratingForm = newRatingSchema.omit({ orderId: true });
 
-/** Sends e-mail and password only when they change, as those need the current password. */
-export const profileForm = (currentEmail: string) =>
+/** Asks for the current password only when the e-mail or the password changes. */
+export const profileForm = (stored: Pick<User, "email" | "phone">) =>
   registrationForm
-    .extend({ password: z.string(), currentPassword: z.string() })
-    .transform(({ email, password, currentPassword, photoUrl, ...details }, context) => {
-      const change = profileChangeSchema.safeParse({
-        ...details,
-        email: email === currentEmail ? undefined : email,
+    .extend({
+      phone: phoneFieldKeeping(stored.phone),
+      password: z.string(),
+      currentPassword: z.string(),
+    })
+    .transform(({ email, password, currentPassword, ...details }, context) => {
+      const credentials = profileChangeSchema.safeParse({
+        email: email === stored.email && !currentPassword ? undefined : email,
         password: password || undefined,
         currentPassword: currentPassword || undefined,
       });
-      if (change.success) return { ...change.data, photoUrl };
-      relayIssues(context, change.error);
+      if (credentials.success) return { ...credentials.data, ...details };
+      relayIssues(context, credentials.error);
       return z.NEVER;
     });

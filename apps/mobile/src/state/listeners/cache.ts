@@ -5,7 +5,7 @@ import type { StartListening } from "./types";
 
 export function addCacheListeners(startListening: StartListening) {
   startListening({
-    matcher: isAnyOf(orderChanged, api.endpoints.rateTrip.matchFulfilled),
+    actionCreator: orderChanged,
     effect: (_, { dispatch }) => void dispatch(api.util.invalidateTags(["Trips"])),
   });
 

@@ -1,23 +1,34 @@
 /** What has been typed or chosen but not yet sent. It never holds a password. */
-import type { CallInput, OrderKind, Place } from "@ride-cargo/core";
+import type { CallInput, OrderKind, SearchResult } from "@ride-cargo/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { signedIn } from "../events";
 
-export type FormName = "registration" | "vehicle" | "profile" | "order" | "rating";
+export type FormName = "registration" | "vehicle" | "profile" | "order" | `rating:${string}`;
 export type TripEnd = "pickup" | "dropoff";
+
+export interface Stop extends Omit<SearchResult, "unit"> {
+  /** The customer put it there on the map. */
+  pinned?: true;
+}
 
 interface TripDraft {
   kind: OrderKind;
   /** Null means "where I am". */
-  pickup: Place | null;
-  dropoff: Place | null;
+  pickup: Stop | null;
+  dropoff: Stop | null;
 }
 
-/** An order that was sent but not answered. Sending the same form again repeats it exactly. */
-interface OrderAttempt {
-  form: string;
+/** The order that was last sent, until the app hears of one. */
+export interface OrderAttempt {
+  /** Sending this form again repeats the call exactly. Null once it was changed or refused. */
+  form: string | null;
   call: CallInput<"placeOrder">;
 }
+
+/** Where a guest is in a flow that the phone may interrupt, for the camera or the mail app. */
+export type GuestStep =
+  | { name: "UserData"; params: { withVehicle: boolean } }
+  | { name: "NewPassword"; params: { email: string } };
 
 interface DraftsState {
   forms: Partial<Record<FormName, Record<string, unknown>>>;
@@ -25,6 +36,11 @@ interface DraftsState {
   attempt: OrderAttempt | null;
   /** The form whose camera or gallery is open, in case Android ends the app meanwhile. */
   awaitingPhoto: FormName | null;
+  guestStep: GuestStep | null;
+  /** The address of a registration that was sent but not answered, and so may have an account. */
+  unansweredEmail: string | null;
+  /** Sent with a new password until that succeeds, so that the server knows a retry. */
+  passwordChangeKey: string | null;
 }
 
 const initialState: DraftsState = {
@@ -32,9 +48,16 @@ const initialState: DraftsState = {
   trip: { kind: "passenger", pickup: null, dropoff: null },
   attempt: null,
   awaitingPhoto: null,
+  guestStep: null,
+  unansweredEmail: null,
+  passwordChangeKey: null,
 };
 
 const isSecret = (field: string) => /password/i.test(field);
+
+function outdateAttempt({ attempt }: DraftsState) {
+  if (attempt) attempt.form = null;
+}
 
 export const drafts = createSlice({
   name: "drafts",
@@ -46,36 +69,41 @@ export const drafts = createSlice({
     ) {
       const kept = Object.entries(payload.values).filter(([field]) => !isSecret(field));
       state.forms[payload.form] = { ...state.forms[payload.form], ...Object.fromEntries(kept) };
+      if (payload.form === "order") outdateAttempt(state);
     },
     formCleared(state, { payload }: PayloadAction<FormName>) {
       delete state.forms[payload];
     },
     tripEdited(state, { payload }: PayloadAction<Partial<TripDraft>>) {
       Object.assign(state.trip, payload);
-      // A price typed for one trip is no offer for another.
-      delete state.forms.order?.offeredPrice;
+      outdateAttempt(state);
     },
-    /** Placed: the rest stays, to be ordered again if nobody accepts. */
-    orderPlaced(state) {
-      state.attempt = null;
-      delete state.forms.order?.scheduledAt;
-    },
-    tripFinished(state) {
+    tripCleared(state) {
       state.trip = initialState.trip;
-      state.attempt = null;
       delete state.forms.order;
-      delete state.forms.rating;
     },
     attemptSet(state, { payload }: PayloadAction<OrderAttempt | null>) {
       state.attempt = payload;
     },
+    attemptRefused: outdateAttempt,
     awaitingPhotoSet(state, { payload }: PayloadAction<FormName | null>) {
       state.awaitingPhoto = payload;
+    },
+    guestStepSet(state, { payload }: PayloadAction<GuestStep | null>) {
+      state.guestStep = payload;
+    },
+    unansweredEmailSet(state, { payload }: PayloadAction<string | null>) {
+      state.unansweredEmail = payload;
+    },
+    passwordChangeKeySet(state, { payload }: PayloadAction<string | null>) {
+      state.passwordChangeKey = payload;
     },
   },
   extraReducers: (builder) =>
     builder.addCase(signedIn, (state) => {
       delete state.forms.registration;
+      state.guestStep = null;
+      state.unansweredEmail = null;
     }),
 });
 
@@ -83,8 +111,11 @@ export const {
   formEdited,
   formCleared,
   tripEdited,
-  orderPlaced,
-  tripFinished,
+  tripCleared,
   attemptSet,
+  attemptRefused,
   awaitingPhotoSet,
+  guestStepSet,
+  unansweredEmailSet,
+  passwordChangeKeySet,
 } = drafts.actions;

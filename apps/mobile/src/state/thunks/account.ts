@@ -1,25 +1,23 @@
-import type { CallInput, Me, NewVehicle, ProfileChange } from "@ride-cargo/core";
+import {
+  newVehicleSchema,
+  type CallInput,
+  type Me,
+  type NewVehicle,
+  type ProfileChange,
+} from "@ride-cargo/core";
 import { api, UNTRACKED } from "../api";
+import { forgetDeletedAccount } from "../deletedAccount";
 import { signedIn, signedOut } from "../events";
-import type { CallFailure } from "../failures";
+import { toFailure, type CallFailure } from "../failures";
+import { passwordChangeKeySet } from "../slices/drafts";
 import { noticeRaised } from "../slices/notices";
 import { revocationQueued } from "../slices/phone";
-import { profileReceived, vehicleWantedSet } from "../slices/session";
+import { profileReceived } from "../slices/session";
 import type { AppThunk, AsyncThunk } from "../store";
 import { uploadPhoto } from "./photos";
 
 export const announce = (title: string, body: string) =>
   noticeRaised({ topic: "done", title, body, lasting: false });
-
-export const register =
-  (details: CallInput<"register">["body"], withVehicle: boolean): AsyncThunk =>
-  async (dispatch) => {
-    const body = { ...details, photoUrl: await dispatch(uploadPhoto(details.photoUrl)) };
-    dispatch(
-      signedIn(await dispatch(api.endpoints.register.initiate({ body }, UNTRACKED)).unwrap()),
-    );
-    dispatch(vehicleWantedSet(withVehicle));
-  };
 
 export const signIn =
   (body: CallInput<"signIn">["body"]): AsyncThunk =>
@@ -32,10 +30,23 @@ export const mailResetCode =
   (dispatch) =>
     dispatch(api.endpoints.forgotPassword.initiate({ body }, UNTRACKED)).unwrap();
 
+/** A lost reply leaves the code or the old password used up. This header lets the retry succeed. */
+const passwordChangeHeaders: AppThunk<{ "idempotency-key": string }> = (
+  dispatch,
+  getState,
+  { device },
+) => {
+  const key = getState().drafts.passwordChangeKey ?? device.newId();
+  dispatch(passwordChangeKeySet(key));
+  return { "idempotency-key": key };
+};
+
 export const resetPassword =
   (body: CallInput<"resetPassword">["body"]): AsyncThunk =>
   async (dispatch) => {
-    await dispatch(api.endpoints.resetPassword.initiate({ body }, UNTRACKED)).unwrap();
+    const headers = dispatch(passwordChangeHeaders);
+    await dispatch(api.endpoints.resetPassword.initiate({ headers, body }, UNTRACKED)).unwrap();
+    dispatch(passwordChangeKeySet(null));
     dispatch(announce("Password changed", "Sign in with your new password."));
   };
 
@@ -55,10 +66,11 @@ export const signOut = (): AppThunk => (dispatch, getState) => {
   dispatch(signedOut());
 };
 
-export const deleteMyData = (): AsyncThunk => async (dispatch) => {
-  await dispatch(api.endpoints.requestDeletion.initiate({}, UNTRACKED)).unwrap();
-  dispatch(signedOut());
-  dispatch(announce("Your account is closed", "Your data will be removed within 30 days."));
+export const deleteMyData = (): AsyncThunk => async (dispatch, getState) => {
+  const { error } = await dispatch(api.endpoints.requestDeletion.initiate({}, UNTRACKED));
+  if (!error) forgetDeletedAccount(dispatch);
+  // After a lost reply it is a refusal that says the account is gone, and has it forgotten.
+  else if (getState().session.me) throw toFailure(error);
 };
 
 export const changeProfile =
@@ -68,13 +80,20 @@ export const changeProfile =
       ...change,
       photoUrl: change.photoUrl && (await dispatch(uploadPhoto(change.photoUrl))),
     };
-    await dispatch(api.endpoints.changeMe.initiate({ body }, UNTRACKED)).unwrap();
+    const headers = change.password ? dispatch(passwordChangeHeaders) : {};
+    await dispatch(api.endpoints.changeMe.initiate({ headers, body }, UNTRACKED)).unwrap();
+    dispatch(passwordChangeKeySet(null));
     dispatch(announce("Saved", "Your details are up to date."));
   };
 
+/** The server takes a vehicle whole, so what wasn't `edited` is sent as it stands there now. */
 export const submitVehicle =
-  (details: NewVehicle): AsyncThunk =>
-  async (dispatch) => {
+  (shown: NewVehicle, edited: Partial<NewVehicle> = shown): AsyncThunk =>
+  async (dispatch, getState) => {
+    const me =
+      getState().session.me?.vehicle &&
+      (await dispatch(api.endpoints.me.initiate({}, UNTRACKED)).unwrap());
+    const details = { ...(me?.vehicle ? newVehicleSchema.parse(me.vehicle) : shown), ...edited };
     const body = { ...details, photoUrl: await dispatch(uploadPhoto(details.photoUrl)) };
     const vehicle = await dispatch(
       api.endpoints.submitVehicle.initiate({ body }, UNTRACKED),

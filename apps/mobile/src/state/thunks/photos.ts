@@ -20,7 +20,7 @@ export const uploadPhoto =
 
 export const pickPhoto =
   (
-    form: FormName,
+    form: FormName | null,
     source: PhotoSource,
   ): AppThunk<Promise<{ uri: string | null } | { denied: true }>> =>
   async (dispatch, getState, { photos, save }) => {
