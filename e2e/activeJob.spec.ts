@@ -30,7 +30,7 @@ test("a double tap on Arrived takes one step", async ({ scene }) => {
 
 test("a job outlasts Profile, a change of mode and a restart", async ({ scene }) => {
   const { customer, id } = await scene.openOrder();
-  const { phone } = await scene.driverOnline();
+  const { phone } = await scene.driverOnline(PLACES.station);
   await phone.press(phone.id("open-order"));
   await phone.tap("Accept");
   await phone.tap("Arrived");
@@ -56,7 +56,7 @@ test("after Complete the driver is back on the list, with no way back to Accept"
   scene,
 }) => {
   await scene.openOrder();
-  const { phone } = await scene.driverOnline();
+  const { phone } = await scene.driverOnline(PLACES.station);
   await phone.press(phone.id("open-order"));
   for (const step of ["Accept", "Arrived", "Start", "Complete", "Complete job"])
     await phone.tap(step);
@@ -137,6 +137,8 @@ test("Navigate and Call hand over the exact stop and number", async ({ scene }) 
   await phone.tap("Call");
   await phone.tap("Arrived");
   await phone.tap("Start");
+  await expect(phone.id("job-step")).toHaveText("Complete");
+  await phone.tap("Raise the panel");
   await expect(phone.id("job-phase")).toHaveText("To the drop-off");
   await phone.tap("Navigate");
 

@@ -64,7 +64,8 @@ test("a guest's screens", async ({ server, openPhone }) => {
   await expect(phone.alert("like name@example.com")).toBeVisible();
   await inspect(phone, "guest-user-data");
 
-  await phone.restart();
+  await phone.tap("Go back");
+  await phone.tap("Go back");
   await phone.tap("Sign in");
   await failCalls(phone, /^\/auth\/login$/);
   await phone.signIn("someone@example.com", "a guess 1");
@@ -171,7 +172,9 @@ test("the screens for following an order", async ({ server, openPhone, time }) =
 });
 
 test("the screens for finding an order", async ({ server, openPhone, time }) => {
-  const phone = await openPhone(server, { as: await longDriver(server, null), at: PLACES.harbour });
+  const driver = await longDriver(server, null);
+  const inTwoDays = new Date(Date.now() + 50 * HOUR_MS).toISOString();
+  const phone = await openPhone(server, { as: driver, at: PLACES.harbour });
   await phone.choose("Drive");
   await inspect(phone, "find-offline");
   await phone.startShift();
@@ -179,10 +182,7 @@ test("the screens for finding an order", async ({ server, openPhone, time }) => 
   await expect(phone.text("Nothing fits your vehicle yet")).toBeVisible();
   await inspect(phone, "find-waiting");
 
-  const { customer, id } = await longOrder(
-    server,
-    new Date(Date.now() + 50 * HOUR_MS).toISOString(),
-  );
+  const { customer, id } = await longOrder(server, inTwoDays);
   await time.poll();
   await expect(phone.id("open-order")).toBeVisible();
   await inspect(phone, "find-list");
@@ -197,6 +197,16 @@ test("the screens for finding an order", async ({ server, openPhone, time }) => 
   await time.poll();
   await expect(phone.id("offer-gone")).toBeVisible();
   await inspect(phone, "find-offer-gone");
+
+  await phone.tap("Back");
+  await driveTo(driver, (await longOrder(server)).id, "completed");
+  await driveTo(driver, (await longOrder(server, inTwoDays)).id, "accepted");
+  await phone.restart();
+  await expect(phone.id("set-off")).toContainText("Set off by");
+  await inspect(phone, "find-booking");
+  await phone.press(phone.id("status-capsule"));
+  await expect(phone.id("week-total")).toHaveText("€2,999.99");
+  await inspect(phone, "find-earnings");
 });
 
 test("the screens of a job", async ({ server, openPhone, time }) => {
@@ -206,10 +216,20 @@ test("the screens of a job", async ({ server, openPhone, time }) => {
   const phone = await openPhone(server, { as: driver, at: PLACES.harbour });
   await expect(phone.button("Arrived")).toBeEnabled();
   await inspect(phone, "job-accepted");
+  expectRefusal(phone, ANY_CALL);
+  await phone.setAirplaneMode(true);
+  await expect(phone.id("sharing-banner")).toBeVisible();
+  await inspect(phone, "job-offline");
+  for (const control of ["Arrived", "Call"])
+    await expect(phone.button(control)).toBeInViewport({ ratio: 1 });
+  await phone.setAirplaneMode(false);
+  await phone.tap("Raise the panel");
   await phone.tap("Navigate");
   await inspect(phone, "job-navigate");
   await phone.tap("Stay here");
   await phone.tap("Arrived");
+  await inspect(phone, "job-far");
+  await phone.tap("Yes, I have arrived");
   await expect(phone.button("Start")).toBeEnabled();
   await inspect(phone, "job-arrived");
   await phone.tap("Cancel job");

@@ -19,10 +19,10 @@ function scenesOn(server: StandIn, openPhone: OpenPhone) {
       return { customer, phone: await openPhone(server, { as: customer, at: PLACES.station }) };
     },
 
-    /** A new driver, online at the harbour, 3 km from the station. */
-    async driverOnline() {
+    /** A new driver, online, by default at the harbour, 3 km from the station. */
+    async driverOnline(at = PLACES.harbour) {
       const driver = await makeProvider(server, { at: null });
-      const phone = await openPhone(server, { as: driver, at: PLACES.harbour });
+      const phone = await openPhone(server, { as: driver, at });
       await phone.startShift();
       await expect(phone.heading(/nearby|Waiting for orders/)).toBeVisible();
       return { driver, phone };
@@ -34,11 +34,10 @@ function scenesOn(server: StandIn, openPhone: OpenPhone) {
       return { customer, id: (await makeOrder(customer, changes)).id };
     },
 
-    /** A job at `status`, on the phone of one of its two sides. */
+    /** A job at `status`, on the phone of one of its two sides, at the pickup. */
     async job(side: "customer" | "provider", status?: Parameters<typeof makeJob>[1]) {
       const job = await makeJob(server, status);
-      const at = side === "provider" ? PLACES.harbour : PLACES.station;
-      const phone = await openPhone(server, { as: job[side], at });
+      const phone = await openPhone(server, { as: job[side], at: PLACES.station });
       await phone.sees(side === "provider" ? "active-job" : "order-tracking");
       return { ...job, phone, status: async () => (await job.customer.read(job.id)).status };
     },

@@ -1,10 +1,9 @@
 /** A full-screen map with controls floating above it and a sheet below. */
-import { isValidElement, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Sheet } from "../../ui/Sheet";
 import { CoveredContext } from "./contexts";
-import { TripMap, type TripMapProps } from "./TripMap";
 
 export const PEEK = 0;
 export const HALF = 1;
@@ -15,7 +14,7 @@ const LEAST_MAP_HEIGHT = 96;
 const LEAST_FULL_HEIGHT = 320;
 
 interface Props {
-  map: TripMapProps | ReactElement;
+  map: ReactNode;
   above: ReactNode;
   head: ReactNode;
   children: ReactNode;
@@ -59,9 +58,7 @@ export function MapWithSheet({ map, above, head, children, footer, fitted, list,
       // A covered screen may measure 0; its sizes are kept for its return.
       onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}
     >
-      <CoveredContext value={covered}>
-        {isValidElement(map) ? map : <TripMap {...(map as TripMapProps)} />}
-      </CoveredContext>
+      <CoveredContext value={covered}>{map}</CoveredContext>
       <View
         className="absolute inset-x-0 top-0 items-center gap-2 px-4 pb-2"
         style={{ paddingTop: insets.top + 12, pointerEvents: "box-none" }}

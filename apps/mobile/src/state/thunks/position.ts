@@ -66,5 +66,3 @@ export const switchOnline = (): AsyncThunk => async (dispatch, getState) => {
   const fix = await dispatch(locate()).finally(() => dispatch(goingOnlineSet(false)));
   if (fix && getState().session.mode === "provider") dispatch(onlineSet(true));
 };
-
-export { simulatePosition } from "../simulation";
