@@ -1,10 +1,12 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
+import { MINUTE_MS } from "@ride-cargo/core";
 import { SMTPServer } from "smtp-server";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { systemClock } from "../src/services/clock";
 import { createMailer, smtpOptions } from "../src/services/mail";
+import { deleteExpiredMail } from "../src/services/outbox";
 import { readSettings } from "../src/settings";
 import { makeCertificate } from "./support/certificate";
 import { makeCustomer } from "./support/makers";
@@ -67,6 +69,38 @@ test("a password is reset through the operator's SMTP server", async () => {
   const message = await resetThrough(await startReal(env), () => smtp.received[0].message);
   expect(smtp.received).toMatchObject([{ to: email }]);
   expect(message).toContain("From: help@example.com");
+});
+
+test("reset mail reaches addresses with unusual characters", async () => {
+  const { url, received } = await startSmtp();
+  const server = await startReal({ ...(await freshEnv()), SMTP_URL: url });
+  for (const email of ["b&b@example.com", "ana@bücher.example", "ana@example.xn--p1ai"]) {
+    await makeCustomer(server, { email });
+    await server.guest.call("forgotPassword", { body: { email } });
+  }
+  await server.close();
+  // The receiving server shows a domain in its own letters.
+  expect(received.map(({ to }) => to).sort()).toEqual([
+    "ana@bücher.example",
+    "ana@example.рф",
+    "b&b@example.com",
+  ]);
+});
+
+test("a mail leaves the outbox when its code expires, and other files stay", async () => {
+  const settings = readSettings(await freshEnv());
+  const outbox = join(settings.dataDir, "outbox");
+  const now = Date.now();
+  for (const minutes of [-15, -14, 60]) {
+    const clock = { now: () => now + minutes * MINUTE_MS };
+    await createMailer(settings, clock)({ to: email, subject: "A", text: "B" });
+  }
+  await writeFile(join(outbox, "9-notes.txt"), "");
+  await deleteExpiredMail(settings.dataDir, now);
+  expect((await readdir(outbox)).sort()).toEqual([
+    expect.stringMatching(`^${now - 14 * MINUTE_MS}-`),
+    "9-notes.txt",
+  ]);
 });
 
 test("without SMTP, a password is reset through the outbox", async () => {

@@ -11,11 +11,12 @@ import { refuseConnection, sendRefusal } from "./routes/http/errors";
 import { addCommonHeaders, stampReply } from "./routes/http/headers";
 import { acceptConnectionsFirst } from "./routes/http/acceptConnectionsFirst";
 import { serveWeb } from "./routes/web";
+import type { Certificate } from "./services/certificate";
 
 export interface AppOptions {
   /** The folder of the browser build, to serve at `/`. */
   webDir?: string;
-  tls?: { cert: Buffer; key: Buffer } | null;
+  tls?: Certificate | null;
 }
 
 /** The whole HTTP interface, built from injected parts and not yet listening. */

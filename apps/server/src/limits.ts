@@ -11,13 +11,19 @@ export const LARGE_PHOTO_RETRY_MS = 5 * SECOND_MS;
 export const UNATTACHED_PHOTOS = 5000;
 export const HISTORY_PAGE = 20;
 
-/** Counted for an e-mail address in the database, so that they hold across processes. */
-export const ACCOUNT_RATES = {
-  wrongPassword: { max: 10, windowMs: MINUTE_MS },
-  resetMail: { max: 5, windowMs: 15 * MINUTE_MS },
-} as const;
+/** For one e-mail address, narrowest first. Counted in the database, to hold across processes. */
+export const WRONG_PASSWORDS = [
+  { from: "one address", max: 10, windowMs: MINUTE_MS },
+  { from: "one address", max: 30, windowMs: HOUR_MS },
+  { from: "all", max: 100, windowMs: HOUR_MS },
+] as const;
+
+/** Counted likewise. */
+export const RESET_MAILS = { max: 5, windowMs: 15 * MINUTE_MS } as const;
 
 export const RESET_CODE = { validMs: LIMITS.resetCodeMinutes * MINUTE_MS, tries: 5 } as const;
+
+export const TOKEN = { idleMs: 90 * DAY_MS, recordUseEveryMs: DAY_MS } as const;
 
 export const KEEP = {
   unattachedPhotoMs: DAY_MS,
@@ -28,6 +34,7 @@ export const KEEP = {
 } as const;
 
 export const SWEEP_EVERY_MS = 5 * SECOND_MS;
+export const CERTIFICATE_CHECK_EVERY_MS = SECOND_MS;
 export const RECEIVE_REQUEST_MS = 2 * MINUTE_MS;
 export const DATABASE_WAIT_MS = 5 * SECOND_MS;
 /** Then an order is sent without its ETA. */

@@ -1,15 +1,22 @@
-import { mkdir, readFile } from "node:fs/promises";
+import { mkdir } from "node:fs/promises";
 import { isIPv6, type AddressInfo } from "node:net";
-import { createSecureContext } from "node:tls";
+import { Server as TlsServer } from "node:tls";
 import type { FastifyInstance } from "fastify";
 import { createContext } from "./actions/context";
-import { keepSweeping } from "./actions/sweep";
+import { sweep } from "./actions/sweep";
 import { buildApp } from "./app";
 import type { Geo, ProgressListener } from "./geo/types";
-import { SHUTDOWN_GRACE_MS, WAITING_CONNECTIONS } from "./limits";
+import {
+  CERTIFICATE_CHECK_EVERY_MS,
+  SHUTDOWN_GRACE_MS,
+  SWEEP_EVERY_MS,
+  WAITING_CONNECTIONS,
+} from "./limits";
+import { createRenewalCheck, readCertificate } from "./services/certificate";
 import { systemClock } from "./services/clock";
 import { createLog, type Log } from "./services/log";
 import { createMailer } from "./services/mail";
+import { deleteExpiredMail } from "./services/outbox";
 import { startGzipThread } from "./services/gzip";
 import type { Settings } from "./settings";
 import { openDatabase } from "./storage/database";
@@ -30,18 +37,6 @@ export interface RunningServer {
   url: string;
   /** Finishes the requests in flight, then lets go of everything. */
   close(): Promise<void>;
-}
-
-async function readTls({ tls }: Settings) {
-  if (!tls) return null;
-  try {
-    const pair = { cert: await readFile(tls.certFile), key: await readFile(tls.keyFile) };
-    createSecureContext(pair);
-    return pair;
-  } catch (cause) {
-    const need = "TLS_CERT and TLS_KEY must name a PEM certificate and its key";
-    throw new Error(`${need}. ${String(cause)}`, { cause });
-  }
 }
 
 async function openRegion(settings: Settings, onProgress: ProgressListener) {
@@ -88,7 +83,7 @@ export async function startServer(
   }
 
   try {
-    const tls = await readTls(settings);
+    const tls = settings.tls && (await readCertificate(settings.tls));
     await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
     const db = await openDatabase(settings, log);
     toUndo.push(() => db.destroy());
@@ -97,10 +92,22 @@ export async function startServer(
 
     const mailer = createMailer(settings, systemClock);
     const context = createContext({ settings, db, geo, clock: systemClock, mailer, log, demo });
-    toUndo.push(context.etas.dropQueued, context.background.finished, keepSweeping(context));
+    const { repeat, finished } = context.background;
+    toUndo.push(
+      context.etas.dropQueued,
+      finished,
+      repeat("The sweep", SWEEP_EVERY_MS, () => sweep(context)),
+      repeat("Clearing the outbox", SWEEP_EVERY_MS, () =>
+        deleteExpiredMail(settings.dataDir, systemClock.now()),
+      ),
+    );
     await startGzipThread();
     const app = await buildApp(context, { webDir, tls });
     toUndo.push(() => drain(app));
+    if (settings.tls && tls && app.server instanceof TlsServer) {
+      const check = createRenewalCheck(app.server, settings.tls, tls, log);
+      toUndo.push(repeat("Checking the certificate", CERTIFICATE_CHECK_EVERY_MS, check));
+    }
 
     const url = await listen(app, settings);
     let closing: Promise<void> | undefined;

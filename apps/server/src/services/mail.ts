@@ -1,13 +1,11 @@
-import { mkdir, rename, writeFile } from "node:fs/promises";
 import { hostname } from "node:os";
-import { join } from "node:path";
 import { unescape } from "node:querystring";
 import { createTransport } from "nodemailer";
 import { SMTP_WAIT_MS } from "../limits";
 import type { Settings } from "../settings";
 import type { Clock } from "./clock";
 import { isLoopback } from "./loopback";
-import { newId } from "./secrets";
+import { writeToOutbox } from "./outbox";
 
 export interface Mail {
   to: string;
@@ -37,14 +35,11 @@ function smtpMailer(smtpUrl: string, from: string): Mailer {
   };
 }
 
-function outboxMailer(folder: string, from: string, clock: Clock): Mailer {
+function outboxMailer(dataDir: string, from: string, clock: Clock): Mailer {
   const transport = createTransport({ streamTransport: true, newline: "windows" });
   return async (mail) => {
     const { message } = await transport.sendMail({ ...mail, from });
-    const file = join(folder, `${clock.now()}-${newId()}`);
-    await mkdir(folder, { recursive: true });
-    await writeFile(`${file}.part`, message, { mode: 0o600 });
-    await rename(`${file}.part`, `${file}.eml`);
+    await writeToOutbox(dataDir, message, clock.now());
   };
 }
 
@@ -59,5 +54,5 @@ export function createMailer(settings: Settings, clock: Clock): Mailer | null {
   const from = settings.mailFrom ?? defaultSender(settings.smtpUrl);
   if (settings.smtpUrl) return smtpMailer(settings.smtpUrl, from);
   if (!isLoopback(settings.host) || settings.trustProxy) return null;
-  return outboxMailer(join(settings.dataDir, "outbox"), from, clock);
+  return outboxMailer(settings.dataDir, from, clock);
 }
