@@ -51,6 +51,21 @@ test("deletion flags the account, revokes every token and frees the address", as
   expect((await make.makeCustomer(server, body)).id).not.toBe(phone.id);
 });
 
+test("a retry and the other phones learn of the deletion, however late; other tokens don't", async () => {
+  const phone = await make.makeCustomer(server);
+  const body = { email: phone.user.email, password: make.PASSWORD };
+  const signIn = async () => make.actAs(server, await server.guest.call("signIn", { body }));
+  const [tablet, signedOut] = [await signIn(), await signIn()];
+  await signedOut.call("signOut");
+  await phone.call("requestDeletion");
+
+  const deleted = { status: 401, code: "unauthorized", accountDeleted: true };
+  expect(await phone.send("requestDeletion")).toMatchObject(deleted);
+  await server.advance(365 * DAY_MS);
+  expect(await tablet.send("me")).toMatchObject(deleted);
+  expect(await signedOut.send("me")).not.toHaveProperty("accountDeleted");
+});
+
 test("a deletion and a new order sent at once never both succeed", async () => {
   const customers = await Promise.all([1, 2, 3, 4].map(() => make.makeCustomer(server)));
   for (const customer of customers) {

@@ -2,7 +2,6 @@ import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { DAY_MS, ENDPOINTS, MINUTE_MS } from "@ride-cargo/core";
 import { describe, expect, test } from "vitest";
-import { RATES } from "../src/limits";
 import { createClient } from "../demo/client";
 import { makeCustomer, makeJob } from "./support/makers";
 import { useStandIn } from "./support/useStandIn";
@@ -115,7 +114,7 @@ const report = (client) =>
   });
 
 async function useUpRate(client) {
-  for (let n = 0; n < RATES.reportPerformance.user; n++) {
+  for (let n = 0; n < ENDPOINTS.reportPerformance.rate.user; n++) {
     expect((await report(client)).status).toBe(204);
   }
 }
@@ -137,7 +136,7 @@ describe("rate limits", () => {
 
   test("count a guest's call against its address, whatever it claims", async () => {
     const statuses = [];
-    for (let n = 0; n <= RATES.forgotPassword.address; n++) {
+    for (let n = 0; n <= ENDPOINTS.forgotPassword.rate.address; n++) {
       const init = { method: "POST", headers: { "x-forwarded-for": `192.0.2.${n}` } };
       statuses.push((await server.guest.request("/auth/forgot", init)).status);
     }
@@ -153,7 +152,7 @@ describe("behind a trusted proxy", () => {
       const init = { method: "POST", headers: { "x-forwarded-for": address } };
       return (await server.guest.request("/auth/forgot", init)).status;
     };
-    for (let n = 0; n < RATES.forgotPassword.address; n++) await statusFrom("192.0.2.1");
+    for (let n = 0; n < ENDPOINTS.forgotPassword.rate.address; n++) await statusFrom("192.0.2.1");
     expect([await statusFrom("192.0.2.1"), await statusFrom("192.0.2.2")]).toEqual([429, 400]);
   });
 });

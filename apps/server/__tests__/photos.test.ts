@@ -117,7 +117,9 @@ describe("uploading", () => {
     read.mockReturnValueOnce(new Promise((resolve) => (release = resolve)));
     const taken = LARGE_PHOTOS_HELD_MB / UPLOAD_MB;
     const uploads = Array.from({ length: taken + 1 }, () => server.guest.upload(large));
-    expect(await refusalOf(await Promise.race(uploads))).toMatchObject({
+    const refused = await Promise.race(uploads);
+    expect(refused.headers.get("retry-after")).toBe("5");
+    expect(await refusalOf(refused)).toMatchObject({
       status: 429,
       message: "Too many large photos are waiting. Try again soon, or send it at 1024 px",
     });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@ride-cargo/core";
 import { beforeEach, expect, test, vi } from "vitest";
-import { makeCustomer, PASSWORD } from "./support/makers";
+import { actAs, makeCustomer, PASSWORD } from "./support/makers";
 import { outcomes, useStandIn } from "./support/useStandIn";
 
 const server = useStandIn();
@@ -13,8 +13,11 @@ beforeEach(async () => {
 
 const forgot = (address = email) =>
   server.guest.send("forgotPassword", { body: { email: address } });
-const reset = (code) =>
-  server.guest.send("resetPassword", { body: { email, code, password: NEW_PASSWORD } });
+const reset = (code, { key, ...changes } = {}) =>
+  server.guest.send("resetPassword", {
+    headers: { "idempotency-key": key },
+    body: { email, code, password: NEW_PASSWORD, ...changes },
+  });
 const signIn = (password) => server.guest.send("signIn", { body: { email, password } });
 const storedCodes = () => server.db.selectFrom("resetCodes").selectAll().execute();
 const otherThan = (code) => (code === "00000000" ? "11111111" : "00000000");
@@ -42,6 +45,31 @@ test.each([
   const code = await mailedCode();
   await Promise.all(Array.from({ length: tries }, () => reset(otherThan(code))));
   expect((await reset(code)).status).toBe(status);
+});
+
+test("the fifth wrong code is told to ask for a new one, for an unknown address too", async () => {
+  const code = otherThan(await mailedCode());
+  await forgot("nobody@example.com");
+  for (const address of [email, "nobody@example.com"]) {
+    const messages = [];
+    for (let n = 0; n < 6; n++) messages.push((await reset(code, { email: address })).fields.code);
+    expect(messages).toEqual([
+      ...Array(4).fill(expect.stringContaining("That code is wrong")),
+      ...Array(2).fill("Too many wrong codes. Ask for a new one"),
+    ]);
+  }
+  expect((await reset(await mailedCode())).status).toBe(204);
+});
+
+test("a reset whose reply was lost succeeds again under its key alone, and changes nothing", async () => {
+  const code = await mailedCode();
+  await reset(code, { key: "key" });
+  const phone = actAs(server, (await signIn(NEW_PASSWORD)).result);
+  expect((await reset(code, { key: "key" })).status).toBe(204);
+  for (const other of [{}, { key: "other" }, { key: "key", password: "a guess 3" }]) {
+    expect((await reset(code, other)).fields).toHaveProperty("code");
+  }
+  expect((await phone.send("me")).status).toBe(200);
 });
 
 test("the code lasts 15 minutes, and is then purged", async () => {

@@ -1,4 +1,4 @@
-import { REFUSALS, type RefusalBody, type RefusalCode } from "@ride-cargo/core";
+import { MINUTE_MS, REFUSALS, type RefusalBody, type RefusalCode } from "@ride-cargo/core";
 
 interface Particulars {
   message?: string;
@@ -38,3 +38,14 @@ export const noVehicle = () =>
 
 export const emailTaken = () =>
   new Refusal("email_taken", { fields: { email: REFUSALS.email_taken[1] } });
+
+export function tooManyTries(retryAfterMs: number, advice = "Too many tries. Try again") {
+  const minutes = Math.ceil(retryAfterMs / MINUTE_MS);
+  const message = `${advice} in ${minutes > 1 ? `${minutes} minutes` : "a minute"}`;
+  return new Refusal("rate_limited", { message, retryAfterMs });
+}
+
+export const accountBlocked = (supportContact: string | null) =>
+  new Refusal("forbidden", {
+    message: `This account is blocked. Contact ${supportContact ?? "the service's operator"}`,
+  });

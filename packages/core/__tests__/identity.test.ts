@@ -1,10 +1,13 @@
 import fc from "fast-check";
+import { getCountries, getExampleNumber, isValidPhoneNumber } from "libphonenumber-js/max";
+import examples from "libphonenumber-js/mobile/examples";
 import {
   commentField,
   emailField,
   nameField,
   newPasswordField,
   phoneField,
+  phoneFieldKeeping,
   photoField,
   resetCodeField,
 } from "../src";
@@ -25,9 +28,24 @@ describe("an e-mail address", () => {
     expect(outcome(emailField, "o’brien@example.com")).toBe("o'brien@example.com");
   });
 
-  test.each(["", "ana", "ana@example", "a na@example.com", "a@example.com\nbcc:b@example.com"])(
-    "typed as %j is refused",
-    (typed) => expect(outcome(emailField, typed)).toEqual(problem("name@example.com")),
+  test.each(["b&b@example.com", "ana@bücher.example", "ana@example.xn--p1ai", "ana@डाटा१.भारत"])(
+    "%s is valid",
+    (email) => expect(outcome(emailField, email)).toBe(email),
+  );
+
+  test.each([
+    "",
+    "ana",
+    "a..na@example.com",
+    "a@b@example.com",
+    "a,b@example.com",
+    "ana@example..com",
+    "ana@192.0.2.1",
+    "ana@example",
+    "a na@example.com",
+    "a@example.com\nbcc:b@example.com",
+  ])("typed as %j is refused", (typed) =>
+    expect(outcome(emailField, typed)).toEqual(problem("name@example.com")),
   );
 });
 
@@ -45,9 +63,43 @@ describe("a phone number", () => {
     "\u202d+46 70 174 06 05\u202c",
     "＋４６７０１７４０６０５",
     "٠٠٤٦٧٠١٧٤٠٦٠٥",
+    "+४६ ७० १७४ ०६ ०५",
+    "+৪৬ ৭০ ১৭৪ ০৬ ০৫",
     "tel:+46701740605",
   ])("typed as %j is +46701740605", (typed) => {
     expect(outcome(phoneField, typed)).toBe("+46701740605");
+  });
+
+  test("is read in the digits of every script", () => {
+    const spellings = Intl.supportedValuesOf("numberingSystem")
+      .map((numberingSystem) =>
+        (46701740605).toLocaleString("en", { numberingSystem, useGrouping: false }),
+      )
+      .filter((digits) => /^\p{Nd}+$/u.test(digits));
+    expect(spellings.length).toBeGreaterThan(60);
+    for (const digits of spellings) expect(outcome(phoneField, `+${digits}`)).toBe("+46701740605");
+  });
+
+  test("passes in every country, and a digit short only where that is a real number too", () => {
+    for (const country of getCountries()) {
+      const { number } = getExampleNumber(country, examples);
+      const short = number.slice(0, -1);
+      expect(outcome(phoneField, number)).toBe(number);
+      expect([short, phoneField.safeParse(short).success]).toEqual([
+        short,
+        isValidPhoneNumber(short),
+      ]);
+    }
+  });
+
+  test("passes in a range that the tables don't know yet", () => {
+    expect(outcome(phoneField, "+1 299 555 0142")).toBe("+12995550142");
+  });
+
+  test("that an account already has stays valid for it", () => {
+    const field = phoneFieldKeeping("+4670174060");
+    expect(outcome(field, "+46 70 174 06 0")).toBe("+4670174060");
+    expect(outcome(field, "+46 70 174 06 1")).toEqual(problem("Check the digits"));
   });
 
   test("keeps a zero that belongs to it", () => {
@@ -58,6 +110,8 @@ describe("a phone number", () => {
   test.each([
     ["0701740605", "country code"],
     ["(202) 555-0142", "country code"],
+    ["+46 70 174 06 0", "Check the digits"],
+    ["+46 70 174 06 055", "Check the digits"],
     ["+46 70", "Check the digits"],
     ["+999 701740605", "Check the digits"],
     ["+46701740605 +46701740606", "Check the digits"],

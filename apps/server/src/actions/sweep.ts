@@ -1,12 +1,14 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { KEEP, SWEEP_EVERY_MS, UNATTACHED_PHOTOS } from "../limits";
+import { KEEP, TOKEN, UNATTACHED_PHOTOS } from "../limits";
 import { deleteOldAttempts } from "../storage/attempts";
 import { accountsToErase, eraseAccount } from "../storage/erasure";
+import { correctFutureTimes } from "../storage/futureTimes";
 import { outOfDateOrders } from "../storage/orders";
 import { deletePhotoUnlessShown, markSurplusForReview, photosToReview } from "../storage/photos";
-import { eraseIdlePositions, switchOffSilent } from "../storage/presence";
+import { eraseIdlePositions, redateFuturePresence, switchOffSilent } from "../storage/presence";
 import { deleteOldResetCodes } from "../storage/resetCodes";
-import type { Context } from "./context";
+import { deleteIdleSessions } from "../storage/sessions";
+import type { Context, DataContext } from "./context";
 import { bringUpToDate } from "./orders/currentOrder";
 
 /** SQLite works on the main thread, so a backlog gives way to requests between its items. */
@@ -17,33 +19,31 @@ async function oneByOne<T>(items: Promise<T[]>, work: (item: T) => Promise<unkno
   }
 }
 
-/** Ends overdue orders and removes what may no longer be kept. Any number of processes may run it. */
+export const bringOrdersUpToDate = (context: DataContext) =>
+  oneByOne(outOfDateOrders(context.db, context.clock.now()), ({ id }) =>
+    bringUpToDate(context, id),
+  );
+
+export const eraseClosedAccounts = ({ db, clock }: DataContext) =>
+  oneByOne(accountsToErase(db, clock.now() - KEEP.closedAccountMs), ({ id }) =>
+    eraseAccount(db, id, clock.now()),
+  );
+
+/** Ends orders whose time is up, and removes what may no longer be kept. Any process may run it. */
 export async function sweep(context: Context) {
   const { db } = context;
-  const now = context.clock.now();
-  await oneByOne(outOfDateOrders(db, now), ({ id }) => bringUpToDate(context, id));
-  await oneByOne(accountsToErase(db, now - KEEP.closedAccountMs), ({ id }) =>
-    eraseAccount(db, id, now),
-  );
-  await markSurplusForReview(db, UNATTACHED_PHOTOS, now);
-  await oneByOne(photosToReview(db, now), ({ url }) => deletePhotoUnlessShown(db, url, now));
-  await switchOffSilent(db, now - KEEP.silentPositionMs);
-  await eraseIdlePositions(db);
-  await deleteOldResetCodes(db, now);
-  await deleteOldAttempts(db, now);
-  await context.overwriteErasedData(now);
-}
-
-/** Sweeps now and then at intervals, one sweep at a time. Gives the function that stops it. */
-export function keepSweeping(context: Context) {
-  let sweeping = false;
-  function begin() {
-    if (sweeping) return;
-    sweeping = true;
-    const work = sweep(context).finally(() => (sweeping = false));
-    context.background.run("The sweep", work);
-  }
-  begin();
-  const timer = setInterval(begin, SWEEP_EVERY_MS);
-  return () => clearInterval(timer);
+  // Read for each step: after a long one, all that was written meanwhile would lie in the future.
+  const now = () => context.clock.now();
+  await bringOrdersUpToDate(context);
+  await correctFutureTimes(db, now());
+  await eraseClosedAccounts(context);
+  await markSurplusForReview(db, UNATTACHED_PHOTOS, now());
+  await oneByOne(photosToReview(db, now()), ({ url }) => deletePhotoUnlessShown(db, url, now()));
+  await redateFuturePresence(db, now());
+  await switchOffSilent(db, now() - KEEP.silentPositionMs);
+  await eraseIdlePositions(db, now());
+  await deleteIdleSessions(db, now() - TOKEN.idleMs);
+  await deleteOldResetCodes(db, now());
+  await deleteOldAttempts(db, now());
+  await context.overwriteErasedData(now());
 }

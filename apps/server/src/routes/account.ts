@@ -6,7 +6,8 @@ import type { Handlers } from "./handlers";
 
 export const accountHandlers = {
   me: (context, { caller }) => readAccount(context, caller.id),
-  changeMe: (context, { caller, body }) => changeAccount(context, caller, body),
+  changeMe: (context, { caller, body, address, headers }) =>
+    changeAccount(context, caller, body, { address, key: headers["idempotency-key"] }),
   requestDeletion: (context, { caller }) => closeAccount(context, caller.id),
   submitVehicle: (context, { caller, body }) => submitVehicle(context, caller.id, body),
 } satisfies Partial<Handlers>;

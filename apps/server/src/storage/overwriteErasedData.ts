@@ -19,8 +19,10 @@ const emptyWriteAheadLog = (db: Db) =>
  * server could take months. PostgreSQL's own vacuum decides that there.
  */
 export function createErasedDataOverwriter(db: Db) {
-  let dueAt = db.getExecutor().adapter instanceof SqliteAdapter ? 0 : Infinity;
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
+  let doneAt = 0;
   return async (now: number) => {
-    if (now >= dueAt && (await emptyWriteAheadLog(db))) dueAt = now + KEEP.oldRowVersionsMs;
+    const due = now < doneAt || now >= doneAt + KEEP.oldRowVersionsMs;
+    if (isSqlite && due && (await emptyWriteAheadLog(db))) doneAt = now;
   };
 }

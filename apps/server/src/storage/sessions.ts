@@ -10,12 +10,18 @@ export const findSession = sharedLookup(
     db
       .selectFrom("sessions")
       .leftJoin("vehicles", "vehicles.ownerId", "sessions.userId")
-      .select(["tokenHash", "userId", "seats", "capacityKg"])
+      .select(["tokenHash", "userId", "usedAt", "seats", "capacityKg"])
       .where("tokenHash", "in", tokenHashes),
   (session) => session.tokenHash,
   // Gathers the calls of one turn of the event loop, which then reach their next lookup together.
   setImmediate,
 );
+
+export const recordSessionUse = (db: Db, tokenHash: string, usedAt: number) =>
+  db.updateTable("sessions").set({ usedAt }).where("tokenHash", "=", tokenHash).execute();
+
+export const deleteIdleSessions = (db: Db, idleSince: number) =>
+  db.deleteFrom("sessions").where("usedAt", "<=", idleSince).execute();
 
 export const deleteSession = (db: Db, tokenHash: string) =>
   db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();

@@ -1,6 +1,6 @@
 /** The tables as queries see them. Times are epoch milliseconds and money is in hundredths. */
 import type { Actor, OrderKind, OrderStatus, Role, VehicleType } from "@ride-cargo/core";
-import type { Kysely } from "kysely";
+import type { Generated, Kysely } from "kysely";
 
 /** A closed account keeps its row, emptied, for the other party's orders to point at. */
 export interface UserRow {
@@ -19,15 +19,27 @@ export interface UserRow {
   erasedAt: number | null;
 }
 
+interface UserAccess {
+  blockedAt: number | null;
+  /** Of the Idempotency-Key that came with the last new password. */
+  passwordRequestHash: string | null;
+  /** Counts the account's changes, so a restore can tell which of two copies is newer. */
+  revision: Generated<number>;
+}
+
 export interface SessionRow {
   tokenHash: string;
   userId: string;
   createdAt: number;
+  /** Up to a day behind. */
+  usedAt: number;
 }
 
 export interface AttemptRow {
   key: string;
+  emailHash: string | null;
   count: number;
+  startedAt: number;
   endsAt: number;
 }
 
@@ -146,7 +158,7 @@ export interface RatingRow {
 }
 
 export interface Tables {
-  users: UserRow;
+  users: UserRow & UserAccess;
   sessions: SessionRow;
   /** Tied to nobody, and kept so that a phone learns of the deletion however late it calls. */
   deletedAccountTokens: { tokenHash: string };

@@ -1,12 +1,14 @@
-import type { NotNull } from "kysely";
+import type { NotNull, Selectable } from "kysely";
 import { emailTaken, Refusal } from "../refusal";
 import { preparedLookup } from "./prepared";
-import type { Db, UserRow } from "./tables";
+import type { Db, Tables, UserRow } from "./tables";
 
 type Filled = "email" | "passwordHash" | "phone" | "photoUrl";
 
+type StoredUser = Selectable<Tables["users"]>;
+
 /** A user whose account is not closed. */
-export type Account = UserRow & Record<Filled, string>;
+export type Account = StoredUser & Record<Filled, string>;
 
 const openAccounts = (db: Db) =>
   db
@@ -20,7 +22,7 @@ const signedOut = () => new Refusal("unauthorized");
 export const findAccountByEmail = (db: Db, email: string) =>
   openAccounts(db).where("email", "=", email).executeTakeFirst();
 
-const findAccount = preparedLookup((db, id) => openAccounts(db).where("id", "=", id));
+export const findAccount = preparedLookup((db, id) => openAccounts(db).where("id", "=", id));
 
 export async function getAccount(db: Db, id: string) {
   const account = await findAccount(db, id);
@@ -30,7 +32,8 @@ export async function getAccount(db: Db, id: string) {
 
 /**
  * Makes the account's other transactions wait for this one, in every process. An update that
- * changes nothing is the row lock that both databases understand.
+ * changes nothing is the row lock that both databases understand. A call that was under way when
+ * its account was closed or blocked ends here.
  */
 export const lockAccount = (trx: Db, id: string) =>
   trx
@@ -38,6 +41,7 @@ export const lockAccount = (trx: Db, id: string) =>
     .set((eb) => ({ mode: eb.ref("mode") }))
     .where("id", "=", id)
     .where("deletionRequestedAt", "is", null)
+    .where("blockedAt", "is", null)
     .returningAll()
     .$narrowType<Record<Filled, NotNull>>()
     .executeTakeFirstOrThrow(signedOut);
@@ -52,5 +56,10 @@ function explainClash(error: unknown): never {
 export const insertUser = (db: Db, user: UserRow) =>
   db.insertInto("users").values(user).execute().catch(explainClash);
 
-export const updateUser = (db: Db, id: string, change: Partial<UserRow>) =>
-  db.updateTable("users").set(change).where("id", "=", id).execute().catch(explainClash);
+export const updateUser = (db: Db, id: string, change: Partial<StoredUser>) =>
+  db
+    .updateTable("users")
+    .set((eb) => ({ ...change, revision: eb("revision", "+", 1) }))
+    .where("id", "=", id)
+    .execute()
+    .catch(explainClash);

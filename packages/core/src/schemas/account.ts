@@ -41,6 +41,10 @@ export const meSchema = userSchema.extend({
     .string()
     .nullable()
     .describe("The user's newest order, if it is completed and not rated"),
+  recentWithdrawals: z
+    .int()
+    .default(0)
+    .describe("Jobs that the user withdrew from in the last hour"),
 });
 export type Me = z.output<typeof meSchema>;
 

@@ -1,5 +1,6 @@
 import type { Me, Vehicle } from "@ride-cargo/core";
 import { toTimestamp, toTimestampOrNull } from "../../services/clock";
+import { toReadableEmail } from "../../services/emailAddress";
 import type { VehicleRow } from "../../storage/tables";
 import type { Account } from "../../storage/users";
 
@@ -19,9 +20,9 @@ export const vehicleView = (
 export const accountView = (
   account: Account,
   vehicle: VehicleRow | undefined,
-): Omit<Me, "activeOrderId" | "activeJobId" | "unratedOrderId"> => ({
+): Omit<Me, "activeOrderId" | "activeJobId" | "unratedOrderId" | "recentWithdrawals"> => ({
   id: account.id,
-  email: account.email,
+  email: toReadableEmail(account.email),
   name: account.name,
   phone: account.phone,
   photoUrl: account.photoUrl,

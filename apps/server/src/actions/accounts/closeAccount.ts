@@ -1,28 +1,35 @@
 import { REFUSALS } from "@ride-cargo/core";
 import { Refusal } from "../../refusal";
 import { toTimestamp } from "../../services/clock";
-import { deleteResetCodesOf } from "../../storage/resetCodes";
-import { deleteSessionsOf, rememberDeletedTokens } from "../../storage/sessions";
+import { rememberDeletedTokens } from "../../storage/sessions";
+import type { Db } from "../../storage/tables";
 import { updateUser } from "../../storage/users";
-import type { Context } from "../context";
-import { markOffline } from "../tracking/reportPresence";
+import type { DataContext } from "../context";
 import { withActiveOrders } from "../orders/withActiveOrders";
+import { signOutEverywhere } from "./sessions";
 
 /** Ends all access and frees the e-mail address at once. The sweep erases the rest. */
-export const closeAccount = (context: Context, userId: string) =>
+async function close(trx: Db, userId: string, now: number) {
+  await updateUser(trx, userId, {
+    deletionRequestedAt: now,
+    email: null,
+    passwordHash: null,
+    passwordRequestHash: null,
+    pushToken: null,
+    blockedAt: null,
+  });
+  await rememberDeletedTokens(trx, userId);
+  await signOutEverywhere(trx, userId, now);
+  return { deletionRequestedAt: toTimestamp(now) };
+}
+
+export const closeAccount = (context: DataContext, userId: string) =>
   withActiveOrders(context, userId, async (trx, { order, job }) => {
     if (order) throw new Refusal("active_order");
     if (job) throw new Refusal("active_order", { message: REFUSALS.active_job[1] });
-    const now = context.clock.now();
-    await updateUser(trx, userId, {
-      deletionRequestedAt: now,
-      email: null,
-      passwordHash: null,
-      pushToken: null,
-    });
-    await rememberDeletedTokens(trx, userId);
-    await deleteSessionsOf(trx, userId);
-    await deleteResetCodesOf(trx, userId);
-    await markOffline(trx, userId, now);
-    return { deletionRequestedAt: toTimestamp(now) };
+    return close(trx, userId, context.clock.now());
   });
+
+/** A blocked account has no active order, and can't get one. */
+export const closeBlockedAccount = ({ db, clock }: DataContext, userId: string) =>
+  db.transaction().execute((trx) => close(trx, userId, clock.now()));

@@ -4,6 +4,7 @@ import { getAccount } from "../../storage/users";
 import { findVehicle } from "../../storage/vehicles";
 import { accountView } from "./accountViews";
 import type { Context } from "../context";
+import { countRecentWithdrawals } from "../matching/withdrawalLimit";
 import { currentActiveOrders } from "../orders/currentOrder";
 
 export async function readAccount(context: Context, userId: string): Promise<Me> {
@@ -15,5 +16,6 @@ export async function readAccount(context: Context, userId: string): Promise<Me>
     activeOrderId: order?.id ?? null,
     activeJobId: job?.id ?? null,
     unratedOrderId: newest?.status === "completed" && newest.stars === null ? newest.id : null,
+    recentWithdrawals: await countRecentWithdrawals(context, userId),
   };
 }

@@ -1,4 +1,5 @@
 import type { ParsedCall, Session } from "@ride-cargo/core";
+import { toAsciiEmail } from "../../services/emailAddress";
 import { hashPassword } from "../../services/passwords";
 import { newId } from "../../services/secrets";
 import { insertUser } from "../../storage/users";
@@ -18,6 +19,7 @@ export async function register(
     await insertUser(trx, {
       ...profile,
       id,
+      email: toAsciiEmail(profile.email),
       passwordHash,
       mode: "customer",
       ratingSum: 0,

@@ -1,15 +1,16 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { MINUTE_MS, type ParsedCall } from "@ride-cargo/core";
-import { ACCOUNT_RATES, RESET_CODE } from "../../limits";
-import { invalidField, Refusal } from "../../refusal";
+import { RESET_CODE, RESET_MAILS } from "../../limits";
+import { accountBlocked, invalidField, Refusal, tooManyTries } from "../../refusal";
+import { toAsciiEmail } from "../../services/emailAddress";
 import { hashPassword, passwordMatches } from "../../services/passwords";
 import { digest, newResetCode } from "../../services/secrets";
-import { addAttempt } from "../../storage/attempts";
-import { deleteResetCodesOf, saveResetCode, spendTry } from "../../storage/resetCodes";
-import { deleteSessionsOf } from "../../storage/sessions";
-import { findAccountByEmail, lockAccount, updateUser } from "../../storage/users";
+import { addAttempt, deleteAttemptsFor } from "../../storage/attempts";
+import { deleteResetCode, saveResetCode, spendTry } from "../../storage/resetCodes";
+import { findAccountByEmail, lockAccount, updateUser, type Account } from "../../storage/users";
 import type { Context } from "../context";
-import { markOffline } from "../tracking/reportPresence";
+import { isPasswordRetry, toStoredPassword, type Sender } from "./checkPassword";
+import { signOutEverywhere } from "./sessions";
 
 /** Covers the moment it takes to start a mail, which is spent only on known addresses. */
 const REPLY_AFTER_MS = 100;
@@ -26,17 +27,22 @@ const resetMail = (to: string, code: string) => ({
 
 async function limitMails({ db, clock, settings }: Context, email: string) {
   if (!settings.rateLimits) return;
-  const { max, windowMs } = ACCOUNT_RATES.resetMail;
-  if ((await addAttempt(db, digest(`resetMail ${email}`), clock.now(), windowMs)) > max) {
-    const message = `Too many codes were asked for. Use the last one, or wait ${windowMs / MINUTE_MS} minutes`;
-    throw new Refusal("rate_limited", { message, retryAfterMs: windowMs });
+  const now = clock.now();
+  const counter = { ...RESET_MAILS, key: digest(`resetMail ${email}`), emailHash: digest(email) };
+  const { count, endsAt } = await addAttempt(db, counter, now);
+  if (count > RESET_MAILS.max) {
+    throw tooManyTries(
+      endsAt - now,
+      "Too many codes were asked for. Use the last one, or ask again",
+    );
   }
 }
 
 /** Does the same work for an unknown address, and never waits for the mail server. */
-export async function mailResetCode(context: Context, email: string) {
+export async function mailResetCode(context: Context, typedEmail: string) {
   const { db, clock, mailer } = context;
   if (!mailer) throw new Refusal("mail_unavailable");
+  const email = toAsciiEmail(typedEmail);
   await limitMails(context, email);
 
   const code = newResetCode();
@@ -53,25 +59,45 @@ export async function mailResetCode(context: Context, email: string) {
   await replyTime;
 }
 
-const wrongCode = () =>
-  invalidField("code", "That code is wrong or has expired. Check it, or ask for a new one");
+/** False if the code was used or replaced meanwhile. */
+async function redeemCode(
+  { db, clock, settings }: Context,
+  account: Account,
+  codeHash: string,
+  newPassword: Awaited<ReturnType<typeof toStoredPassword>>,
+) {
+  if (account.blockedAt !== null) throw accountBlocked(settings.supportContact);
+  return db.transaction().execute(async (trx) => {
+    await lockAccount(trx, account.id);
+    const unused = await deleteResetCode(trx, account.id, codeHash);
+    if (!unused) return false;
+    await updateUser(trx, account.id, newPassword);
+    await deleteAttemptsFor(trx, digest(account.email));
+    await signOutEverywhere(trx, account.id, clock.now());
+    return true;
+  });
+}
 
 export async function resetPassword(
-  { db, clock }: Context,
-  { email, code, password }: ParsedCall<"resetPassword">["body"],
+  context: Context,
+  { code, password, ...typed }: ParsedCall<"resetPassword">["body"],
+  sender: Sender,
 ) {
-  const issued = await spendTry(db, digest(email), clock.now());
-  const right = await passwordMatches(issued?.codeHash, code);
-  if (!right || !issued?.userId) throw wrongCode();
+  const email = toAsciiEmail(typed.email);
+  const issued = await spendTry(context.db, digest(email), context.clock.now());
+  const codeHash = issued && issued.triesLeft >= 0 ? issued.codeHash : undefined;
+  const right = await passwordMatches(codeHash, code);
+  const account = await findAccountByEmail(context.db, email);
 
-  const { userId } = issued;
-  const passwordHash = await hashPassword(password);
-  await db.transaction().execute(async (trx) => {
-    await lockAccount(trx, userId);
-    const unused = await deleteResetCodesOf(trx, userId);
-    if (!unused.some(({ codeHash }) => codeHash === issued.codeHash)) throw wrongCode();
-    await updateUser(trx, userId, { passwordHash });
-    await deleteSessionsOf(trx, userId);
-    await markOffline(trx, userId, clock.now());
-  });
+  const done =
+    right && codeHash && account
+      ? await redeemCode(context, account, codeHash, await toStoredPassword(password, sender))
+      : await isPasswordRetry(context, account, password, sender);
+  if (done) return;
+  throw invalidField(
+    "code",
+    issued && issued.triesLeft <= 0
+      ? "Too many wrong codes. Ask for a new one"
+      : "That code is wrong or has expired. Check it, or ask for a new one",
+  );
 }

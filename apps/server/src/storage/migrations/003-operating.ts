@@ -24,7 +24,7 @@ export async function addOperating(db: Kysely<unknown>, types: ColumnTypes) {
   const add = (table: string, name: string, type: "text" | "integer" | "bigint") =>
     schema.alterTable(table).addColumn(name, type);
   // SQLite adds a required column only with a default.
-  const addTime = (table: string, name: string, initial = 0) =>
+  const addNumber = (table: string, name: string, initial = 0) =>
     schema
       .alterTable(table)
       .addColumn(name, "bigint", (column) => required(column).defaultTo(initial));
@@ -34,16 +34,17 @@ export async function addOperating(db: Kysely<unknown>, types: ColumnTypes) {
   const columns = [
     add("users", "blockedAt", "bigint"),
     add("users", "passwordRequestHash", "text"),
+    addNumber("users", "revision"),
     // Idle days count from the upgrade, which therefore signs nobody out.
-    addTime("sessions", "usedAt", Date.now()),
+    addNumber("sessions", "usedAt", Date.now()),
     schema.createTable("deletedAccountTokens").addColumn("tokenHash", "text", key),
     add("attempts", "emailHash", "text"),
-    addTime("attempts", "startedAt"),
+    addNumber("attempts", "startedAt"),
     add("presence", "heading", "integer"),
     add("orders", "reference", "text"),
     add("orders", "reopenReason", "text"),
-    addTime("orders", "statusAt"),
-    addTime("withdrawals", "updatedAt"),
+    addNumber("orders", "statusAt"),
+    addNumber("withdrawals", "updatedAt"),
     schema.dropIndex("takings"),
   ];
   for (const step of columns) await step.execute();
@@ -65,6 +66,7 @@ export async function addOperating(db: Kysely<unknown>, types: ColumnTypes) {
     index("takings", "orders", ["providerId", "statusAt"]).where(
       sql<boolean>`status = 'completed'`,
     ),
+    index("orders_ended", "orders", ["statusAt"]).where(sql<boolean>`"dueAt" is null`),
     index("withdrawals_by_time", "withdrawals", ["providerId", "withdrawnAt"]),
   ];
   for (const step of indexes) await step.execute();
