@@ -1,23 +1,23 @@
 import { execFile } from "node:child_process";
-import { copyFile, readdir, readFile, stat, writeFile } from "node:fs/promises";
+import { readdir, readFile, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import Sqlite from "better-sqlite3";
 import { describe, expect, test } from "vitest";
-import { backUp } from "../src/commands/backup";
 import { SQLITE_FILE } from "../src/storage/sqlite";
 import { POSTGRES } from "./support/database";
 import { actAs, driveTo, makeJob, makeOrder } from "./support/makers";
 import { PLACES } from "./support/places";
-import { freshEnv, scratchFolder, startReal } from "./support/realServer";
+import { freshEnv, operate, scratchFolder, startReal } from "./support/realServer";
 
 const CLI = fileURLToPath(new URL("../src/commands/cli.ts", import.meta.url));
 
 describe.skipIf(POSTGRES)("a backup", () => {
   test("taken under writes restores every trip that was finished before it began", async () => {
     const env = { ...(await freshEnv()), RATE_LIMITS: "off" };
-    const { customer, provider, id } = await makeJob(await startReal(env), "completed");
+    const server = await startReal(env);
+    const { customer, provider, id } = await makeJob(server, "completed");
     const finished = [id];
     const folder = await scratchFolder();
     const file = join(folder, "copy.sqlite");
@@ -47,17 +47,17 @@ describe.skipIf(POSTGRES)("a backup", () => {
     expect(copy.pragma("foreign_key_check")).toEqual([]);
     copy.close();
 
-    const DATA_DIR = await scratchFolder();
-    await copyFile(file, join(DATA_DIR, SQLITE_FILE));
-    const restored = actAs(await startReal({ ...env, DATA_DIR }), customer);
+    await server.close();
+    await operate(env, "restore", file);
+    const restored = actAs(await startReal(env), customer);
     for (const id of before) expect((await restored.read(id)).status).toBe("completed");
     expect((await restored.request(customer.user.photoUrl)).status).toBe(200);
     await restored.call("changeMe", { body: { name: "Restored Customer" } });
   });
 
   test.each([
-    ["PostgreSQL", { databaseUrl: "postgres://localhost/rides" }, "copy", "pg_dump"],
-    ["no database", { dataDir: "nowhere" }, "copy", "There is no database at nowhere"],
+    ["PostgreSQL", { DATABASE_URL: "postgres://localhost/rides" }, "copy", "pg_dump"],
+    ["no database", { DATA_DIR: "nowhere" }, "copy", /There is no database at .*nowhere/],
     ["a file that exists", {}, SQLITE_FILE, "already exists"],
     ["a missing folder", {}, "missing/copy", "missing doesn't exist"],
     ["a damaged database", {}, "copy", "file is not a database"],
@@ -65,7 +65,7 @@ describe.skipIf(POSTGRES)("a backup", () => {
     const dataDir = await scratchFolder();
     await writeFile(join(dataDir, SQLITE_FILE), "damaged");
 
-    const attempt = backUp({ dataDir, databaseUrl: null, ...settings }, join(dataDir, name));
+    const attempt = operate({ DATA_DIR: dataDir, ...settings }, "backup", join(dataDir, name));
     await expect(attempt).rejects.toThrow(reason);
     expect(await readdir(dataDir)).toEqual([SQLITE_FILE]);
     expect(await readFile(join(dataDir, SQLITE_FILE), "utf8")).toBe("damaged");

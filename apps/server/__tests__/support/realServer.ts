@@ -6,6 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { onTestFinished } from "vitest";
+import { runCommand } from "../../src/commands/runCommand";
 import { startServer, type ServerOptions } from "../../src/server";
 import { createLog } from "../../src/services/log";
 import { readSettings } from "../../src/settings";
@@ -43,6 +44,13 @@ export async function startReal(env: Record<string, string>, options: ServerOpti
   const server = await startServer(readSettings(env), { geo: straightGeo(), log, ...options });
   onTestFinished(server.close);
   return { ...server, logged, guest: createClient(server.url) };
+}
+
+/** Runs one of the operator's commands in this process, and gives what it printed. */
+export async function operate(env: Record<string, string>, ...words: string[]) {
+  const printed: string[] = [];
+  await runCommand(words, env, (line) => printed.push(line));
+  return printed.join("\n");
 }
 
 /** In a process of its own. `script` is relative to this folder; `launcher` goes before Node. */

@@ -7,6 +7,9 @@ import { migrate } from "./migrations";
 import { statementName } from "./prepared";
 import type { Db, Tables } from "./tables";
 
+/** What PostgreSQL lists a server's connections as. */
+export const APPLICATION_NAME = "ride-cargo";
+
 // Lost connection, failover, rolled back, out of resources, shut down or timed out, disk fault.
 const OUTAGE = /^(08|25006|25P03|40|53|57|58)/;
 
@@ -53,17 +56,24 @@ function connect(config: pg.PoolConfig, log: Log): Db {
   });
 }
 
-export async function openPostgres(connectionString: string, log: Log): Promise<Db> {
-  // On connections of their own, since migrations may outlast the time limits of a request.
-  const setup = connect({ connectionString }, log);
+/** For migrations and restores, which may outlast the time limits of a request. */
+export async function openPostgresWithoutTimeLimits(connectionString: string, log: Log) {
+  const db = connect({ connectionString }, log);
   try {
-    await migrate(setup, { bytes: "bytea", sortableText: sql`text collate "C"`, integerBits: 32 });
-  } finally {
-    await setup.destroy();
+    await migrate(db, { bytes: "bytea", sortableText: sql`text collate "C"`, integerBits: 32 });
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
   }
+}
+
+export async function openPostgres(connectionString: string, log: Log): Promise<Db> {
+  await (await openPostgresWithoutTimeLimits(connectionString, log)).destroy();
   return connect(
     {
       connectionString,
+      application_name: APPLICATION_NAME,
       query_timeout: DATABASE_WAIT_MS,
       // A frozen process must not keep the others waiting for its locks.
       idle_in_transaction_session_timeout: DATABASE_WAIT_MS,

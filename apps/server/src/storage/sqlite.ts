@@ -20,6 +20,9 @@ export const SQLITE_FILE = "ride-cargo.sqlite";
 
 const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|READONLY|CANTOPEN|NOMEM)/;
 
+export const isDiskFull = (error: unknown) =>
+  error instanceof Sqlite.SqliteError && error.code === "SQLITE_FULL";
+
 function reportingOutages<T>(work: () => T): T {
   try {
     return work();
@@ -46,7 +49,7 @@ function rowReader(statement: Sqlite.Statement<unknown[], unknown[]>) {
 }
 
 /** Kysely would prepare each statement anew on every call. */
-function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+function withStatementCache(connection: Sqlite.Database, close: () => void): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod(text) {
@@ -62,7 +65,7 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   });
   return {
     prepare: (text) => reportingOutages(() => statements.memo(text)),
-    close: () => connection.close(),
+    close,
     // Tells Kysely that a failed write has already rolled back, so it reports that failure.
     get inTransaction() {
       return connection.inTransaction;
@@ -84,18 +87,30 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export async function openSqlite(file: string): Promise<Db> {
-  const connection = new Sqlite(file, { timeout: DATABASE_WAIT_MS });
-  connection.pragma("journal_mode = WAL");
-  connection.pragma("synchronous = FULL");
-  // Otherwise erased data would linger in the file's free pages.
-  connection.pragma("secure_delete = ON");
-  const config = { database: withStatementCache(connection) };
-  const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
-    createAdapter: () => new TransactionalAdapter(),
-  });
-  const db = new Kysely<Tables>({ dialect });
-  await migrate(db, { bytes: "blob", sortableText: sql`text`, integerBits: 64 });
-  return db;
+/** `onClose` is called also when the opening fails. */
+export async function openSqlite(file: string, { onClose = () => {} } = {}): Promise<Db> {
+  let connection: Sqlite.Database | undefined;
+  function close() {
+    connection?.close();
+    onClose();
+  }
+
+  try {
+    connection = new Sqlite(file, { timeout: DATABASE_WAIT_MS });
+    connection.pragma("journal_mode = WAL");
+    connection.pragma("synchronous = FULL");
+    // Otherwise erased data would linger in the file's free pages.
+    connection.pragma("secure_delete = ON");
+    const config = { database: withStatementCache(connection, close) };
+    const dialect = Object.assign(new SqliteDialect(config), {
+      createDriver: () => new ImmediateDriver(config),
+      createAdapter: () => new TransactionalAdapter(),
+    });
+    const db = new Kysely<Tables>({ dialect });
+    await migrate(db, { bytes: "blob", sortableText: sql`text`, integerBits: 64 });
+    return db;
+  } catch (error) {
+    close();
+    throw error;
+  }
 }

@@ -1,0 +1,120 @@
+import { existsSync } from "node:fs";
+import { mkdir, rm } from "node:fs/promises";
+import { join, resolve } from "node:path";
+import { reapplyBlocksAndDeletions } from "../actions/accounts/reapplyBlocksAndDeletions";
+import { systemClock, toTimestamp } from "../services/clock";
+import { tryLock } from "../services/fileLock";
+import { createLog } from "../services/log";
+import type { Settings } from "../settings";
+import { carryOver, revokeAllTokens } from "../storage/carryOver";
+import { causeOf, tryDatabaseLock } from "../storage/database";
+import { fillPostgres, type CopyProgress } from "../storage/fillPostgres";
+import { openPostgresWithoutTimeLimits } from "../storage/postgres";
+import { isDiskFull, openSqlite, SQLITE_FILE } from "../storage/sqlite";
+import {
+  checkDatabase,
+  copyDatabase,
+  isOpenElsewhere,
+  keepAs,
+  moveIntoPlace,
+} from "../storage/sqliteFiles";
+import type { Db } from "../storage/tables";
+import { withOpen, type Command, type Print } from "./command";
+
+/** The backup itself is never changed: all work is done on a copy. */
+async function checkAndCopy(backup: string, copy: string, print: Print) {
+  print(`Checking ${backup}`);
+  try {
+    checkDatabase(backup);
+    await copyDatabase(backup, copy);
+  } catch (cause) {
+    throw new Error(`Can't restore ${backup}. ${String(cause)}`, { cause });
+  }
+}
+
+/** Gives what to tell the operator. */
+async function limitAccess(settings: Settings, restored: Db, replacedFile: string) {
+  let endedSessions: number;
+  try {
+    if (!existsSync(replacedFile)) throw new Error("There is no such file");
+    // Opening migrates it.
+    await (await openSqlite(replacedFile)).destroy();
+    endedSessions = await carryOver(restored, replacedFile);
+  } catch (error) {
+    if (isDiskFull(causeOf(error))) throw error;
+    await revokeAllTokens(restored);
+    return [
+      `The previous database can't be read, so everyone is signed out. ${String(causeOf(error))}`,
+      "Deletions, blocks and new passwords since the backup are not known, and must be made again.",
+    ];
+  }
+  await reapplyBlocksAndDeletions({ db: restored, settings, clock: systemClock });
+  return [
+    "Deletions, blocks, passwords and e-mail addresses are carried over.",
+    `Sessions ended, as the previous database didn't hold them: ${endedSessions}`,
+  ];
+}
+
+async function replaceSqlite(settings: Settings, backup: string, copy: string, print: Print) {
+  const file = join(settings.dataDir, SQLITE_FILE);
+  const lock = tryDatabaseLock(settings.dataDir, "exclusive");
+  try {
+    if (!lock || isOpenElsewhere(file)) {
+      throw new Error(`${file} is in use by a running server or another program. Stop it first.`);
+    }
+    await checkAndCopy(backup, copy, print);
+    const notes = await withOpen(openSqlite(copy), (db) => limitAccess(settings, db, file));
+
+    const time = toTimestamp(systemClock.now()).replace(/[:.]/g, "-");
+    const kept = join(settings.dataDir, `replaced-${time}.sqlite`);
+    await keepAs(file, kept);
+    await moveIntoPlace(copy, file);
+    for (const note of notes) print(note);
+    if (existsSync(kept)) print(`The replaced database is kept as ${kept}`);
+  } finally {
+    lock?.release();
+  }
+}
+
+/** Prints a line at each tenth of a table. */
+function progressPrinter(print: Print) {
+  let printed = "";
+  return ({ table, copied, total }: CopyProgress) => {
+    const reached = `${table} ${Math.floor((10 * copied) / total)}`;
+    if (reached !== printed) print(`Copied ${copied} of ${total} rows of ${table}`);
+    printed = reached;
+  };
+}
+
+async function copyToPostgres(url: string, backup: string, copy: string, print: Print) {
+  await checkAndCopy(backup, copy, print);
+  await withOpen(openPostgresWithoutTimeLimits(url, createLog(process.stderr)), (target) =>
+    withOpen(openSqlite(copy), (source) => fillPostgres(target, source, progressPrinter(print))),
+  );
+}
+
+/** Puts a backup in place of the SQLite database or, with DATABASE_URL, into an empty PostgreSQL one. */
+export const restore: Command = async (settings, file, print) => {
+  const { dataDir, databaseUrl } = settings;
+  const backup = resolve(file);
+  if (!existsSync(backup)) throw new Error(`There is no file at ${backup}.`);
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const lock = tryLock(join(dataDir, "restore.lock"), "exclusive");
+  if (!lock) throw new Error("Another restore is under way.");
+
+  const temporary = join(dataDir, "restoring");
+  const removeTemporary = () => rm(temporary, { recursive: true, force: true });
+  try {
+    // A restore that was killed has left its copy.
+    await removeTemporary();
+    await mkdir(temporary, { mode: 0o700 });
+    const copy = join(temporary, SQLITE_FILE);
+    await (databaseUrl
+      ? copyToPostgres(databaseUrl, backup, copy, print)
+      : replaceSqlite(settings, backup, copy, print));
+    print(`Restored ${backup}`);
+  } finally {
+    await removeTemporary();
+    lock.release();
+  }
+};
