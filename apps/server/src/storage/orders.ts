@@ -6,7 +6,7 @@ import {
   type Place,
 } from "@ride-cargo/core";
 import { sql } from "kysely";
-import { unusedReference } from "./orderReferences";
+import { findOrderIdByReference, newIdAndReference } from "./orderReferences";
 import { preparedLookup, preparedQuery } from "./prepared";
 import type { Db, OrderRow, Tables } from "./tables";
 
@@ -28,17 +28,20 @@ async function nextListRevision(trx: Db) {
   return revision;
 }
 
+/** Gives the order's id. */
 export async function insertOrder(
   trx: Db,
-  order: Omit<Tables["orders"], "listRevision" | "reference">,
+  order: Omit<Tables["orders"], "id" | "reference" | "listRevision">,
 ) {
   const listRevision = await nextListRevision(trx);
   // The revision's lock keeps any other order from taking the reference meanwhile.
-  const reference = await unusedReference(trx);
+  let names = newIdAndReference();
+  while (await findOrderIdByReference(trx, names.reference)) names = newIdAndReference();
   await trx
     .insertInto("orders")
-    .values({ ...order, listRevision, reference })
+    .values({ ...order, ...names, listRevision })
     .execute();
+  return names.id;
 }
 
 export const findOrder = (db: Db, id: string) =>

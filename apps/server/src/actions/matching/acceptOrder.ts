@@ -8,10 +8,10 @@ import type { Context } from "../context";
 import { lockCurrentOrder } from "../orders/currentOrder";
 import { moveOrder } from "../orders/moveOrder";
 import { withActiveOrders } from "../orders/withActiveOrders";
-import { checkWithdrawalLimit } from "./withdrawalLimit";
+import { withdrawalLimitRefusal } from "./withdrawalLimit";
 
-export const acceptOrder = (context: Context, providerId: string, orderId: string) =>
-  withActiveOrders(context, providerId, async (trx, { job }) => {
+export async function acceptOrder(context: Context, providerId: string, orderId: string) {
+  const overLimit = await withActiveOrders(context, providerId, async (trx, { job }) => {
     const vehicle = await findVehicle(trx, providerId);
     if (!vehicle) throw noVehicle();
     const presence = await findPresence(trx, providerId);
@@ -20,7 +20,7 @@ export const acceptOrder = (context: Context, providerId: string, orderId: strin
       throw new Refusal("forbidden", { message: "You can't accept your own order" });
     }
     const alreadyWon = order.providerId === providerId && order.status !== "cancelled";
-    if (alreadyWon) return;
+    if (alreadyWon) return null;
 
     const withdrew =
       order.reopenedAt !== null && !!(await findWithdrawal(trx, providerId, orderId));
@@ -32,9 +32,14 @@ export const acceptOrder = (context: Context, providerId: string, orderId: strin
     const attempt = { vehicle, presence, withdrew, hasJob: !!job, now };
     const refusal = acceptRefusal({ ...attempt, order: { ...order, pickup } });
     if (refusal) throw new Refusal(refusal);
-    await checkWithdrawalLimit(context, trx, providerId);
+    // Thrown after the commit, which keeps any dates that counting has corrected.
+    const tooMany = await withdrawalLimitRefusal(context, trx, providerId);
+    if (tooMany) return tooMany;
 
     const vehicleCard = JSON.stringify(vehicleCardSchema.parse(vehicle));
     const change = { status: "accepted", providerId, vehicleId: vehicle.id, vehicleCard } as const;
     await moveOrder(context, trx, order, "provider", change, now);
+    return null;
   });
+  if (overLimit) throw overLimit;
+}

@@ -15,14 +15,15 @@ async function recentWithdrawals(db: Db, providerId: string, now: number) {
 export const countRecentWithdrawals = async ({ db, clock }: DataContext, providerId: string) =>
   (await recentWithdrawals(db, providerId, clock.now())).length;
 
-export async function checkWithdrawalLimit(context: DataContext, trx: Db, providerId: string) {
-  if (!context.settings.rateLimits) return;
+/** The refusal for a provider who has withdrawn too often, or null. */
+export async function withdrawalLimitRefusal(context: DataContext, trx: Db, providerId: string) {
+  if (!context.settings.rateLimits) return null;
   const now = context.clock.now();
   const times = await recentWithdrawals(trx, providerId, now);
   const oldestCounted = times[LIMITS.withdrawalsAnHour - 1];
-  if (oldestCounted === undefined) return;
+  if (oldestCounted === undefined) return null;
   const retryAfterMs = oldestCounted + HOUR_MS - now;
   const cause = `You have cancelled ${times.length} jobs within an hour`;
   const message = `${cause}. You can accept again in ${describeWait(retryAfterMs)}`;
-  throw new Refusal("rate_limited", { message, retryAfterMs });
+  return new Refusal("rate_limited", { message, retryAfterMs });
 }

@@ -6,7 +6,7 @@ import {
   type NewOrder,
 } from "@ride-cargo/core";
 import { invalidField, Refusal } from "../../refusal";
-import { digest, newId } from "../../services/secrets";
+import { digest } from "../../services/secrets";
 import { findNewestOrder, findOrderByKey, insertOrder, type Stops } from "../../storage/orders";
 import type { Db } from "../../storage/tables";
 import type { Context } from "../context";
@@ -74,14 +74,12 @@ export async function placeOrder(
     if (priced.cargoPhotoUrl) {
       await attachPhoto(trx, customerId, priced.cargoPhotoUrl, "cargoPhotoUrl");
     }
-    const id = newId();
     const now = context.clock.now();
     // A customer's orders follow one another, even if the clock has been set back.
     const previous = await findNewestOrder(trx, customerId);
     const createdAt = Math.max(now, (previous?.createdAt ?? 0) + 1);
-    await insertOrder(trx, {
+    const id = await insertOrder(trx, {
       ...priced,
-      id,
       customerId,
       providerId: null,
       vehicleId: null,
