@@ -5,32 +5,59 @@ import { expect, test } from "vitest";
 import { makeCustomer, makeProvider, RIDE } from "./support/makers";
 import { onJob, OrderModel } from "./support/orderModel";
 import { PLACES } from "./support/places";
-import { useStandIn } from "./support/useStandIn";
+import { stopClock } from "./support/stopClock";
+import { timeIn, useStandIn } from "./support/useStandIn";
 
 const server = useStandIn();
 const PEOPLE = 5;
 const CUSTOMERS_ONLY = 2;
 
-const actions = fc.record({
-  kind: fc.constantFrom(
-    ...["place", "place", "accept", "accept", "accept", "next", "next", "next", "next"],
-    ...["cancelled", "cancelled", "completed", "arrived", "online", "online", "offline", "wait"],
-  ),
-  who: fc.nat(PEOPLE - 1),
-  which: fc.nat(5),
-  /** Most actions aim at an order that they could change; the others at any recent one. */
-  aimed: fc.constantFrom(true, true, true, false),
-  byParty: fc.constantFrom("providerId", "providerId", "customerId", null),
-  ms: fc.constantFrom(100 * SECOND_MS, 6 * MINUTE_MS, 11 * MINUTE_MS, 2 * DAY_MS),
-  sweeping: fc.boolean(),
-  twice: fc.boolean(),
-});
+const USUAL = [
+  ...["place", "place", "accept", "accept", "accept", "next", "next", "next", "next"],
+  ...["cancelled", "cancelled", "completed", "arrived", "online", "online", "offline", "wait"],
+];
+const SHORT_WAITS = [100 * SECOND_MS, 6 * MINUTE_MS, 11 * MINUTE_MS];
+
+/** Each kind of day leans towards some rules, and must meet them. */
+const DAYS = [
+  { day: "a usual", seed: 1, more: [], waits: [...SHORT_WAITS, 2 * DAY_MS], meets: ["expired"] },
+  {
+    day: "a slow",
+    seed: 2,
+    more: ["wait", "cancelled"],
+    waits: [11 * MINUTE_MS, 72 * MINUTE_MS],
+    meets: ["completed", "overdue", "too early"],
+  },
+  {
+    day: "a fickle",
+    seed: 3,
+    more: Array(5).fill(["place", "accept", "cancelled", "cancelled"]).flat(),
+    waits: SHORT_WAITS,
+    meets: ["cancelled", "withdrawal limit"],
+  },
+];
+
+const actionsOf = ({ more, waits }) =>
+  fc.record({
+    kind: fc.constantFrom(...USUAL, ...more),
+    who: fc.nat(PEOPLE - 1),
+    which: fc.nat(5),
+    /** Most actions aim at an order that they could change; the others at any recent one. */
+    aimed: fc.constantFrom(true, true, true, false),
+    byParty: fc.constantFrom("providerId", "providerId", "customerId", null),
+    aheadMs: fc.constantFrom(0, 0, 0, 30 * MINUTE_MS, 71 * MINUTE_MS),
+    reason: fc.constantFrom("Vehicle problem", "Free text"),
+    when: fc.constantFrom(undefined, "now", "later"),
+    ms: fc.constantFrom(...waits),
+    sweeping: fc.boolean(),
+    twice: fc.boolean(),
+  });
 
 const isOpen = ({ status }) => status === "open";
 const NEXT = { accepted: "arrived", arrived: "in_progress" };
 
 /** Makes the call, and gives its outcome beside the model's. */
-async function perform(model, people, { kind, who, which, aimed, byParty }) {
+async function perform(model, people, { kind, who, which, aimed, byParty, aheadMs, reason }) {
   let person = people[who];
   const outcome = ({ code }) => code ?? "ok";
   if (kind === "online" || kind === "offline") {
@@ -40,22 +67,25 @@ async function perform(model, people, { kind, who, which, aimed, byParty }) {
   const targets = aimed ? model.orders.filter(kind === "accept" ? isOpen : onJob) : [];
   const order = targets[which % targets.length] ?? model.orders.at(-1 - which);
   if (kind === "place" || !order) {
-    const reply = await person.send("placeOrder", { headers: {}, body: RIDE });
-    return [outcome(reply), model.place(person.id, reply.result?.id)];
+    const body = { ...RIDE, scheduledAt: aheadMs ? timeIn(server, aheadMs) : null };
+    const reply = await person.send("placeOrder", { body });
+    return [outcome(reply), model.place(person.id, reply.result?.id, aheadMs)];
   }
   if (kind === "accept") {
     return [outcome(await person.accept(order.id)), model.accept(person.id, order)];
   }
   person = people.find(({ id }) => id === order[byParty]) ?? person;
   const step = kind === "next" ? (NEXT[order.status] ?? "completed") : kind;
-  return [outcome(await person.step(order.id, step, "Why")), model.step(person.id, order, step)];
+  const reply = await person.step(order.id, step, reason);
+  return [outcome(reply), model.step(person.id, order, step, reason)];
 }
 
-async function checkViews(model, person, people) {
+async function checkViews(model, person, people, when) {
   const me = await person.call("me");
   expect([me.activeOrderId, me.activeJobId]).toEqual(model.activeOrders(person.id));
-  const list = await person.send("openOrders", { query: PLACES.harbour });
-  expect(list.result?.map(({ id }) => id).sort()).toEqual(model.openList(person.id));
+  expect(me.recentWithdrawals).toBe(model.recentWithdrawals(person.id));
+  const list = await person.send("openOrders", { query: { ...PLACES.harbour, when } });
+  expect(list.result?.map(({ id }) => id).sort()).toEqual(model.openList(person.id, when));
 
   for (const order of model.orders.slice(-3)) {
     const { result, code } = await person.send("order", { params: { id: order.id } });
@@ -67,14 +97,14 @@ async function checkViews(model, person, people) {
       expect(text.includes(other.user.phone)).toBe(visible.phones.includes(other.id));
       expect(text.includes(other.user.name)).toBe(visible.names.includes(other.id));
     }
-    if (!visible.phones.length) expect(result?.tracking ?? null).toBeNull();
+    expect(Boolean(result?.tracking)).toBe(model.showsPosition(person.id, order));
+    const told = person.id === order.customerId ? order.reopenReason : null;
+    expect(result?.reopenReason ?? null).toBe(told ?? null);
   }
 }
 
-test.each([1, 2, 3])("seed %i breaks no transition, limit or privacy rule", async (seed) => {
-  // Time passes only when the test says so, however slow the machine is.
-  let now = Date.now();
-  server.clock.now = () => now;
+test.each(DAYS)("$day day breaks no transition, limit or privacy rule", async (day) => {
+  stopClock(server);
   const people = await Promise.all(
     Array.from({ length: PEOPLE }, (_, n) => {
       const account = { name: `Test Person ${n}`, phone: `+4670174060${n}` };
@@ -84,13 +114,11 @@ test.each([1, 2, 3])("seed %i breaks no transition, limit or privacy rule", asyn
   const providers = people.slice(CUSTOMERS_ONLY);
   const model = new OrderModel(providers.map(({ id }) => id));
 
-  for (const [turn, action] of fc
-    .sample(actions, { seed, numRuns: 250, unbiased: true })
-    .entries()) {
+  const actions = fc.sample(actionsOf(day), { seed: day.seed, numRuns: 250, unbiased: true });
+  for (const [turn, action] of actions.entries()) {
     if (action.kind === "wait") {
-      now += action.ms;
-      model.wait(action.ms);
-      await server.advance(0, action);
+      model.wait(action.ms, action.sweeping);
+      await server.advance(action.ms, action);
       for (const provider of providers.filter((_, n) => n !== action.which)) {
         await provider.reportAt(PLACES.harbour);
         model.report(provider.id, { online: true });
@@ -101,10 +129,10 @@ test.each([1, 2, 3])("seed %i breaks no transition, limit or privacy rule", asyn
         expect(actual, `turn ${turn}: ${JSON.stringify(action)}`).toBe(expected);
       }
     }
-    await checkViews(model, people[turn % PEOPLE], people);
+    await checkViews(model, people[turn % PEOPLE], people, action.when);
   }
 
-  const reached = new Set(model.orders.map(({ status }) => status));
-  expect([...reached]).toEqual(expect.arrayContaining(["completed", "cancelled", "expired"]));
-  expect(model.orders.some(({ withdrawn }) => withdrawn.length > 0)).toBe(true);
+  const met = new Set([...model.met, ...model.orders.map(({ status }) => status)]);
+  expect([...met]).toEqual(expect.arrayContaining(day.meets));
+  expect(model.withdrawals).not.toEqual([]);
 });

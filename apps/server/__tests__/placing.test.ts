@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@ride-cargo/core";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
+import * as references from "../src/storage/orderReferences";
 import { makeCustomer, makeJob, makeOrder, RIDE } from "./support/makers";
 import { PLACES } from "./support/places";
 import { outcomes, timeIn, useStandIn } from "./support/useStandIn";
@@ -70,6 +71,48 @@ test("a pickup time in any zone comes back as UTC", async () => {
   const day = timeIn(server, 48 * HOUR_MS).slice(0, 10);
   const order = await makeOrder(customer, { scheduledAt: `${day}T13:30:00+01:00` });
   expect(order.scheduledAt).toBe(`${day}T12:30:00.000Z`);
+});
+
+test("a booking is priced on the roads of its own date", async () => {
+  const route = vi.spyOn(server.geo, "route");
+  const scheduledAt = timeIn(server, 48 * HOUR_MS);
+  await place({ scheduledAt });
+  expect(route.mock.calls).toEqual([[RIDE.pickup, RIDE.dropoff, { at: Date.parse(scheduledAt) }]]);
+});
+
+test("the price follows the scale, and an offer the currency's decimals", async () => {
+  Object.assign(server.context.settings, { currency: "JPY", priceScale: 160 });
+  expect((await place({ offeredPrice: 20 })).message).toMatch(/1,?600–9,?600$/);
+  expect((await place({ offeredPrice: 3200.37 })).fields).toHaveProperty("offeredPrice");
+  const { result } = await place({ offeredPrice: 3000 });
+  expect(result).toMatchObject({ suggestedPrice: 3200, offeredPrice: 3000, currency: "JPY" });
+
+  Object.assign(server.context.settings, { currency: "EUR", priceScale: 1 });
+  expect(await customer.read(result.id)).toEqual(result);
+});
+
+test("the dearest load fits in a currency of small units", async () => {
+  Object.assign(server.context.settings, { currency: "IDR", priceScale: 17_000 });
+  const { result } = await place({ kind: "cargo", cargoWeightKg: 20_000, offeredPrice: 52e6 });
+  expect(result).toMatchObject({ suggestedPrice: 17_467_500, offeredPrice: 52e6 });
+});
+
+describe("the reference", () => {
+  test("is short, and finds its order however it was written down", async () => {
+    const { id, reference } = await makeOrder(customer);
+    expect(reference).toMatch(/^[2-9B-Z]{6}$/);
+    const written = ` #${reference.slice(0, 3).toLowerCase()} – ${reference.slice(3)}.`;
+    expect(await references.findOrderIdByReference(server.db, written)).toBe(id);
+  });
+
+  test("is drawn again if another order has it", async () => {
+    const { reference } = await makeOrder(await makeCustomer(server));
+    const draw = vi.spyOn(references, "newIdAndReference");
+    draw.mockReturnValueOnce({ id: "clash", reference });
+    expect((await makeOrder(customer)).reference).not.toBe(reference);
+    expect(draw).toHaveBeenCalledTimes(2);
+    draw.mockRestore();
+  });
 });
 
 test("a customer has one active order, also when two are sent at once", async () => {

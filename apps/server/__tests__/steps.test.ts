@@ -1,5 +1,7 @@
 import { MINUTE_MS } from "@ride-cargo/core";
 import { describe, expect, test } from "vitest";
+import { lockCurrentOrder } from "../src/actions/orders/currentOrder";
+import { moveOrder } from "../src/actions/orders/moveOrder";
 import { driveTo, makeCustomer, makeJob, makeOrder, makeProvider } from "./support/makers";
 import { PLACES } from "./support/places";
 import { outcomes, useStandIn } from "./support/useStandIn";
@@ -58,6 +60,20 @@ describe("job steps", () => {
       tracking: { lat: PLACES.market.lat },
     });
   });
+});
+
+test.each([
+  ["provider", "completed"],
+  ["customer", "arrived"],
+  ["system", "expired"],
+])("no action can have the %s move an accepted order to %s", async (by, status) => {
+  const { customer, id } = await makeJob(server);
+  const move = server.db.transaction().execute(async (trx) => {
+    const order = await lockCurrentOrder(server.context, trx, id);
+    await moveOrder(server.context, trx, order, by, { status }, server.clock.now());
+  });
+  await expect(move).rejects.toMatchObject({ body: { code: "bad_transition" } });
+  expect((await customer.read(id)).status).toBe("accepted");
 });
 
 describe("cancelling", () => {

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { request } from "node:http";
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@ride-cargo/core";
+import { DAY_MS, decodePath, HOUR_MS, MINUTE_MS, SECOND_MS } from "@ride-cargo/core";
 import { describe, expect, test, vi } from "vitest";
 import { makeCustomer, makeJob, makeProvider } from "./support/makers";
 import { PLACES } from "./support/places";
@@ -113,6 +113,44 @@ describe("tracking", () => {
       status: "accepted",
       tracking: { ...before, stale: true, etaMin: null, routeId: null },
     });
+  });
+
+  test("the heading belongs to its position, in whole degrees", async () => {
+    const job = await makeJob(server);
+    async function headingAfter(body) {
+      const { fields } = await job.provider.send("reportPresence", { body });
+      return fields?.heading ?? (await trackingOf(job)).heading;
+    }
+    const here = { online: true, ...PLACES.harbour };
+    expect(await headingAfter({ ...here, heading: 359.7 })).toBe(0);
+    expect(await headingAfter({ ...here, online: false, heading: 91.2 })).toBe(91);
+    expect(await headingAfter({ online: false })).toBe(91);
+    expect(await headingAfter(here)).toBeNull();
+    expect(await headingAfter({ ...here, heading: -1 })).toBe("Heading must be 0–359 degrees");
+  });
+
+  test("the route that the ETA follows is given without the router, while there is an ETA", async () => {
+    const job = await makeJob(server);
+    const { customer, provider, id } = job;
+    async function routeEnds() {
+      const { routeId } = (await trackingOf(job)) ?? {};
+      const before = server.geo.routerCalls;
+      const { result, code } = await customer.send("orderRoute", { params: { id } });
+      expect([result?.routeId, server.geo.routerCalls]).toEqual([routeId ?? undefined, before]);
+      return code ?? decodePath(result.polyline);
+    }
+    const line = (...places) => places.map(({ lat, lng }) => ({ lat, lng }));
+    const first = (await trackingOf(job)).routeId;
+    expect(await routeEnds()).toEqual(line(PLACES.harbour, PLACES.station));
+    await provider.reportAt(PLACES.market);
+    expect(await routeEnds()).toEqual(line(PLACES.market, PLACES.station));
+    expect((await trackingOf(job)).routeId).not.toBe(first);
+    await provider.step(id, "arrived");
+    expect(await routeEnds()).toBe("no_route");
+    await provider.step(id, "in_progress");
+    expect(await routeEnds()).toEqual(line(PLACES.market, PLACES.airfield));
+    await provider.step(id, "completed");
+    expect(await routeEnds()).toBe("no_route");
   });
 
   test("the ETA is to the pickup, then none, then to the drop-off", async () => {

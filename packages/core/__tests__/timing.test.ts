@@ -3,9 +3,13 @@ import {
   expiryTime,
   isStale,
   isUnderWay,
+  isWaiting,
   legTarget,
   orderStatusSchema,
+  overdueTime,
   scheduleProblem,
+  waitingSince,
+  whenDue,
 } from "../src";
 
 const at = (dayAndTime: string) => Date.parse(`2030-03-${dayAndTime}Z`);
@@ -43,9 +47,27 @@ test.each([
   expect(STATUSES.filter((status) => isUnderWay(status, pickup, NOON))).toEqual(expected);
 });
 
-test("a position is stale after 30 s", () => {
-  const ages = [-5000, 30_000, 30_001];
-  expect(ages.map((age) => isStale(NOON, NOON + age))).toEqual([false, false, true]);
+test.each([
+  [null, "now", []],
+  [at("10T13:00"), "now", []],
+  [at("10T13:00:00.001"), "later", ["accepted"]],
+])("at noon, a pickup at %s is for %s, and waits when %j", (pickup, when, waiting) => {
+  expect(whenDue(pickup, NOON)).toBe(when);
+  expect(STATUSES.filter((status) => isWaiting(status, pickup, NOON))).toEqual(waiting);
+});
+
+test("Arrived 40 minutes early for a booking", () => {
+  expect(waitingSince(NOON, at("10T12:40"))).toBe(at("10T12:40"));
+  expect([waitingSince(NOON, at("10T11:50")), waitingSince(NOON, null)]).toEqual([NOON, NOON]);
+});
+
+test("a trip is overdue after twice its duration and 30 minutes", () => {
+  expect(overdueTime(NOON, 10)).toBe(at("10T12:50"));
+});
+
+test("a position is stale after 30 s, or further ahead than two clocks differ", () => {
+  const ages = [-5001, -5000, 30_000, 30_001];
+  expect(ages.map((age) => isStale(NOON, NOON + age))).toEqual([true, false, false, true]);
 });
 
 test("the provider drives to the pickup, waits, then drives to the drop-off", () => {

@@ -69,6 +69,12 @@ describe("asking for arrived, in_progress, completed or cancelled", () => {
   });
 });
 
+test("an overdue trip is ended by the system, at its customer's request alone", () => {
+  const cancel = (role) => decideStep(role, "in_progress", "cancelled", true);
+  expect(cancel("customer")).toEqual({ outcome: "move", to: "cancelled", by: "system" });
+  expect(cancel("provider")).toEqual({ outcome: "refuse", code: "bad_transition" });
+});
+
 test("Cancel is offered until the trip starts", () => {
   const cancellable = (role) => STATUSES.filter((status) => canCancel(role, status));
   expect(cancellable("customer")).toEqual(["open", "accepted", "arrived"]);

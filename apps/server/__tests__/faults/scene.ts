@@ -52,7 +52,7 @@ export async function sampleCalls(server, { customer, id }) {
     takingsByDay: { query: { from: "2027-01-04", days: 7, timeZone: "Europe/Stockholm" } },
     searchPlaces: { query: { q: "harbour", ...point } },
     namePoint: { query: point },
-    route: { query: { from, to, steps: "true", heading: 90, toLabel: "Hill Farm", at: now } },
+    route: { query: { from, to, steps: "true", heading: 90, at: now } },
     routeTimes: { query: { from, to: toPointPairs([PLACES.farm, PLACES.harbour]) } },
     history: { query: { role: "provider", status: "cancelled", cursor: "99999999999999.z" } },
     openOrders: {
