@@ -26,7 +26,13 @@ test.each([
   ],
   [
     "system",
-    ["open → expired", "accepted → cancelled", "arrived → cancelled", "in_progress → cancelled"],
+    [
+      "open → cancelled",
+      "open → expired",
+      "accepted → cancelled",
+      "arrived → cancelled",
+      "in_progress → cancelled",
+    ],
   ],
 ] as const)("the %s has these moves and no others", (actor, expected) => {
   const moves = STATUSES.flatMap((from) =>

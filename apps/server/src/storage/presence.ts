@@ -81,7 +81,7 @@ export const switchOffSilent = (db: Db, silentSince: number) =>
     .execute();
 
 /** Erases where providers are who are offline and have no job under way: one of them, or all. */
-export function eraseIdlePositions(db: Db, now = Date.now(), providerId?: string) {
+export function eraseIdlePositions(db: Db, now: number, providerId?: string) {
   const idle = db
     .updateTable("presence")
     .set(NO_POSITION)

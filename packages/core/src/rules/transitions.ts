@@ -12,7 +12,7 @@ export const TRANSITIONS: Record<Actor, Partial<Record<OrderStatus, readonly Ord
     in_progress: ["completed"],
   },
   system: {
-    open: ["expired"],
+    open: ["expired", "cancelled"],
     accepted: ["cancelled"],
     arrived: ["cancelled"],
     in_progress: ["cancelled"],
