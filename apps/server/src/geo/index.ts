@@ -11,6 +11,7 @@ import {
   withStore,
   type Build,
 } from "./region/store";
+import { findTrip } from "./routing/engine";
 import { createRouter } from "./routing/router";
 import { openTiles } from "./tiles/tileFile";
 import type { Geo, ProgressListener } from "./types";
@@ -57,9 +58,8 @@ async function openSource(source: RegionSource, options: GeoOptions): Promise<Ge
 async function openBuild(build: Build, name: string, trafficFactor: number): Promise<Geo> {
   const { dir, center, bounds, probe } = build;
   const parts = partsOf(dir);
-  const router = createRouter(parts.graph, trafficFactor);
   // To Valhalla an unreadable graph is just a world without roads.
-  if (!(await router.route(...probe))) {
+  if (!(await findTrip(parts.graph, ...probe))) {
     throw new Error(
       `The region built in ${dir} finds no routes. Delete that folder to rebuild it.`,
     );
@@ -69,7 +69,7 @@ async function openBuild(build: Build, name: string, trafficFactor: number): Pro
   const places = await openPlaces(parts.places);
   return {
     area: { name, center, bounds },
-    ...router,
+    ...createRouter(parts.graph, places, trafficFactor),
     tile: async (address) => tiles.read(address),
     search: (text, near) => places.search(text, near),
     reverse: (point) => places.reverse(point),

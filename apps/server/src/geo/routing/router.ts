@@ -1,54 +1,113 @@
-import { roundKm, toPointPair, type Point, type Route } from "@ride-cargo/core";
+import { roundKm, toPointPair, type GuidedRoute, type Point } from "@ride-cargo/core";
 import { LRUCache } from "lru-cache";
-import pLimit from "p-limit";
-import type { Router, VehicleRouteOptions } from "../types";
-import { findTrip, type Trip } from "./engine";
+import type { PlaceIndex } from "../places/types";
+import type { DriverPosition, Router, VehicleRouteOptions } from "../types";
+import { dayAt } from "./closures";
+import { REACH } from "./config";
+import type { TripTime } from "./engine";
+import { createLocateStop } from "./locateStop";
+import { searchKey, type Search } from "./locations";
+import {
+  background,
+  foreground,
+  isForegroundWaiting,
+  waitingInBackground,
+  type Queue,
+} from "./queue";
 import { toSteps } from "./steps";
-import { costingOf } from "./vehicles";
+import { createTrips } from "./trips";
+import { CAR } from "./vehicles";
 
 const CACHE_BYTES = 16 * 2 ** 20;
-const BYTES_BESIDE_POLYLINE = 300;
+const BYTES_AN_OBJECT = 300;
 
-// Routing shares Node's thread pool with password hashing, photos and compression: it gets half.
-const poolThreads = Number(process.env.UV_THREADPOOL_SIZE) || 4;
-const inTurn = pLimit(Math.max(1, Math.floor(poolThreads / 2)));
+/** Calls for road times that are taken at once: enough to keep a thread busy, too few to wait long. */
+const TIMES_AT_ONCE = 3;
 
-export function createRouter(graphDir: string, trafficFactor: number): Router {
-  const toRoute = ({ metres, seconds, polyline }: Trip): Route => ({
+type RouteRequest = [
+  from: DriverPosition | Point,
+  to: Point,
+  search: Search & { withSteps: boolean },
+];
+
+const searchFrom = (
+  from: Point,
+  { vehicle, at = Date.now() }: VehicleRouteOptions,
+  queue: Queue,
+): Search => ({ vehicle, day: dayAt(at, from), queue });
+
+export function createRouter(
+  graphDir: string,
+  places: Pick<PlaceIndex, "accessPoints">,
+  trafficFactor: number,
+): Router {
+  const locateStop = createLocateStop(graphDir, places);
+  const trips = createTrips(graphDir, locateStop);
+  let timesUnderWay = 0;
+
+  const toRouteTime = ({ metres, seconds }: TripTime) => ({
     distanceKm: roundKm(metres / 1000),
     durationMin: Math.max(1, Math.round((seconds * trafficFactor) / 60)),
-    polyline,
   });
+
+  async function findRoute(...request: RouteRequest): Promise<GuidedRoute | null> {
+    const trip = await trips.between(...request);
+    if (!trip) return null;
+    const steps = toSteps(trip.steps, trafficFactor);
+    return { ...toRouteTime(trip), polyline: trip.polyline, steps };
+  }
 
   // `fetch` shares a search that is under way, and keeps no failure.
-  const trips = new LRUCache<string, { trip: Trip | null }, [Point, Point]>({
+  const routes = new LRUCache<string, { route: GuidedRoute | null }, RouteRequest>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: ({ trip }) => BYTES_BESIDE_POLYLINE + (trip?.polyline.length ?? 0),
+    sizeCalculation: ({ route }) =>
+      BYTES_AN_OBJECT * (1 + (route?.steps.length ?? 0)) + (route?.polyline.length ?? 0),
     // A search whose entry is pushed out meanwhile must still answer its callers.
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context }) => ({
-      trip: await inTurn(findTrip, graphDir, ...context),
-    }),
+    fetchMethod: async (_key, _stale, { context }) => ({ route: await findRoute(...context) }),
   });
 
-  async function guidedRoute(from: Point, to: Point, { vehicle }: VehicleRouteOptions) {
-    const trip = await inTurn(findTrip, graphDir, from, to, costingOf(vehicle));
-    return trip && { ...toRoute(trip), steps: toSteps(trip.steps, trafficFactor) };
+  async function cachedRoute(...request: RouteRequest) {
+    const [from, to, search] = request;
+    const start = "heading" in from ? `heading ${from.heading}` : "stop";
+    const key = [toPointPair(from), start, toPointPair(to), searchKey(search), search.withSteps];
+    return (await routes.forceFetch(key.join(" "), { context: request })).route;
   }
 
   return {
-    async route(from, to) {
-      const key = `${toPointPair(from)} ${toPointPair(to)}`;
-      const { trip } = await trips.forceFetch(key, { context: [from, to] });
-      return trip && toRoute(trip);
+    async route(from, to, { at } = {}) {
+      const search = searchFrom(from, { vehicle: CAR, at }, foreground);
+      const stop = { lat: from.lat, lng: from.lng };
+      const route = await cachedRoute(stop, to, { ...search, withSteps: false });
+      if (!route) return null;
+      const { distanceKm, durationMin, polyline } = route;
+      return { distanceKm, durationMin, polyline };
     },
-    guidedRoute,
+
+    async guidedRoute(from, to, options) {
+      // Sharing a background search would make the foreground wait in the background's queue.
+      const [find, queue] = options.background
+        ? [findRoute, background]
+        : [cachedRoute, foreground];
+      return find(from, to, { ...searchFrom(from, options, queue), withSteps: true });
+    },
+
     async routeTimes(from, stops, options) {
-      const routes = await Promise.all(stops.map((stop) => guidedRoute(from, stop, options)));
-      return routes.map(
-        (route) => route && { distanceKm: route.distanceKm, durationMin: route.durationMin },
-      );
+      const ahead = Math.max(timesUnderWay, waitingInBackground());
+      if (ahead >= TIMES_AT_ONCE || isForegroundWaiting()) return "busy";
+      timesUnderWay++;
+      try {
+        const search = searchFrom(from, options, background);
+        const times = await trips.timesFrom({ ...from, heading: null }, stops, search);
+        return times.map((time) => time && toRouteTime(time));
+      } finally {
+        timesUnderWay--;
+      }
     },
-    hasRoadNear: async (point) => (await inTurn(findTrip, graphDir, point, point)) !== null,
+
+    async hasRoadNear(point) {
+      const search = searchFrom(point, { vehicle: CAR }, foreground);
+      return (await locateStop(point, search, REACH.usual)) !== null;
+    },
   };
 }
