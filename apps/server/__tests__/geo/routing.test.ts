@@ -3,6 +3,7 @@ import { Actor } from "@valhallajs/valhallajs";
 import { afterEach, beforeAll, expect, test, vi } from "vitest";
 import { buildGraph } from "../../src/geo/routing/buildGraph";
 import { at, grid, mapFile, road } from "./support/maps";
+import { CAR, endOf, heading } from "./support/routes";
 import { newSite } from "./support/site";
 
 // A town of 3 km square, with a feature on each side.
@@ -22,8 +23,6 @@ beforeAll(async () => {
   geo = await site.open();
 });
 afterEach(() => vi.restoreAllMocks());
-
-const endOf = (route) => decodePath(route.polyline).at(-1);
 
 test("a route follows the roads, in a precision-5 polyline", async () => {
   const route = await geo.route(at(2900, 200), at(4234, 0));
@@ -67,10 +66,52 @@ test.each([
   ["on an island", at(-7800, 200)],
   ["in another country", { lat: 10, lng: -10 }],
   ["across the globe", { lat: -45, lng: 170 }],
+  ["on the date line", { lat: 85, lng: 180 }],
   ["at the pole", { lat: 90, lng: 180 }],
 ])("there is no route to or from a point %s", async (_, point) => {
   expect(await geo.route(at(200, 200), point)).toBeNull();
   expect(await geo.route(point, at(200, 200))).toBeNull();
+});
+
+test("a point has a road near if a trip could end there", async () => {
+  expect(await geo.hasRoadNear(at(1000, -900))).toBe(true);
+  expect(await geo.hasRoadNear(at(1000, -2000))).toBe(false);
+  expect(await geo.hasRoadNear(at(0, 7000))).toBe(false);
+});
+
+test("road times are those of the routes, in order, whatever stops are among them", async () => {
+  const from = at(-400, 0);
+  const stops = [
+    at(1000, -2000),
+    at(-330, 0),
+    at(-7800, 200),
+    at(1400, 3300),
+    { lat: 10, lng: -10 },
+    at(12_000, 0),
+    from,
+  ];
+  const times = await geo.routeTimes(from, stops, CAR);
+  expect(times.map((time) => time && time.distanceKm)).toEqual([
+    null,
+    1.33,
+    null,
+    5,
+    null,
+    13.01,
+    0,
+  ]);
+  for (const [i, stop] of stops.entries()) {
+    expect(times[i]?.durationMin).toBe((await geo.route(from, stop))?.durationMin);
+  }
+});
+
+test("twenty road times take one search", async () => {
+  const [matrix, route] = ["matrix", "route"].map((call) => vi.spyOn(Actor.prototype, call));
+  const stops = Array.from({ length: 20 }, (_, i) => at(100 * (i + 1), 400));
+  const times = await geo.routeTimes(at(0, 400), stops, CAR);
+  expect(times.map((time) => time.distanceKm)).toEqual(stops.map((_, i) => (i + 1) / 10));
+  expect(matrix).toHaveBeenCalledOnce();
+  expect(route).not.toHaveBeenCalled();
 });
 
 test("an impossible longitude is refused, not wrapped round", async () => {
@@ -103,6 +144,54 @@ test("a burst takes two of the pool's four threads", async () => {
   });
   await Promise.all(Array.from({ length: 40 }, (_, i) => geo.route(at(0, 0), at(50 * i, 1000))));
   expect(most).toBe(2);
+});
+
+/** Holds back the answers to searches with steps, until `release`. */
+function holdGuidedSearches() {
+  const { route } = Actor.prototype;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const held = vi.fn(() => released);
+  vi.spyOn(Actor.prototype, "route").mockImplementation(async function (query) {
+    if (query.directions_type !== "none") await held();
+    return route.call(this, query);
+  });
+  return { held, release };
+}
+
+const guideTen = (options) =>
+  Promise.all(
+    Array.from({ length: 10 }, (_, i) =>
+      geo.guidedRoute(heading(90, at(50 + i, 0)), at(800, 800), { ...CAR, ...options }),
+    ),
+  );
+const askTimes = () => geo.routeTimes(at(0, 0), [at(600, 0)], CAR);
+
+test("a customer's route passes the ETAs that wait, and road times are refused", async () => {
+  const { held, release } = holdGuidedSearches();
+  const etas = guideTen({ background: true });
+  await vi.waitFor(() => expect(held).toHaveBeenCalled());
+
+  expect(await geo.route(at(0, 1200), at(700, 1200))).toMatchObject({ distanceKm: 0.7 });
+  expect(await askTimes()).toBe("busy");
+  release();
+  expect(await etas).not.toContain(null);
+});
+
+test("road times are refused while guidance waits, and answered after", async () => {
+  const { held, release } = holdGuidedSearches();
+  const guidance = guideTen();
+  await vi.waitFor(() => expect(held).toHaveBeenCalledTimes(2));
+
+  expect(await askTimes()).toBe("busy");
+  release();
+  await guidance;
+  expect(await askTimes()).toMatchObject([{ distanceKm: 0.6 }]);
+});
+
+test("of a burst of calls for road times, three are answered and none is queued", async () => {
+  const answers = await Promise.all(Array.from({ length: 30 }, askTimes));
+  expect(answers.filter((answer) => answer !== "busy")).toHaveLength(3);
 });
 
 test("a crash of the graph builder is an error that says why", async () => {

@@ -8,8 +8,8 @@ export const WIDEST_RADIUS_METRES = 200;
 
 /** Road times to stops within this straight distance come from one search. */
 export const ONE_SEARCH_METRES = 20_000;
-/** Valhalla sizes that search's queue by this, which the longest trip would make slow to clear. */
-const MATRIX_METRES = 3 * ONE_SEARCH_METRES;
+/** Valhalla turns it into the cost at which that search gives up, and sizes its queue by it. */
+const MATRIX_METRES = 200_000;
 
 /** Junctions that a road must lead to, and be reached from, to count as part of the network. */
 export const REACH = { usual: 50, thorough: 200 };

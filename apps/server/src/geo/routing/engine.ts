@@ -99,6 +99,7 @@ function toValhalla({ lat, lng, ...options }: Location) {
   return { lat, lon: lng, ...options };
 }
 
+const FURTHEST_ROAD_LATITUDE = 85;
 const SAME_TIME_THROUGHOUT = 3;
 
 const toOptions = ({ vehicle, day }: Conditions) => ({
@@ -164,6 +165,8 @@ export async function findRoads(
   location: Location,
   vehicle: RoutedVehicle,
 ): Promise<Road[]> {
+  // At the pole Valhalla looks past the edge of its grid, and throws.
+  if (Math.abs(location.lat) > FURTHEST_ROAD_LATITUDE) return [];
   const query = { locations: [toValhalla(location)], ...costingOf(vehicle), verbose: true };
   const [{ edges }] = locateReplySchema.parse(await actorFor(graphDir).locate(query));
   return edges.map((edge) => ({

@@ -1,0 +1,104 @@
+import { beforeAll, describe, expect, test } from "vitest";
+import { at, grid, mapFile, road } from "./support/maps";
+import { CAR, endOf, heading, metresBetween, startOf, truck, VAN } from "./support/routes";
+import { newSite } from "./support/site";
+
+/** A one-way road from the town's west edge to its east edge, which joins no street between. */
+const acrossTown = (north, tags) => {
+  const row = Math.floor(north / 200) * 200;
+  return road(
+    { oneway: "yes", ...tags },
+    at(0, row),
+    at(100, north),
+    at(1300, north),
+    at(1400, row),
+  );
+};
+
+const HOUSE = {
+  ...at(700, 1430),
+  tags: { "addr:street": "High Terrace", "addr:housenumber": "222" },
+};
+const AIRFIELD = [at(2000, 0), at(5000, 0), at(5000, 3000), at(2000, 3000), at(2000, 0)];
+const TERMINAL = [at(2010, 580), at(2050, 580), at(2050, 620), at(2010, 620), at(2010, 580)];
+
+const site = newSite(
+  mapFile(
+    [
+      ...grid(8),
+      acrossTown(60, { highway: "primary", tunnel: "yes" }),
+      acrossTown(260, { highway: "motorway" }),
+      acrossTown(460, { highway: "motorway_link" }),
+      acrossTown(660, { highway: "primary", motorroad: "yes" }),
+      acrossTown(860, { highway: "trunk", maxspeed: "50 mph" }),
+      acrossTown(1060, { highway: "trunk", maxspeed: "30 mph" }),
+      acrossTown(1215, { highway: "primary", tunnel: "yes", name: "Shallow Tunnel" }),
+      road({ name: "High Terrace" }, at(1400, 1400), at(1400, 1480), at(600, 1480)),
+      road(
+        { highway: "service", service: "parking_aisle" },
+        at(400, 0),
+        at(400, -30),
+        at(700, -30),
+        at(700, -200),
+      ),
+      road({ name: "Terminal Road" }, at(1400, 600), at(1990, 600)),
+      { tags: { aeroway: "aerodrome", name: "Field Airport", iata: "FLD" }, points: AIRFIELD },
+      { tags: { aeroway: "terminal", building: "yes" }, points: TERMINAL },
+    ],
+    [HOUSE],
+  ),
+);
+let geo;
+beforeAll(async () => {
+  geo = await site.open();
+});
+
+const IN_TOWN = at(200, 1300);
+
+test.each([
+  ["above a tunnel", at(700, 60), at(700, 0)],
+  ["between a street and a motorway", at(700, 245), at(700, 200)],
+  ["beside a ramp", at(700, 455), at(700, 400)],
+  ["on a road for motor vehicles only", at(700, 660), at(700, 600)],
+  ["on a fast dual carriageway", at(700, 860), at(700, 800)],
+  ["on a trunk road that is a high street", at(700, 1065), at(700, 1060)],
+  ["in a car park beside a street", at(550, -30), at(550, 0)],
+  ["deep in a car park", at(705, -150), at(700, -150)],
+  ["at a house that is nearer the street behind it", at(700, 1430), at(700, 1480)],
+  ["in the middle of an airfield", at(3500, 1500), at(1990, 600)],
+])("price, guidance and road times agree on the kerb for a stop %s", async (_, stop, kerb) => {
+  const priced = await geo.route(IN_TOWN, stop);
+  const ends = [endOf(priced), startOf(await geo.route(stop, IN_TOWN))];
+  for (const options of [CAR, VAN, truck(5000), { ...CAR, background: true }]) {
+    ends.push(endOf(await geo.guidedRoute(heading(180, IN_TOWN), stop, options)));
+    ends.push(startOf(await geo.guidedRoute(stop, IN_TOWN, options)));
+  }
+  for (const end of ends) expect(metresBetween(end, kerb)).toBeLessThan(3);
+
+  const [time] = await geo.routeTimes(IN_TOWN, [stop], CAR);
+  expect(time.distanceKm).toBeCloseTo(priced.distanceKm, 1);
+});
+
+test.each([
+  ["High Terrace 222", at(700, 1480)],
+  ["Field Airport", at(1990, 600)],
+])("a trip to what a search for %s finds ends on its own road", async (text, kerb) => {
+  const [place] = await geo.search(text, IN_TOWN);
+  expect(metresBetween(endOf(await geo.route(IN_TOWN, place)), kerb)).toBeLessThan(25);
+});
+
+describe("a driver", () => {
+  test.each([
+    ["moving in a tunnel", heading(90, at(700, 1215))],
+    ["moving on a motorway", heading(90, at(700, 260))],
+    ["in a jam on a motorway", heading(null, at(700, 260))],
+  ])("%s is guided from there", async (_, position) => {
+    const route = await geo.guidedRoute(position, IN_TOWN, CAR);
+    expect(metresBetween(startOf(route), position)).toBeLessThan(3);
+  });
+
+  test("parked above a tunnel is guided from the street", async () => {
+    const { steps } = await geo.guidedRoute(heading(null, at(700, 1212)), IN_TOWN, CAR);
+    expect(steps[0].street).toBe("Row 6");
+  });
+});
