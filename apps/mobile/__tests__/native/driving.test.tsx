@@ -96,7 +96,7 @@ describe("a driver", () => {
     await wait(TIMING.unavailableAfterMs + 2 * TIMING.pollMs);
     expect(screen.getByTestId("offer-gone")).toHaveTextContent(/out of your reach/);
 
-    moveTo(PLACES.harbour);
+    await driveAlong([PLACES.harbour]);
     await wait(2 * TIMING.presenceMs);
     await tap("Accept");
     expectScreen("active-job");
@@ -233,6 +233,7 @@ describe("Active Job", () => {
     const { provider } = await makeJob(server, "accepted", { pickup: ROAD_PLACES.mill });
     moveTo(onMillRoad(180));
     await launch(provider);
+    fireEvent(byId("map"), "mapReady");
     await driveAlong([onMillRoad(190)], { speed: 10, heading: 90 });
     const renders = () => [Stops.mock.calls.length, Button.mock.calls.length];
     const before = renders();
@@ -284,6 +285,7 @@ describe("Active Job", () => {
     await tap("Arrived");
     expect(byId("step-retrying")).toHaveTextContent(/saved and being retried/);
 
+    console.error.mockImplementation();
     const render = Stops.getMockImplementation();
     Stops.mockImplementation(() => {
       throw new Error("A rendering error");

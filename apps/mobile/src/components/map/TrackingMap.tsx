@@ -17,7 +17,7 @@ import { useDriveAlong } from "./useDriveAlong";
 
 export function TrackingMap({ order }: { order: RoutedOrder }) {
   const { status, pickup, dropoff, tracking } = order;
-  const trip = useRoute(pickup, dropoff).path;
+  const trip = useRoute(pickup, dropoff, order.scheduledAt).path;
   const route = useDriverRoute(order);
   const end = legTarget(status) ?? "pickup";
 
