@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from "node:fs";
+import { mkdirSync, readFileSync, rmSync, truncateSync, utimesSync, writeFileSync } from "node:fs";
 import { join, relative } from "node:path";
 import { gzipSync } from "node:zlib";
 import { beforeAll, describe, expect, test } from "vitest";
@@ -51,14 +51,14 @@ test.each([
   expect(await geo.route(at(0, 200), at(400, 200))).toMatchObject({ distanceKm: 0.4 });
 });
 
-test("a build of another format, or one that lost files, is replaced", async () => {
+test("a build of format 1, or one that lost files, is replaced", async () => {
   const site = newSite(OLDTOWN);
   await (await site.open()).close();
   const harms = [
     (dir) => rmSync(join(dir, "graph"), { recursive: true }),
     (dir) => {
       const manifest = readFileSync(join(dir, "manifest.json"), "utf8");
-      writeFileSync(join(dir, "manifest.json"), manifest.replace(/"key":"\d+/, '"key":"0'));
+      writeFileSync(join(dir, "manifest.json"), manifest.replace(/"key":"\d+/, '"key":"1'));
     },
   ];
   for (const harm of harms) {
@@ -99,10 +99,16 @@ describe("a bad file is refused by its cause and leaves the previous region", ()
   const line = (tags) => mapFile([road(tags, at(0, 0), at(500, 0))]);
   const holding = (bytes) => (path) => writeFileSync(path, bytes);
   const flipped = Buffer.from(NEWTOWN).fill(0xff, NEWTOWN.length - 40, NEWTOWN.length - 20);
+  // A sparse file takes no room, but reading it would outlast the test.
+  const huge = (path) => {
+    writeFileSync(path, NEWTOWN);
+    truncateSync(path, 80e9);
+  };
 
   test.each([
     ["missing", () => {}, "does not exist"],
     ["folder", mkdirSync, "is a folder"],
+    ["planet", huge, "is 80,000 MB, and the limit is 400 MB. Cut out the area that you serve"],
     ["empty", holding(""), "is empty"],
     ["XML", holding(xml), "is XML"],
     ["gzip", holding(gzipSync(xml)), "is a gzip archive"],
