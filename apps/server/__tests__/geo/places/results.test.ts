@@ -1,8 +1,8 @@
 import { straightLineKm } from "@ride-cargo/core";
 import { describe, expect, it } from "vitest";
-import { at, drawMap, openMap } from "./smallMap";
+import { at, closeTo, drawMap, openMap } from "./smallMap";
 
-const { map, node, way, street, house } = drawMap();
+const { map, node, area, street, house } = drawMap();
 node([20, 0], { place: "village", name: "Eastby" });
 node([0, 0], { place: "town", name: "Weston" });
 node([-4, 0], { place: "suburb", name: "Harbour" });
@@ -34,13 +34,11 @@ node([21, -1], { "addr:place": "Mühlhof", "addr:housenumber": "3" });
 street("Grenzweg", [11, 0]);
 house("Grenzweg", "2", [11.2, 0.01], { "addr:city": "eastby" });
 
-const corners: [number, number][] = [
-  [0.3, 1.02],
-  [0.32, 1.02],
-  [0.32, 1.04],
-  [0.3, 1.04],
-];
-way(corners, { building: "yes", "addr:street": "Kirchweg", "addr:housenumber": "5" });
+area([0.3, 1.02], [0.32, 1.04], {
+  building: "yes",
+  "addr:street": "Kirchweg",
+  "addr:housenumber": "5",
+});
 
 for (let shop = 0; shop < 12; shop++) node([shop, -5], { shop: "supermarket", name: "Spar" });
 node([2, 2], { tourism: "hotel", name: `Grand, ${"🏨 Hotel ".repeat(40)}` });
@@ -48,26 +46,21 @@ node([2, 3], { amenity: "bar", name: "<b>Al</b> & 'Co'" });
 node([2, 4], { highway: "bus_stop", name: "Q" });
 street("Planweg", [0, 4], { highway: "proposed" });
 
-const { labels, places, mainTown } = await openMap(map);
-const first = async (text: string) => (await places.search(text, null))[0];
+const { first, labels, search, summary } = await openMap(map);
 
 describe("order", () => {
-  it("puts the nearer of equal matches first", async () => {
-    expect(await labels("kirchweg")).toEqual(["Kirchweg, Weston", "Kirchweg, Eastby"]);
-    expect(await labels("kirchweg", at(19, 0))).toEqual(["Kirchweg, Eastby", "Kirchweg, Weston"]);
+  it("puts the nearer of equal matches first", () => {
+    expect(labels("kirchweg")).toEqual(["Kirchweg, Weston", "Kirchweg, Eastby"]);
+    expect(labels("kirchweg", at(19, 0))).toEqual(["Kirchweg, Eastby", "Kirchweg, Weston"]);
   });
 
-  it("starts from the main town when there is no position", async () => {
-    expect(mainTown).toBe("Weston");
-    expect((await first("kirchweg"))?.label).toBe("Kirchweg, Weston");
+  it("starts from the main town when there is no position", () => {
+    expect(summary.mainTown).toBe("Weston");
+    expect(first("kirchweg", null)?.label).toBe("Kirchweg, Weston");
   });
 
-  it("puts exact before prefix before typo, however near", async () => {
-    expect(await labels("bergen")).toEqual([
-      "Bergen, Weston",
-      "Bergenser, Weston",
-      "Borgen, Weston",
-    ]);
+  it("puts exact before prefix before typo, however near", () => {
+    expect(labels("bergen")).toEqual(["Bergen, Weston", "Bergenser, Weston", "Borgen, Weston"]);
   });
 
   it.each([
@@ -78,12 +71,12 @@ describe("order", () => {
     ["kirchweg 9", "Kirchweg 9, Eastby"],
     ["schulweg harbour", "Schulweg, Harbour, Weston"],
     ["eastby", "Eastby"],
-  ])("lets %s outweigh nearness", async (typed, label) => {
-    expect((await labels(typed))[0]).toBe(label);
+  ])("lets %s outweigh nearness", (typed, label) => {
+    expect(labels(typed)[0]).toBe(label);
   });
 
-  it("gives the 8 nearest of a chain, each with its own label", async () => {
-    const shops = await places.search("spar", at(0, -5));
+  it("gives the 8 nearest of a chain, each with its own label", () => {
+    const shops = search("spar", at(0, -5));
     expect(shops.map((shop) => Math.round(straightLineKm(shop, at(0, -5))))).toEqual([
       0, 1, 2, 3, 4, 5, 6, 7,
     ]);
@@ -92,20 +85,17 @@ describe("order", () => {
 });
 
 describe("what is listed", () => {
-  it("gives a street once, on its drivable part, and its two bus stops as one", async () => {
-    expect(await labels("langweg")).toEqual(["Langweg, Weston", "Langweg, bus stop, Weston"]);
-    expect(await first("langweg")).toMatchObject(closeTo(at(0.2, 2)));
+  it("gives a street once, on its drivable part, and its two bus stops as one", () => {
+    expect(labels("langweg")).toEqual(["Langweg, Weston", "Langweg, bus stop, Weston"]);
+    expect(first("langweg")).toMatchObject(closeTo(at(0.2, 2)));
   });
 
-  it("tells two streets of one town apart by district", async () => {
-    expect(await labels("schulweg")).toEqual([
-      "Schulweg, Old Town, Weston",
-      "Schulweg, Harbour, Weston",
-    ]);
+  it("tells two streets of one town apart by district", () => {
+    expect(labels("schulweg")).toEqual(["Schulweg, Old Town, Weston", "Schulweg, Harbour, Weston"]);
   });
 
-  it("puts a building's address at its middle", async () => {
-    expect(await first("kirchweg 5")).toEqual({
+  it("puts a building's address at its middle", () => {
+    expect(first("kirchweg 5")).toEqual({
       label: "Kirchweg 5, Weston",
       ...closeTo(at(0.31, 1.03)),
     });
@@ -117,22 +107,18 @@ describe("what is listed", () => {
     ["firmeza 5", "Rua da Firmeza 5, Weston"],
     ["grenzweg", "Grenzweg, Eastby"],
     ["al co", "<b>Al</b> & 'Co', Weston"],
-  ])("labels %s", async (typed, label) => {
-    expect(await labels(typed)).toEqual([label]);
+  ])("labels %s", (typed, label) => {
+    expect(labels(typed)).toEqual([label]);
   });
 
-  it("cuts a long name, keeping the town and the first comma's meaning", async () => {
-    const [label = ""] = await labels("grand hotel");
+  it("cuts a long name, keeping the town and the first comma's meaning", () => {
+    const [label = ""] = labels("grand hotel");
     expect(Array.from(label)).toHaveLength(200);
     expect(label).toMatch(/^Grand 🏨 Hotel [^,]+…, Weston$/u);
   });
 
-  it("leaves out roads that aren't built, and platform letters", async () => {
-    expect(await labels("planweg")).toEqual([]);
-    expect(await labels("q")).toEqual([]);
+  it("leaves out roads that aren't built, and platform letters", () => {
+    expect(labels("planweg")).toEqual([]);
+    expect(labels("q")).toEqual([]);
   });
 });
-
-function closeTo({ lat, lng }: { lat: number; lng: number }) {
-  return { lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5) };
-}

@@ -1,4 +1,4 @@
-import { placeSchema } from "@ride-cargo/core";
+import { searchResultSchema } from "@ride-cargo/core";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { at, drawMap, openMap } from "./smallMap";
@@ -27,7 +27,7 @@ node([1, 0], { tourism: "museum", name: "Sjöfartsmuseet", "name:en": "Maritime 
 node([1, 1], { amenity: "cafe", name: "Sandeman", alt_name: "Port Cellar;The Cave" });
 node([1, 2], { amenity: "cafe", name: "J. Lima" });
 node([1, 0.5], { amenity: "cafe", name: "Lima" });
-const { labels, places } = await openMap(map);
+const { labels, search } = await openMap(map);
 
 describe.each([
   ["Linnégatan", "linnegatan", "LINNÉG", "Linne\u0301gatan", "linneg.", "linne gatan", "linne g"],
@@ -39,7 +39,7 @@ describe.each([
     "ｌｉｎｎｅｇａｔａｎ",
     "linne\u00adgatan",
   ],
-  ["Linnégatan", "Linnégatan 999", "Linnégatan 999, 413 36 Göteborg"],
+  ["Linnégatan 999", "Linnégatan 999", "Linnégatan 999, 413 36 Göteborg"],
   ["Åvägen", "avagen", "aavaegen"],
   ["Södra Vägen", "sodra v", "s vagen", "sodravagen", "vagen soedra"],
   ["S:t Sigfridsgatan", "st sigfridsg", "sankt sigfridsgatan"],
@@ -63,15 +63,10 @@ describe.each([
   ["Sjöfartsmuseet", "maritime museum", "sjofart"],
   ["Sandeman", "the cave", "sande"],
   ["J. Lima", "j. lima"],
-  [
-    "Linnégatan 12",
-    "linnegatan 12",
-    "12 linnegatan",
-    "Linnégatan12",
-    "Linnégatan nr 12",
-    "linneg 12c",
-  ],
-  ["Linnégatan 12", "Linnégatan 12, 413 04 Göteborg, Sweden", "Linnégatan 12-14"],
+  ["Linnégatan 12", "linnegatan 12", "12 linnegatan", "Linnégatan12", "Linnégatan nr 12"],
+  ["Linnégatan 12", "Linnégatan 12, 413 04 Göteborg, Sweden"],
+  ["Linnégatan 12c", "linneg 12c"],
+  ["Linnégatan 12-14", "Linnégatan 12-14"],
   ["Linnégatan 12A", "linnegatan 12a", "Linnégatan 12 A", "12 a linnegatan"],
   [
     "12 Main Street",
@@ -88,25 +83,41 @@ describe.each([
   ["Rua 31 de Janeiro 112", "R. 31 de Janeiro, nº 112, 2º", "112 rua 31 janeiro"],
   ["улица Гончарова 17А к2", "ул. Гончарова, д. 17а, корп. 2", "17А к2 гончарова"],
 ])("%s", (place, ...typings) => {
-  it.each(typings)("is first for %s", async (typed) => {
-    expect((await labels(typed))[0]).toBe(`${place}, Göteborg`);
+  it.each(typings)("is first for %s", (typed) => {
+    expect(labels(typed)[0]).toBe(`${place}, Göteborg`);
   });
 });
 
-it.each(["", "   ", "?!, -", "🚕", "zzyzx", "12"])("finds nothing for %j", async (typed) => {
-  expect(await labels(typed)).toEqual([]);
+it.each(["", "   ", "?!, -", "🚕", "zzyzx", "12"])("finds nothing for %j", (typed) => {
+  expect(labels(typed)).toEqual([]);
 });
 
-it("answers any text with at most 8 valid places", async () => {
-  const pieces = fc.constantFrom(...STREETS, "s", "a", "12", "-", ",", "st", "__proto__", "\uffff");
+it("answers any text with at most 8 valid places", () => {
+  const pieces = fc.constantFrom(
+    ...STREETS,
+    "s",
+    "a",
+    "12",
+    "-",
+    ",",
+    "st",
+    "&",
+    "/",
+    "flat",
+    "3º",
+    "geo:",
+    "bar",
+    "__proto__",
+    "\uffff",
+  );
   const texts = fc.oneof(
     fc.string({ unit: "binary", maxLength: 200 }),
     fc.array(pieces, { maxLength: 60, size: "max" }).map((all) => all.join(" ").slice(0, 200)),
   );
-  await fc.assert(
-    fc.asyncProperty(texts, async (text) => {
-      const found = await places.search(text, at(0, 0));
-      expect(placeSchema.array().max(8).parse(found)).toEqual(found);
+  fc.assert(
+    fc.property(texts, (text) => {
+      const found = search(text, at(0, 0));
+      expect(searchResultSchema.array().max(8).parse(found)).toEqual(found);
     }),
     { seed: 1, numRuns: 200 },
   );

@@ -1,25 +1,22 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { expect, it } from "vitest";
-import { buildPlaces, openPlaces } from "../../../src/geo/places";
+import { afterAll, expect, it } from "vitest";
+import { openPlaces } from "../../../src/geo/places";
+import { buildStore } from "../../../src/geo/places/build/buildStore";
 import { at, drawMap, openMap } from "./smallMap";
 
 /** Starting a thread from TypeScript source is slow on a busy machine. */
 const SLOW = { timeout: 60_000 };
 
 const { map, way } = drawMap();
-way(
-  [
-    [0, 0],
-    [1, 0],
-  ],
-  { highway: "residential" },
-);
-const { dir, mainTown, places, progress } = await openMap(map);
+way({ highway: "residential" }, [0, 0], [1, 0]);
+const { dir, summary } = await openMap(map);
+const places = await openPlaces(dir);
+afterAll(() => places.close());
 
 it("works on a map without a single name", async () => {
-  expect(mainTown).toBeNull();
-  expect(progress).toContain("Indexed 0 streets and places and 0 addresses");
+  expect(summary).toEqual({ mainTown: null, names: 0, addresses: 0 });
+  expect(await places.accessPoints([at(0, 0), at(0, 1)])).toEqual([at(0, 0), at(0, 1)]);
   expect(await places.search("main street 1", at(0, 0))).toEqual([]);
   expect((await places.reverse(at(0, 0))).label).toBe("Pinned point, 60.00000, 10.00000");
 });
@@ -33,10 +30,10 @@ it("refuses to open a folder without an index", SLOW, async () => {
   await expect(openPlaces(join(dir, "missing"))).rejects.toThrow("ENOENT");
 });
 
-it("rejects a build from a file that is no map", SLOW, async () => {
+it("rejects a build from a file that is no map", async () => {
   const file = join(dir, "notes.txt");
   await writeFile(file, "Not a map");
-  await expect(buildPlaces(file, join(dir, "out"), () => {})).rejects.toThrow(".osm.pbf");
+  await expect(buildStore(file, join(dir, "out"), () => {})).rejects.toThrow(".osm.pbf");
 });
 
 it("finishes calls in flight on closing, and rejects later ones", SLOW, async () => {

@@ -1,56 +1,31 @@
-import type { Place } from "@ride-cargo/core";
 import { startThread } from "../../services/threads";
-import type { ProgressListener } from "../types";
-import type { BuildSummary } from "./build/buildStore";
 import type * as tasks from "./placesWorker";
 import type { PlaceIndex } from "./types";
 
-type Task = keyof typeof tasks;
+type Tasks = typeof tasks;
 
-function startWorker() {
+export async function openPlaces(dir: string): Promise<PlaceIndex> {
   const pool = startThread(new URL("placesWorker", import.meta.url), {
-    name: "load" satisfies Task,
+    name: "load" satisfies keyof Tasks,
     // A small young generation keeps the thread's resident memory low.
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
-  const run = <Result>(name: Task, input: Parameters<(typeof tasks)[Task]>[0]) =>
-    pool.run(input, { name }) as Promise<Result>;
-  return { pool, run };
-}
-
-/** Builds in a thread of its own, so that all the memory it takes is given back afterwards. */
-export async function buildPlaces(
-  osmFile: string,
-  outDir: string,
-  onProgress: ProgressListener,
-): Promise<{ mainTown: string | null }> {
-  const { pool, run } = startWorker();
-  pool.on("message", onProgress);
-  try {
-    const { mainTown, names, addresses } = await run<BuildSummary>("build", { osmFile, outDir });
-    onProgress(`Indexed ${names} streets and places and ${addresses} addresses`);
-    return { mainTown };
-  } finally {
-    await pool.destroy();
+  let closing: Promise<void> | undefined;
+  async function run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) {
+    if (closing) throw new Error("Place search is closed");
+    return (await pool.run(input, { name })) as ReturnType<Tasks[Name]>;
   }
-}
 
-export async function openPlaces(dir: string): Promise<PlaceIndex> {
-  const { pool, run } = startWorker();
   try {
     await run("load", { dir });
   } catch (error) {
     await pool.destroy();
     throw error;
   }
-
-  let closing: Promise<void> | undefined;
-  const whileOpen: typeof run = (name, input) =>
-    closing ? Promise.reject(new Error("Place search is closed")) : run(name, input);
   return {
-    search: (text, near) => whileOpen<Place[]>("search", { dir, text, near }),
-    reverse: (point) => whileOpen<Place>("reverse", { dir, point }),
-    accessPoints: async (stops) => stops,
+    search: (text, near) => run("search", { dir, text, near }),
+    reverse: (point) => run("reverse", { dir, point }),
+    accessPoints: (stops) => run("accessPoints", { dir, stops }),
     close: () => (closing ??= pool.close()),
   };
 }

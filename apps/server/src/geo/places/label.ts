@@ -28,3 +28,6 @@ export const streetAndNumber = (street: string, number: string) =>
   NUMBER_FIRST.test(street) ? `${number} ${street}` : `${street} ${number}`;
 
 export const coordinatesOf = ({ lat, lng }: Point) => [lat.toFixed(5), lng.toFixed(5)];
+
+/** A label's main text, then its details. */
+export const partsOfLabel = (label: string) => label.split(", ") as [string, ...string[]];

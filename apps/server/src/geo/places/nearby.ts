@@ -1,76 +1,58 @@
-import { straightLineKm, type Point } from "@ride-cargo/core";
-import CheapRuler from "cheap-ruler";
-import { around } from "geokdbush";
-import KDBush from "kdbush";
-import { cheapest } from "./collections";
+// Finds what lies near a point. Indexes are in the Mercator projection, which keeps circles round.
+import type { Bounds, Point } from "@ride-cargo/core";
+import Flatbush from "flatbush";
+import { units } from "../osmWriter";
 
-export function indexPoints(points: readonly Point[]) {
-  const index = new KDBush(points.length, 16, Float32Array);
-  for (const { lng, lat } of points) index.add(lng, lat);
-  return index.finish();
+/** Null when there is nothing in it, which Flatbush doesn't allow. */
+export type BoxIndex = ArrayBufferLike | null;
+
+const RADIANS = Math.PI / 180;
+const KM_PER_DEGREE = 111.2;
+const LAST_LATITUDE = 85;
+
+const radiansOf = (lat: number) => Math.max(-LAST_LATITUDE, Math.min(LAST_LATITUDE, lat)) * RADIANS;
+const northingOf = (lat: number) => units(Math.asinh(Math.tan(radiansOf(lat))) / RADIANS);
+
+export function boxAround(points: Point[]): Bounds {
+  const box = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lng } of points) {
+    box.south = Math.min(box.south, lat);
+    box.west = Math.min(box.west, lng);
+    box.north = Math.max(box.north, lat);
+    box.east = Math.max(box.east, lng);
+  }
+  return box;
 }
 
-/** Positions in the index, nearest first. */
-export const nearestIn = (index: KDBush, { lng, lat }: Point, count: number, maxKm: number) =>
-  around(index, lng, lat, count, maxKm);
+export function indexBoxes(count: number, pointsOf: (id: number) => Point[]): BoxIndex {
+  if (count === 0) return null;
+  const index = new Flatbush(count, undefined, Int32Array);
+  for (let id = 0; id < count; id++) {
+    const { south, west, north, east } = boxAround(pointsOf(id));
+    index.add(units(west), northingOf(south), units(east), northingOf(north));
+  }
+  index.finish();
+  return index.data;
+}
+
+/** Gives the ids of the boxes around a point, nearest first. */
+export function boxFinderOf(data: BoxIndex) {
+  const index = data && Flatbush.from(data);
+  return (
+    { lat, lng }: Point,
+    count: number,
+    maxKm: number,
+    isWanted?: (id: number) => boolean,
+  ) => {
+    const reach = units(maxKm / KM_PER_DEGREE / Math.cos(radiansOf(lat)));
+    return index?.neighbors(units(lng), northingOf(lat), count, reach, isWanted) ?? [];
+  };
+}
 
 /** Gives the items around a point, nearest first. */
 export function finderOf<Item extends Point>(items: readonly Item[]) {
-  const index = indexPoints(items);
-  return (point: Point, count: number, maxKm: number) =>
-    nearestIn(index, point, count, maxKm).flatMap((id) => items[id] ?? []);
-}
-
-/** Streets cut into pieces so short that the nearest piece is among the nearest midpoints. */
-export interface StreetPieces {
-  midpoints: ArrayBufferLike;
-  /** Longitude and latitude of each piece's two ends. */
-  ends: Float32Array;
-  entryIds: Uint32Array;
-}
-
-const PIECE_KM = 0.05;
-const PIECES_COMPARED = 12;
-
-export function cutIntoPieces(lines: Iterable<{ entryId: number; line: Point[] }>): StreetPieces {
-  const ends: number[] = [];
-  const entryIds: number[] = [];
-  const midpoints: Point[] = [];
-  for (const { entryId, line } of lines) {
-    line.forEach((to, position) => {
-      const from = line[position - 1];
-      if (!from) return;
-      const count = Math.ceil(straightLineKm(from, to) / PIECE_KM);
-      const at = (step: number) => ({
-        lng: from.lng + ((to.lng - from.lng) * step) / count,
-        lat: from.lat + ((to.lat - from.lat) * step) / count,
-      });
-      for (let step = 0; step < count; step++) {
-        const [start, end] = [at(step), at(step + 1)];
-        ends.push(start.lng, start.lat, end.lng, end.lat);
-        midpoints.push(at(step + 0.5));
-        entryIds.push(entryId);
-      }
-    });
-  }
-  return {
-    midpoints: indexPoints(midpoints).data,
-    ends: Float32Array.from(ends),
-    entryIds: Uint32Array.from(entryIds),
-  };
-}
-
-/** Gives the street whose line passes nearest to a point, leaving out `otherThan`. */
-export function streetFinderOf({ midpoints, ends, entryIds }: StreetPieces) {
-  const index = KDBush.from(midpoints);
-  const end = (at: number): [number, number] => [ends[at] ?? 0, ends[at + 1] ?? 0];
-  return ({ lng, lat }: Point, maxKm: number, otherThan?: number) => {
-    const ruler = new CheapRuler(lat);
-    const isWanted = (piece: number) => entryIds[piece] !== otherThan;
-    const streets = around(index, lng, lat, PIECES_COMPARED, maxKm, isWanted).map((piece) => ({
-      entryId: entryIds[piece] ?? 0,
-      km: ruler.pointToSegmentDistance([lng, lat], end(piece * 4), end(piece * 4 + 2)),
-    }));
-    return cheapest(streets, ({ km }) => km);
-  };
+  const idsNear = boxFinderOf(indexBoxes(items.length, (id) => items.slice(id, id + 1)));
+  const itemAt = (id: number) => items[id] as Item;
+  return (point: Point, count: number, maxKm: number, isWanted?: (item: Item) => boolean) =>
+    idsNear(point, count, maxKm, isWanted && ((id) => isWanted(itemAt(id)))).map(itemAt);
 }

@@ -3,4 +3,4 @@ import { register } from "tsx/esm/api";
 
 register();
 
-export const { build, load, search, reverse } = await import("./placesWorker.ts");
+export const { load, search, reverse, accessPoints } = await import("./placesWorker.ts");

@@ -1,32 +1,24 @@
-import { straightLineKm, type Place, type Point } from "@ride-cargo/core";
-import KDBush from "kdbush";
+import type { Place, Point } from "@ride-cargo/core";
+import { airportAround } from "./airports";
 import { coordinatesOf } from "./label";
-import { nearestIn, streetFinderOf } from "./nearby";
 import type { Store } from "./store";
 
 const REACH_KM = 0.5;
 /** A pin on the road this close to one of its houses means that house. */
 const DOORSTEP_KM = 0.03;
 
-export function createReverse(store: Store) {
-  const housePoints = KDBush.from(store.housePoints);
-  const nearestStreet = streetFinderOf(store.streets);
-
-  function nearestLabel(point: Point) {
-    const street = nearestStreet(point, REACH_KM);
-    const houses = nearestIn(housePoints, point, 4, REACH_KM).flatMap(
-      (id) => store.house(id) ?? [],
-    );
-    const house = houses.find((house) => {
-      const km = straightLineKm(point, house);
-      return !street || km <= street.km || (house.entryId === street.entryId && km <= DOORSTEP_KM);
-    });
-    return (house ?? (street && store.entry(street.entryId)))?.label;
+function nearestPlace(point: Point, { roads, addresses, houseAt, entry }: Store) {
+  const street = roads.streetAt(point, REACH_KM);
+  const near = addresses.within(point, Math.max(street?.km ?? REACH_KM, DOORSTEP_KM));
+  for (const { id, km } of near.sort((a, b) => a.km - b.km)) {
+    const house = houseAt(id);
+    if (house && (!street || km <= street.km || house.entryId === street.entryId)) return house;
   }
+  return street && entry(street.entryId);
+}
 
-  return (point: Point): Place => ({
-    label: nearestLabel(point) ?? `Pinned point, ${coordinatesOf(point).join(", ")}`,
-    lat: point.lat,
-    lng: point.lng,
-  });
+export function namePoint({ lat, lng }: Point, store: Store): Place {
+  const point = { lat, lng };
+  const place = airportAround(point, store) ?? nearestPlace(point, store);
+  return { label: place?.label ?? `Pinned point, ${coordinatesOf(point).join(", ")}`, lat, lng };
 }

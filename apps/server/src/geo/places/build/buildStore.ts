@@ -1,14 +1,16 @@
-import { LRUCache } from "lru-cache";
 import type { ProgressListener } from "../../types";
-import { cutIntoPieces, indexPoints } from "../nearby";
-import { buildWordIndex, type Findable } from "../search/wordIndex";
-import { writeStore } from "../store";
-import { postcodeWord, spellingsOf } from "../text/words";
+import { boxAround } from "../nearby";
+import { openRoads } from "../roads";
+import { createStore } from "../store";
+import { buildWordIndex } from "./buildWordIndex";
 import { addDetails, labelOf } from "./details";
-import { settlementEntries, streetEntries, venueEntries, type Entry } from "./entries";
+import { settlementEntries, streetEntries, venueEntries } from "./entries";
 import { collectFeatures } from "./features";
-import { housesOf, placeAddresses } from "./houses";
-import { createLocalities, type Localities } from "./localities";
+import { storeHouses } from "./houses";
+import { createLocalities } from "./localities";
+import { placeAddresses } from "./placeAddresses";
+import { postcodeAreas } from "./postcodes";
+import { createSites } from "./sites";
 
 export interface BuildSummary {
   mainTown: string | null;
@@ -16,28 +18,20 @@ export interface BuildSummary {
   addresses: number;
 }
 
-/** A small lead among equal matches: the town before the street before the café of that name. */
-const PROMINENCE = { town: 0.1, district: 0.04, street: 0.04, landmark: 0.04, venue: 0 };
+/** A step of its own, so that the ways and venues are let go of once they are entries. */
+async function readEntries(osmFile: string, onProgress: ProgressListener) {
+  onProgress("Reading streets, addresses and places");
+  const features = await collectFeatures(osmFile);
 
-function* findables(entries: Entry[], localities: Localities): Generator<Findable> {
-  const wordsOf = new LRUCache<string, string[]>({
-    max: 10_000,
-    memoMethod: (text) => spellingsOf(text).flatMap((spelling) => spelling.split(" ")),
-  });
-  for (const entry of entries) {
-    const { lat, lng, names, town, details, context, postcodes, kind } = entry;
-    const district = kind === "town" ? undefined : localities.districtOf(entry);
-    const texts = [...(town?.commonNames ?? []), district?.name ?? [], ...details, ...context];
-    const codes = postcodes.length > 0 ? postcodes : [localities.postcodeNear(entry) ?? []].flat();
-    const words = texts.flat().flatMap((text) => wordsOf.memo(text));
-    yield {
-      lat,
-      lng,
-      names,
-      context: [...words, ...codes.map(postcodeWord)],
-      prominence: PROMINENCE[kind],
-    };
-  }
+  onProgress("Sorting them into towns");
+  const localities = createLocalities(features);
+  const { streets, roadIndex } = streetEntries(features, localities);
+  const entries = streets.concat(
+    settlementEntries(features.settlements, localities),
+    venueEntries(features.venues, localities, createSites(features, openRoads(roadIndex))),
+  );
+  const { addresses, postcoded } = features;
+  return { entries, roadIndex, localities, addresses, postcoded };
 }
 
 export async function buildStore(
@@ -45,36 +39,30 @@ export async function buildStore(
   outDir: string,
   onProgress: ProgressListener,
 ): Promise<BuildSummary> {
-  onProgress("Reading streets, addresses and places");
-  const features = await collectFeatures(osmFile);
-
-  onProgress("Sorting them into towns");
-  const localities = createLocalities(features);
-  const entries = [
-    ...settlementEntries(features.settlements, localities),
-    ...streetEntries(features.ways, localities),
-    ...venueEntries(features.venues, localities),
-  ];
-  const addresses = placeAddresses(features.addresses, entries, localities);
-  const streets = cutIntoPieces(
-    entries.flatMap(({ lines }, entryId) => lines.map((line) => ({ entryId, line }))),
+  const { entries, roadIndex, localities, addresses, postcoded } = await readEntries(
+    osmFile,
+    onProgress,
   );
-  addDetails(entries, streets, localities);
-  const houses = entries.flatMap((entry, id) =>
-    housesOf(entry, id, addresses.get(entry) ?? [], localities),
-  );
+  const roads = openRoads(roadIndex);
+  const placed = placeAddresses(addresses, entries, roads, localities);
+  addDetails(entries, roads, localities);
 
   onProgress("Building the search index");
-  const places = entries.map((entry) => ({
-    label: labelOf(entry),
-    lat: entry.lat,
-    lng: entry.lng,
-  }));
-  writeStore(outDir, places, houses, {
-    words: buildWordIndex(findables(entries, localities)),
-    streets,
-    housePoints: indexPoints(houses).data,
+  const store = createStore(outDir);
+  entries.forEach((entry, id) => {
+    const { lat, lng, type } = entry;
+    store.addEntry(id, { label: labelOf(entry), lat, lng }, type === "street");
+  });
+  for (const area of postcodeAreas(postcoded.concat(addresses), localities))
+    store.addPostcode(area);
+  const houses = store.finish({
+    addresses: storeHouses(entries, placed, localities, store),
+    words: buildWordIndex(entries, localities),
+    roads: roadIndex,
+    airports: entries.flatMap(({ outline }, entryId) =>
+      outline ? { entryId, outline, bounds: boxAround(outline.flat()) } : [],
+    ),
     centre: localities.centre,
   });
-  return { mainTown: localities.mainTown, names: entries.length, addresses: houses.length };
+  return { mainTown: localities.mainTown, names: entries.length, addresses: houses };
 }

@@ -1,71 +1,126 @@
-import type { Point } from "@ride-cargo/core";
+import { straightLineKm, type Point } from "@ride-cargo/core";
+import { NumberList } from "../../region/nodeTable";
 import { streetAndNumber } from "../label";
-import { readFeatures } from "./readFeatures";
-import { addressOf, awkwardnessOf, categoryOf, namesOf, type Tags } from "./tags";
+import { collectLines } from "../lines";
+import { UNNAMED } from "../roads";
+import { pointAlong, type Outline } from "../shapes";
+import type { NumberRange } from "../store";
+import { kindOf, type Kind } from "../text/kinds";
+import { interpolatedAddresses } from "./interpolation";
+import { readFeatures, type RoadFacts, type TaggedPoint } from "./readFeatures";
+import * as read from "./tags";
+import type { Tags } from "./tags";
 
-type Named = Point & { name: string; names: string[] };
-type Postal = { city: string | undefined; postcode: string | undefined };
+export type Named = Point & { name: string; otherNames: readonly string[] };
+export type Postal = Point & { city?: string | undefined; postcode: string | undefined };
 
 /** Its own position is a point half-way along it. */
-export type Way = Named & { line: Point[]; awkwardness: number; isTunnel: boolean };
-export type Address = Point & Postal & { street: string; number: string };
-export type Venue = Named & Postal & { category: string; address: string | undefined };
+export type Way = Named & { lineId: number; grade: number };
+/** A place that names only its street has neither number nor range. */
+export type Address = Postal & {
+  street: string;
+  number: string | undefined;
+  range?: NumberRange & { line: Point[] };
+  /** The entry whose road it stands by, once that is found. */
+  streetId: number;
+};
+export type Venue = Named &
+  Postal & {
+    category: string;
+    kind: Kind | undefined;
+    address: string | undefined;
+    /** Kept only for a large site. */
+    outline: Outline | undefined;
+  };
 export type Settlement = Named & { kind: string; population: number; commonNames: string[] };
-
-export interface Features {
-  ways: Way[];
-  addresses: Address[];
-  venues: Venue[];
-  settlements: Settlement[];
-}
+export type Entrance = Point & { rank: number };
+export type Terminal = Point & { outline: Outline | undefined; isFreight: boolean };
 
 const SETTLEMENT = /^(city|town|village|hamlet|borough|suburb|quarter|neighbourhood)$/;
+/** From the middle to the furthest corner. */
+const LARGE_SITE_KM = 0.1;
+const FREIGHT = /cargo|freight|fracht|fret|carga|frakt|грузов/i;
 
-function halfWayAlong(line: Point[]): Point {
-  const middle = (line.length - 1) / 2;
-  const [from, to] = [line[Math.floor(middle)], line[Math.ceil(middle)]];
-  if (!from || !to) throw new Error("A street needs at least one point");
-  return { lat: (from.lat + to.lat) / 2, lng: (from.lng + to.lng) / 2 };
-}
+const NO_NAMES: readonly string[] = [];
+/** Most things have one name, and share an empty list for the rest. */
+export const afterFirst = (names: string[]) => (names.length > 1 ? names.slice(1) : NO_NAMES);
 
-export async function collectFeatures(osmFile: string): Promise<Features> {
-  const found: Features = { ways: [], addresses: [], venues: [], settlements: [] };
+export const radiusKmOf = (middle: Point, outline: Outline = []) =>
+  outline.flat().reduce((km, corner) => Math.max(km, straightLineKm(middle, corner)), 0);
 
-  function street(tags: Tags, line: Point[]) {
-    const { lat, lng } = halfWayAlong(line);
-    const names = namesOf(tags);
-    const [name = ""] = names;
-    found.ways.push({
+export async function collectFeatures(osmFile: string) {
+  const ways: Way[] = [];
+  const addresses: Address[] = [];
+  const venues: Venue[] = [];
+  const settlements: Settlement[] = [];
+  const entrances: Entrance[] = [];
+  const terminals: Terminal[] = [];
+  /** Whatever has a postcode but no address. */
+  const postcoded: Postal[] = [];
+  const lines = collectLines();
+  const grades = new NumberList();
+
+  function road({ names, grade, postcode }: RoadFacts, line: Point[]) {
+    const lineId = lines.add(line);
+    grades.push(grade);
+    const [name] = names;
+    if (!name) return;
+    const { lat, lng } = pointAlong(line, 0.5);
+    ways.push({ lat, lng, name, otherNames: afterFirst(names), lineId, grade });
+    if (postcode) postcoded.push({ lat, lng, postcode });
+  }
+
+  function spot(tags: Tags, { lat, lng }: Point, outline?: Outline) {
+    const rank = read.entranceRankOf(tags);
+    if (rank !== undefined) entrances.push({ lat, lng, rank });
+    if (read.isTerminal(tags)) {
+      terminals.push({ lat, lng, outline, isFreight: FREIGHT.test(tags.name ?? "") });
+    }
+
+    const [city, postcode] = [tags["addr:city"], read.postcodeOf(tags)];
+    const street = read.streetOf(tags);
+    const [firstNumber, ...otherNumbers] = read.numbersOf(tags);
+    if (street) {
+      for (const number of [firstNumber, ...otherNumbers]) {
+        addresses.push({ lat, lng, street, number, city, postcode, streetId: UNNAMED });
+      }
+    } else if (postcode) postcoded.push({ lat, lng, city, postcode });
+
+    const names = read.namesOf(tags);
+    const [category, kind] = [read.categoryOf(tags), kindOf(tags)];
+    // A pharmacy without a name is still the nearest pharmacy.
+    const [name = kind?.title] = names;
+    if (!name || !category) return;
+    const otherNames = afterFirst(names);
+    if (tags.place && SETTLEMENT.test(tags.place)) {
+      const population = Number(tags.population?.replace(/[ ,.]/g, "")) || 0;
+      const commonNames = [name, tags["name:en"] ?? [], tags.int_name ?? []].flat();
+      settlements.push({ lat, lng, name, otherNames, kind: tags.place, population, commonNames });
+      return;
+    }
+    const address =
+      street && firstNumber ? streetAndNumber(street, firstNumber) : tags["addr:street"];
+    const large = radiusKmOf({ lat, lng }, outline) >= LARGE_SITE_KM ? outline : undefined;
+    venues.push({
       lat,
       lng,
       name,
-      names,
-      line,
-      awkwardness: awkwardnessOf(tags),
-      isTunnel: tags.tunnel === "yes",
+      otherNames,
+      category,
+      kind,
+      address,
+      city,
+      postcode,
+      outline: large,
     });
   }
 
-  function spot(tags: Tags, { lat, lng }: Point) {
-    const { "addr:city": city, "addr:postcode": postcode, place: kind = "" } = tags;
-    const { street = "", numbers = [] } = addressOf(tags) ?? {};
-    for (const number of numbers)
-      found.addresses.push({ lat, lng, street, number, city, postcode });
+  const interpolation = (tags: Tags, line: TaggedPoint[]) =>
+    addresses.push(...interpolatedAddresses(tags, line));
 
-    const names = namesOf(tags);
-    const [name] = names;
-    const category = categoryOf(tags);
-    if (!name || !category) return;
-    if (SETTLEMENT.test(kind)) {
-      const population = Number(tags.population?.replace(/[ ,.]/g, "")) || 0;
-      const commonNames = [name, tags["name:en"] ?? [], tags.int_name ?? []].flat();
-      found.settlements.push({ lat, lng, name, names, kind, population, commonNames });
-    } else {
-      const address = numbers[0] ? streetAndNumber(street, numbers[0]) : tags["addr:street"];
-      found.venues.push({ lat, lng, name, names, category, address, city, postcode });
-    }
-  }
-
-  await readFeatures(osmFile, { street, spot });
-  return found;
+  await readFeatures(osmFile, { road, spot, interpolation });
+  const roads = { lines: lines.finish(), grades: new Uint8Array(grades.values) };
+  return { ways, addresses, venues, settlements, entrances, terminals, postcoded, roads };
 }
+
+export type Features = Awaited<ReturnType<typeof collectFeatures>>;

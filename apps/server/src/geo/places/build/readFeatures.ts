@@ -1,45 +1,32 @@
+// Reads relations, then ways, then nodes, each pass learning what the next must keep, so that the
+// millions of nodes that search has no use for are never held.
 import type { Point } from "@ride-cargo/core";
+import { NodeTable, NumberList } from "../../region/nodeTable";
 import { readOsm } from "../../region/osmReader";
-import { lowerBound } from "../collections";
-import { middleOf } from "./clusters";
-import { addressOf, categoryOf, isStreet, namesOf, type Tags } from "./tags";
+import { PackedList } from "../../region/packedList";
+import { GRADE } from "../roads";
+import { middleOf, type Outline } from "../shapes";
+import { kindOf } from "../text/kinds";
+import { createStreetRelations } from "./streetRelations";
+import * as read from "./tags";
+import type { Tags } from "./tags";
 
-type OsmElement = { id: number; tags?: Tags } & (
-  | { type: "node"; lat: number; lon: number }
-  | { type: "way"; refs: number[] }
-  | { type: "relation"; members: { type: string; ref: number; role: string }[] }
-);
+export type RoadFacts = { names: string[]; grade: number; postcode: string | undefined };
+export type TaggedPoint = Point & { tags: Tags | undefined };
 
 export interface FeatureListener {
-  street(tags: Tags, line: Point[]): void;
+  road(facts: RoadFacts, line: Point[]): void;
   /** A node, or the middle of an outline. */
-  spot(tags: Tags, point: Point): void;
+  spot(tags: Tags, point: Point, outline?: Outline): void;
+  interpolation(tags: Tags, line: TaggedPoint[]): void;
 }
 
-async function scan(file: string, visit: (element: OsmElement) => void) {
-  for await (const block of readOsm(file)) (block as OsmElement[]).forEach(visit);
-}
-
-const isNamedStreet = (tags: Tags) => isStreet(tags) && namesOf(tags).length > 0;
-const isSpot = (tags: Tags) => Boolean(addressOf(tags) ?? (tags.name && categoryOf(tags)));
-
-/** Holds the positions of just the nodes asked for, in 24 bytes each. */
-function nodeTable(wanted: number[]) {
-  const ids = Float64Array.from(wanted).sort();
-  const positions = new Float64Array(ids.length * 2).fill(NaN);
-  return {
-    offer(id: number, { lat, lng }: Point) {
-      const row = lowerBound(ids, id);
-      if (ids[row] === id) positions.set([lat, lng], row * 2);
-    },
-    /** Undefined for a node beyond the edge of the extract. */
-    get(id: number): Point | undefined {
-      const row = lowerBound(ids, id);
-      const [lat = NaN, lng = NaN] = [positions[row * 2], positions[row * 2 + 1]];
-      return ids[row] === id && !Number.isNaN(lat) ? { lat, lng } : undefined;
-    },
-  };
-}
+const isVenue = (tags: Tags) =>
+  Boolean(tags.name && read.categoryOf(tags)) ||
+  kindOf(tags) !== undefined ||
+  read.isTerminal(tags);
+const isSpot = (tags: Tags) =>
+  Boolean(tags["addr:housenumber"] ?? read.postcodeOf(tags)) || isVenue(tags);
 
 /** A few corners are enough to find an outline's middle. */
 function cornersOf(refs: number[]) {
@@ -48,64 +35,110 @@ function cornersOf(refs: number[]) {
   return ring.filter((_, position) => position % stride === 0);
 }
 
-/**
- * Reads the file three times, each pass learning what the next must keep, so that the millions of
- * nodes that search has no use for are never held.
- */
-export async function readFeatures(file: string, listener: FeatureListener) {
-  const areas: { tags: Tags; wayIds: number[] }[] = [];
-  await scan(file, (element) => {
-    const { tags } = element;
-    if (element.type !== "relation" || tags?.type !== "multipolygon") return;
-    if (!isSpot(tags) && !isNamedStreet(tags)) return;
-    const outer = element.members.filter(({ type, role }) => type === "way" && role !== "inner");
-    areas.push({ tags, wayIds: outer.map(({ ref }) => ref) });
-  });
+async function readRelations(file: string) {
+  const streets = createStreetRelations();
+  const areas: { id: number; tags: Tags; wayIds: number[] }[] = [];
+  for await (const block of readOsm(file, "relation")) {
+    for (const { id, members, tags = {} } of block) {
+      streets.offerRelation(members, tags);
+      if (tags.type !== "multipolygon" && tags.boundary !== "postal_code") continue;
+      const area = read.isRoad(tags) ? { place: "square", ...tags } : tags;
+      const outer = members.filter(({ type, role }) => type === "way" && role !== "inner");
+      if (isSpot(area)) areas.push({ id, tags: area, wayIds: outer.map(({ ref }) => ref) });
+    }
+  }
+  return { streets, areas };
+}
 
+async function readWays(
+  file: string,
+  { streets, areas }: Awaited<ReturnType<typeof readRelations>>,
+) {
+  const nodeIds = new NumberList();
+  function keep(refs: number[]) {
+    for (const ref of refs) nodeIds.push(ref);
+    return refs;
+  }
+
+  type Way = { id: number; tags: Tags; refs: number[] };
   const areaWays = new Map<number, number[]>(
     areas.flatMap(({ wayIds }) => wayIds.map((id) => [id, []])),
   );
-  // Tags wait as JSON, a fraction of the size of a million small objects.
-  const ways: { json: string; refs: number[] }[] = [];
-  await scan(file, (element) => {
-    if (element.type !== "way") return;
-    const { id, refs, tags = {} } = element;
-    if (areaWays.has(id)) areaWays.set(id, cornersOf(refs));
-    if (isNamedStreet(tags)) ways.push({ json: JSON.stringify(tags), refs });
-    else if (isSpot(tags)) ways.push({ json: JSON.stringify(tags), refs: cornersOf(refs) });
-  });
-
-  const nodes = nodeTable([...ways.map(({ refs }) => refs), ...areaWays.values()].flat());
-  await scan(file, (element) => {
-    if (element.type !== "node") return;
-    const point = { lat: element.lat, lng: element.lon };
-    nodes.offer(element.id, point);
-    if (element.tags && isSpot(element.tags)) listener.spot(element.tags, point);
-  });
-
-  function emitOutline(tags: Tags, refs: number[]) {
-    const corners = refs.flatMap((id) => nodes.get(id) ?? []);
-    if (corners.length > 0) listener.spot(tags, middleOf(corners));
-  }
-
-  /** A way that leaves the extract and comes back is two lines, not one that cuts across. */
-  function emitStreet(tags: Tags, refs: number[]) {
-    let line: Point[] = [];
-    for (const point of [...refs.map(nodes.get), undefined]) {
-      if (point) line.push(point);
-      else {
-        if (line.length > 1) listener.street(tags, line);
-        line = [];
+  const roads = new PackedList<{ facts: RoadFacts; refs: number[] }>();
+  const outlines = new PackedList<Way>();
+  const interpolations = new PackedList<Way>();
+  const numberedNodes = new Map<number, Tags | undefined>();
+  for await (const block of readOsm(file, "way")) {
+    for (const { id, refs, tags } of block) {
+      if (areaWays.has(id)) areaWays.set(id, keep(refs));
+      if (!tags) continue;
+      if (read.isRoad(tags)) {
+        const [names, grade] = [read.namesOf(tags), read.gradeOf(tags)];
+        if (names[0]) streets.offerRoad(id, names[0]);
+        else if (grade > GRADE.service) continue;
+        roads.push({ facts: { names, grade, postcode: read.postcodeOf(tags) }, refs: keep(refs) });
+      } else if (tags["addr:interpolation"] && !tags["addr:housenumber"]) {
+        interpolations.push({ id, tags, refs: keep(refs) });
+        for (const ref of refs) numberedNodes.set(ref, undefined);
+      } else if (isSpot(tags)) {
+        outlines.push({ id, tags, refs: keep(isVenue(tags) ? refs : cornersOf(refs)) });
       }
     }
   }
+  return {
+    nodes: new NodeTable(nodeIds.values),
+    areaWays,
+    roads,
+    outlines,
+    interpolations,
+    numberedNodes,
+  };
+}
 
-  for (let way = ways.pop(); way; way = ways.pop()) {
-    const tags = JSON.parse(way.json) as Tags;
-    (isNamedStreet(tags) ? emitStreet : emitOutline)(tags, way.refs);
+export async function readFeatures(file: string, listener: FeatureListener) {
+  const { streets, areas } = await readRelations(file);
+  const { nodes, numberedNodes, ...ways } = await readWays(file, { streets, areas });
+  for await (const block of readOsm(file, "node")) {
+    for (const { id, lat, lon: lng, tags: own } of block) {
+      nodes.offer(id, lat, lng);
+      if (!own || (!isSpot(own) && read.entranceRankOf(own) === undefined)) continue;
+      const tags = streets.withStreet("node", id, own);
+      if (numberedNodes.has(id)) numberedNodes.set(id, tags);
+      listener.spot(tags, { lat, lng });
+    }
   }
-  for (const { tags, wayIds } of areas) {
-    const refs = wayIds.flatMap((id) => areaWays.get(id) ?? []);
-    emitOutline(isStreet(tags) ? { place: "square", ...tags } : tags, refs);
+
+  const pointsOf = (refs: number[]) =>
+    refs.map((id) => nodes.get(id)).filter((at) => at !== undefined);
+
+  function emitOutline(tags: Tags, parts: number[][]) {
+    const corners = pointsOf(parts.flatMap(cornersOf));
+    const outline = isVenue(tags) ? parts.map(pointsOf).filter((way) => way.length > 1) : undefined;
+    if (corners.length > 0) listener.spot(tags, middleOf(corners), outline);
+  }
+
+  /** A way that leaves the extract and comes back is two lines, not one that cuts across. */
+  function linesOf(refs: number[]) {
+    const lines: TaggedPoint[][] = [[]];
+    for (const id of refs) {
+      const at = nodes.get(id);
+      if (at) lines.at(-1)?.push({ lat: at.lat, lng: at.lng, tags: numberedNodes.get(id) });
+      else lines.push([]);
+    }
+    return lines.filter((line) => line.length > 1);
+  }
+
+  for (const { facts, refs } of ways.roads) {
+    for (const line of linesOf(refs)) listener.road(facts, line);
+  }
+  for (const { id, tags, refs } of ways.interpolations) {
+    for (const line of linesOf(refs))
+      listener.interpolation(streets.withStreet("way", id, tags), line);
+  }
+  for (const { id, tags, refs } of ways.outlines)
+    emitOutline(streets.withStreet("way", id, tags), [refs]);
+  for (const { id, tags, wayIds } of areas) {
+    const parts = wayIds.map((wayId) => ways.areaWays.get(wayId) ?? []);
+    emitOutline(streets.withStreet("relation", id, tags), parts);
   }
 }

@@ -23,6 +23,9 @@ export interface Query {
   terms: Term[];
 }
 
+export const weightOf = (words: QueryWord[]) => words.reduce((sum, { weight }) => sum + weight, 0);
+export const maskOf = (words: QueryWord[]) => words.reduce((all, { mask }) => all | mask, 0);
+
 type Reading = WordRange & { quality: number };
 
 const QUALITY = {
@@ -95,7 +98,7 @@ export function createQueryReader(vocabulary: Vocabulary) {
     return [];
   }
 
-  function weightOf({ text, role, afterComma }: TypedWord, readings: Reading[][]) {
+  function weigh({ text, role, afterComma }: TypedWord, readings: Reading[][]) {
     if (role !== "word") return NUMBER_SHARE[role] * rarityOf([]);
     const surest = readings.find((group) => group.length > 0);
     // What follows a comma places the name, and may well be a country or state that the map lacks.
@@ -120,7 +123,7 @@ export function createQueryReader(vocabulary: Vocabulary) {
       const wordsLeft = typed.length - position;
       const isLast = wordsLeft === 1;
       const readings = word.role === "word" ? readingsOf(word.text, isLast) : [inFull(word.text)];
-      const weight = weightOf(word, readings);
+      const weight = weigh(word, readings);
       const parts = compoundParts(word, MASK_BITS - bit - wordsLeft);
       const bits = Math.max(1, parts.length);
       const mask = (2 ** bits - 1) << bit;
@@ -137,8 +140,8 @@ export function createQueryReader(vocabulary: Vocabulary) {
         const joined = run.map((member) => member.text).join("");
         add(
           count === 2 ? readingsOf(joined, isLast).slice(0, 3).flat() : inFull(joined),
-          run.reduce((all, member) => all | member.mask, 0),
-          run.reduce((sum, member) => sum + member.weight, 0),
+          maskOf(run),
+          weightOf(run),
           RESPACED,
         );
       }

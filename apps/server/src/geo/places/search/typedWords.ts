@@ -5,14 +5,15 @@ export interface TypedWord {
   text: string;
   /** A suffix is what follows a number as part of it: the "a" of "12 a", the "14" of "12-14". */
   role: "word" | "number" | "suffix" | "postcode";
+  /** What stands between it and the word before. */
+  gap: string;
   afterComma: boolean;
 }
 
-const MOST_WORDS = 20;
+export const MOST_WORDS = 20;
 const TOKEN = new RegExp(`(?<postcode>${POSTCODE.source})|${WORD.source}`, "gu");
-/** Which flat, and words that only announce the number: nothing that the map knows. */
-const ASIDE =
-  /(?<!\p{L})(?:(?:apt|apartment|flat|suite|unit|floor|lgh|кв)\.? *#?\d+[a-z]?\b|(?:no|nr|д|дом)\.? *(?=\d))/gu;
+/** Words that only announce the number. */
+const ASIDE = /(?<!\p{L})(?:no|nr|num|numero|number|д|дом)\.? *(?=\d)/gu;
 const NUMBER_SIGN = /\bn\.?[º°]/gi;
 
 /** Whether a word goes on with the house number that `previous` is part of. */
@@ -20,7 +21,7 @@ function continuesNumber(previous: TypedWord | undefined, gap: string, word: str
   if (previous?.role !== "number" && previous?.role !== "suffix") return false;
   if (isBlockWord(word)) return true;
   if (isNumber(word)) return /^( *[-–/] *)?$/.test(gap) || isBlockWord(previous.text);
-  return word.length === 1 && !gap.includes(",");
+  return /^(.|bis|ter)$/u.test(word) && /^ ?[-/]? ?$/.test(gap);
 }
 
 export function readTypedWords(typed: string): TypedWord[] {
@@ -37,7 +38,7 @@ export function readTypedWords(typed: string): TypedWord[] {
     let role: TypedWord["role"] = isNumber(word) ? "number" : "word";
     if (match.groups?.postcode) role = "postcode";
     else if (continuesNumber(words.at(-1), gap, word)) role = "suffix";
-    words.push({ text: word.replace(/[ -]/g, ""), role, afterComma });
+    words.push({ text: word.replace(/[ -]/g, ""), role, gap, afterComma });
   }
   return words;
 }

@@ -1,5 +1,5 @@
 import { lowerBound } from "../collections";
-import { countIn, rarity, type WordIndex } from "./wordIndex";
+import { rarity, type WordIndex } from "./wordIndex";
 
 /** Word numbers from `from` up to `to`. */
 export interface WordRange {
@@ -10,7 +10,7 @@ export interface WordRange {
 const LAST_CHARACTER = "\uffff";
 
 /** Looks words up in the index's sorted list. Each look-up gives one range or none. */
-export function createVocabulary({ words, inNames, inContext, entryIds }: WordIndex) {
+export function createVocabulary({ words, usesBefore, bearers }: WordIndex) {
   function exactly(word: string): WordRange[] {
     const from = lowerBound(words, word);
     return words[from] === word ? [{ from, to: from + 1 }] : [];
@@ -47,10 +47,10 @@ export function createVocabulary({ words, inNames, inContext, entryIds }: WordIn
 
   function rarityOf(ranges: WordRange[]) {
     const uses = ranges.reduce(
-      (sum, { from, to }) => sum + countIn(inNames, from, to) + countIn(inContext, from, to),
+      (sum, { from, to }) => sum + (usesBefore[to] ?? 0) - (usesBefore[from] ?? 0),
       0,
     );
-    return rarity(uses, entryIds.length);
+    return rarity(uses, bearers.items.length);
   }
 
   return { exactly, startingWith, corrections, rarityOf };

@@ -11,11 +11,15 @@ export const isBlockWord = (word: string) => BLOCK_WORD.test(word);
 export const houseKey = (words: string[]) =>
   words.map((word) => word.replace(BLOCK_WORD, "$1$2")).join(" ");
 
-/** The numbers on one side of the street from the first of "12-16" to the last. */
+/** Whether two numbers can be the ends of one building, on one side of the street. */
+export const isRange = (first: number, last: number) =>
+  Math.abs(last - first) <= LONGEST_RANGE && (last - first) % 2 === 0;
+
+/** The numbers from the first of "12-16" to the last. */
 function rangeOf(words: string[]) {
   if (words.length !== 2 || !words.every(isNumber)) return [];
   const [first = 0, last = 0] = words.map(Number).sort((a, b) => a - b);
-  if (last - first > LONGEST_RANGE || (last - first) % 2) return words;
+  if (!isRange(first, last)) return words;
   return Array.from({ length: (last - first) / 2 + 1 }, (_, step) => String(first + step * 2));
 }
 
@@ -23,7 +27,9 @@ function rangeOf(words: string[]) {
 export function houseKeys(number: string) {
   const words = toWords(number);
   const range = /[-–]/.test(number) ? rangeOf(words) : [];
-  return unique([houseKey(words), ...words.slice(0, 1), ...range]);
+  // A Czech house such as "791/41" goes by either number.
+  const parts = /^\d{3,}\//.test(number) ? [houseKey(words.slice(1))] : [];
+  return unique([houseKey(words), ...words.slice(0, 1), ...range, ...parts]);
 }
 
 /** A tag can list several doors: "46;48", "76, 76a". */

@@ -1,5 +1,6 @@
 // The map's names and the user's text pass through the same steps, so that they meet as equals.
 import anyAscii from "any-ascii";
+import { LRUCache } from "lru-cache";
 import { unique } from "../collections";
 
 // Scripts written without spaces count each character as a word.
@@ -24,21 +25,34 @@ export const toWords = (text: string): string[] => fold(text).match(WORD) ?? [];
 
 export const isNumber = (word: string) => /^\d/.test(word);
 
+export const hasWords = (text: string) => /[\p{L}\p{Nd}]/u.test(text);
+
+/** A map repeats the same few towns, streets and postcodes many times over. */
+function remembered<Result extends string | string[]>(work: (text: string) => Result) {
+  const results = new LRUCache<string, Result>({ max: 20_000, memoMethod: work });
+  return (text: string) => results.get(text) ?? results.memo(text);
+}
+
 /** Equal for names that differ only in case, spaces, punctuation and how accents are written. */
-export const nameKey = (name: string) =>
+export const nameKey = remembered((name) =>
   toWords(name)
     .join("")
-    .replace(/(?<=[aou])e|(?<=a)a/g, "");
+    .replace(/(?<=[aou])e|(?<=a)a/g, ""),
+);
 
-export const postcodeWord = (postcode: string) => toWords(postcode).join("");
+export const postcodeWord = remembered((postcode) => toWords(postcode).join(""));
+
+/** "FL-9490" is the postcode 9490. */
+export const withoutCountry = (postcode: string) =>
+  postcode.trim().replace(/^[a-z]{1,2}-(?=\d{3})/i, "");
 
 /** A name's words as written, with its accents spelled out, and in Latin letters. */
-export function spellingsOf(name: string): string[] {
+export const spellingsOf = remembered((name) => {
   if (/^[ -~]*$/.test(name)) return [toWords(name).join(" ")];
   const spelledOut = lowerCase(name).replace(/[äöøüå]/g, (letter) => SPELLED_OUT[letter] ?? letter);
   const inLatin = anyAscii(name.replace(/[ьъ]/gi, "").replace(/[ºª°№]/g, " "));
   return unique([name, spelledOut, inLatin].map((spelling) => toWords(spelling).join(" ")));
-}
+});
 
 const POSTCODES = [
   /\d{4}-\d{3}|\d{5}-\d{3,4}/, // Portugal, Brazil, United States
