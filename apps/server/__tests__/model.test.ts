@@ -16,23 +16,28 @@ const USUAL = [
   ...["place", "place", "accept", "accept", "accept", "next", "next", "next", "next"],
   ...["cancelled", "cancelled", "completed", "arrived", "online", "online", "offline", "wait"],
 ];
-const SHORT_WAITS = [100 * SECOND_MS, 6 * MINUTE_MS, 11 * MINUTE_MS];
 
 /** Each kind of day leans towards some rules, and must meet them. */
 const DAYS = [
-  { day: "a usual", seed: 1, more: [], waits: [...SHORT_WAITS, 2 * DAY_MS], meets: ["expired"] },
+  {
+    day: "a usual",
+    seed: 1,
+    more: [],
+    waits: [100 * SECOND_MS, 6 * MINUTE_MS, 11 * MINUTE_MS, 2 * DAY_MS],
+    meets: ["completed", "expired"],
+  },
   {
     day: "a slow",
-    seed: 2,
-    more: ["wait", "cancelled"],
+    seed: 29,
+    more: ["wait", "place", "accept", "next", "next", "cancelled"],
     waits: [11 * MINUTE_MS, 72 * MINUTE_MS],
     meets: ["completed", "overdue", "too early"],
   },
   {
     day: "a fickle",
-    seed: 3,
+    seed: 9,
     more: Array(5).fill(["place", "accept", "cancelled", "cancelled"]).flat(),
-    waits: SHORT_WAITS,
+    waits: [100 * SECOND_MS, 6 * MINUTE_MS],
     meets: ["cancelled", "withdrawal limit"],
   },
 ];

@@ -1,6 +1,5 @@
 import { ENDPOINTS, MINUTE_MS, toPointPair } from "@ride-cargo/core";
 import { expect, test, vi } from "vitest";
-import { RATES } from "../../src/limits";
 import { driveTo, makeCustomer, makeOrder, makeProvider } from "../support/makers";
 import { TINY_JPEG } from "../support/photo";
 import { PLACES } from "../support/places";
@@ -32,7 +31,8 @@ test("with the rates of an address and of a neighbour used up, others there do t
   );
   startNewMinute();
   const refused = { code: "rate_limited", message: expect.stringContaining("Wait a minute") };
-  for (const [name, { user, address }] of Object.entries(RATES)) {
+  for (const [name, { rate = {} }] of Object.entries(ENDPOINTS)) {
+    const { user, address } = rate;
     // The 12,000 tiles of an address are too many for a quick test.
     if (address && name !== "tile") expect(await useUp(name, address)).toEqual(refused);
     if (user) expect(await useUp(name, user, heavy.token)).toEqual(refused);
