@@ -1,22 +1,30 @@
 /**
- * Gzip on a thread of its own, as compressing open lists is a busy server's largest cost. Node's
+ * Gzip on threads of its own, as compressing open lists is a busy server's largest cost. Node's
  * asynchronous gzip costs the event loop more, and would queue behind routes, photos and passwords.
  */
 import { startThread } from "./threads";
 
-const start = () =>
-  startThread<Uint8Array, Uint8Array>(new URL("gzipWorker", import.meta.url), {
-    name: "compress",
-    // Handed over at once, or the thread would get one list in each turn of a busy event loop.
-    concurrentTasksPerWorker: 1000,
-    resourceLimits: { maxYoungGenerationSizeMb: 2 },
-  });
+/** A list takes about twice as long to gzip as to make. A quicker level would cost drivers data. */
+const THREADS = 2;
 
-let thread: ReturnType<typeof start> | undefined;
+const start = () =>
+  startThread<Uint8Array, Uint8Array>(
+    new URL("gzipWorker", import.meta.url),
+    {
+      name: "compress",
+      // Handed over at once, or a thread would get one list in each turn of a busy event loop.
+      concurrentTasksPerWorker: 1000,
+      resourceLimits: { maxYoungGenerationSizeMb: 2 },
+    },
+    THREADS,
+  );
+
+let pool: ReturnType<typeof start> | undefined;
 
 /** Takes the memory under `body` with it, so nothing else may share that. */
 export const gzip = (body: Uint8Array<ArrayBuffer>) =>
-  (thread ??= start()).run(body, { transferList: [body.buffer] });
+  (pool ??= start()).run(body, { transferList: [body.buffer] });
 
-/** Starts the thread ahead of the first list, when the process may have no files left to open. */
-export const startGzipThread = () => gzip(new Uint8Array());
+/** Starts the threads ahead of the first list, when the process may have no files left to open. */
+export const startGzipThread = () =>
+  Promise.all(Array.from({ length: THREADS }, () => gzip(new Uint8Array())));

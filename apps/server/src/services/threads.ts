@@ -5,13 +5,13 @@ type Options = ConstructorParameters<typeof Piscina>[0];
 // A bundle has each worker as an entry point of its own; the sources need a TypeScript loader.
 const ENDING = import.meta.url.endsWith(".ts") ? ".source.mjs" : ".js";
 
-/** One thread that runs the exports of `worker`, a module named without its ending. */
-export function startThread<Input, Result>(worker: URL, options: Options) {
+/** Runs the exports of `worker`, a module named without its ending, off the main thread. */
+export function startThread<Input, Result>(worker: URL, options: Options, threads = 1) {
   const pool = new Piscina<Input, Result>({
     ...options,
     filename: worker.href + ENDING,
-    minThreads: 1,
-    maxThreads: 1,
+    minThreads: threads,
+    maxThreads: threads,
     recordTiming: false,
   });
   // Only a failure between calls arrives here. The pool replaces the thread, which loads anew.

@@ -83,7 +83,7 @@ export const findOrderByKey = (db: Db, customerId: string, key: string) =>
 export const statusIn = (statuses: readonly OrderStatus[]) =>
   sql<boolean>`status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 
-const activeOrdersOf = preparedQuery((db, userId) => {
+const activeOrdersOf = preparedQuery((db, userId: string) => {
   const orders = db
     .selectFrom("orders")
     .select(["id", "customerId", "providerId", "statusAt", "dueAt"]);

@@ -17,17 +17,19 @@ interface Prepared<Row> {
   slots: number[];
 }
 
-export function preparedQuery<Row>(build: (db: Db, ...keys: string[]) => Compilable<Row>) {
+export function preparedQuery<Row, Keys extends (string | number)[] = string[]>(
+  build: (db: Db, ...keys: Keys) => Compilable<Row>,
+) {
   const byKeyCount = new WeakMap<Db, Prepared<Row>[]>();
 
   function prepare(db: Db, keyCount: number): Prepared<Row> {
     const standIns = Array.from({ length: keyCount }, (_, index) => `\0key ${index}`);
-    const query = build(db, ...standIns).compile();
+    const query = build(db, ...(standIns as Keys)).compile();
     if (!names.has(query.sql)) names.set(query.sql, `lookup_${names.size}`);
     return { query, slots: query.parameters.map((value) => standIns.indexOf(String(value))) };
   }
 
-  return async (db: Db, ...keys: string[]) => {
+  return async (db: Db, ...keys: Keys) => {
     const known = byKeyCount.get(db) ?? [];
     byKeyCount.set(db, known);
     const { query, slots } = (known[keys.length] ??= prepare(db, keys.length));
@@ -54,7 +56,7 @@ export function sharedLookup<Row>(
   keyOf: (row: Row) => string,
   batchScheduleFn?: (start: () => void) => void,
 ) {
-  const run = preparedQuery((db, ...keys) => build(db, keys));
+  const run = preparedQuery((db, ...keys: string[]) => build(db, keys));
   const loaders = new WeakMap<Db, DataLoader<string, Row | undefined>>();
 
   function loaderFor(db: Db) {

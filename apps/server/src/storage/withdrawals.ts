@@ -15,16 +15,14 @@ export const findWithdrawal = async (db: Db, providerId: string, orderId: string
   (await listWithdrawals(db, providerId, [orderId]))[0];
 
 /** Newest first. */
-export async function withdrawalTimesAfter(db: Db, providerId: string, time: number) {
-  const rows = await db
+export const withdrawalsAfter = preparedQuery((db, providerId: string, time: number) =>
+  db
     .selectFrom("withdrawals")
     .select("withdrawnAt")
     .where("providerId", "=", providerId)
     .where("withdrawnAt", ">", time)
-    .orderBy("withdrawnAt", "desc")
-    .execute();
-  return rows.map(({ withdrawnAt }) => withdrawnAt);
-}
+    .orderBy("withdrawnAt", "desc"),
+);
 
 export const redateFutureWithdrawals = (db: Db, providerId: string, now: number) =>
   db

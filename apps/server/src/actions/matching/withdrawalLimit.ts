@@ -1,13 +1,14 @@
 import { HOUR_MS, isInFuture, LIMITS } from "@ride-cargo/core";
 import { Refusal } from "../../refusal";
 import type { Db } from "../../storage/tables";
-import { redateFutureWithdrawals, withdrawalTimesAfter } from "../../storage/withdrawals";
+import { redateFutureWithdrawals, withdrawalsAfter } from "../../storage/withdrawals";
 import type { DataContext } from "../context";
 import { describeWait } from "../orders/describeWait";
 
 /** Their times, newest first. One made while the clock ran fast counts for an hour from now. */
 async function recentWithdrawals(db: Db, providerId: string, now: number) {
-  const times = await withdrawalTimesAfter(db, providerId, now - HOUR_MS);
+  const rows = await withdrawalsAfter(db, providerId, now - HOUR_MS);
+  const times = rows.map(({ withdrawnAt }) => withdrawnAt);
   if (isInFuture(times[0] ?? now, now)) await redateFutureWithdrawals(db, providerId, now);
   return times.map((time) => Math.min(time, now));
 }
