@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { clientTime, urlNumber } from "../fields/scalars";
 import { LIMITS } from "../limits";
-import { latitude, longitude, placeSchema, pointSchema, type Point } from "./place";
+import { latitude, longitude, pointSchema, type Point } from "./place";
 import { headingField } from "./presence";
 
 const pointPair = z
@@ -17,13 +17,10 @@ const urlFlag = z
   .enum(["true", "false"])
   .transform((flag) => flag === "true")
   .optional();
-const stopLabel = placeSchema.shape.label.optional();
 
 export const routeQuerySchema = z.object({
   from: pointPair,
   to: pointPair,
-  fromLabel: stopLabel,
-  toLabel: stopLabel,
   at: clientTime.optional().describe("When the trip starts, if not now"),
   steps: urlFlag.describe("Turn by turn, for the caller's vehicle"),
   fromStop: urlFlag.describe("With steps, `from` is a pickup and not where the driver is"),
