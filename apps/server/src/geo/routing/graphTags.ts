@@ -14,7 +14,13 @@ export const isTimedTurnRestriction = (tags: OsmTags) =>
 
 const speedKmh = (limit = "") => Number.parseFloat(limit) * (limit.endsWith("mph") ? KM_A_MILE : 1);
 
-function forbidsStopping({ highway = "", tunnel = "no", motorroad, oneway, maxspeed }: OsmTags) {
+export function forbidsStopping({
+  highway = "",
+  tunnel = "no",
+  motorroad,
+  oneway,
+  maxspeed,
+}: Partial<OsmTags>) {
   const isExpressway =
     motorroad === "yes" ||
     (highway === "trunk" && oneway === "yes" && speedKmh(maxspeed) >= EXPRESSWAY_KMH);

@@ -8,6 +8,7 @@ const POLYGON = 3;
 export function writeTimeZoneFile(path: string) {
   const db = new Database(path);
   // Declared only so that the schema can name them. The builder has SpatiaLite's own.
+  // @ts-expect-error The typings lack the documented form that takes a factory.
   db.table("VirtualSpatialIndex", () => ({ columns: ["f_table_name"], *rows() {} }));
   db.function("BuildMbr", { deterministic: true, varargs: true }, () => null);
   db.exec(`
