@@ -7,8 +7,9 @@ import { metresBetween } from "./path";
 import { type MeasuredRoute, secondsLeftAt } from "./prepareRoute";
 import { closeStepAfter, NOTHING_SPOKEN, speak, type Spoken } from "./speech";
 
-/** A driver who has stopped may have found no nearer place to. */
-const ARRIVED_WITHIN_M = { moving: 15, stopped: 40 };
+const ARRIVED_WITHIN_M = 15;
+/** A driver who stands on the last street may have found no nearer place to park. */
+const PULLED_UP_WITHIN_M = 40;
 
 /** A fix this much older than the last is not a late one: the clock was set back. */
 const CLOCK_CHANGE_MS = 60_000;
@@ -65,7 +66,8 @@ export function followRoute(
   const toRoadM = matched ? 0 : metresBetween(fix, road.point);
   const stepIndex = countUpTo(route.stepPassedM, alongM);
   const leftM = toRoadM + route.lengthM - alongM;
-  const atStop = leftM <= ARRIVED_WITHIN_M[isMoving(speedMps) ? "moving" : "stopped"];
+  const pulledUp = !isMoving(speedMps) && stepIndex >= route.stepAtM.length - 1;
+  const atStop = leftM <= (pulledUp ? PULLED_UP_WITHIN_M : ARRIVED_WITHIN_M);
   const arrived = onRoad && (atStop || last?.arrived === true);
   // Slowing for the first turn must not take the second off the card.
   const shownThen = last?.stepIndex === stepIndex ? last.thenIndex : null;

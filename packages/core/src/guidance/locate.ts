@@ -1,4 +1,5 @@
 /** How far along its route a vehicle is, or that it has left it. docs/guidance.md has the reasons. */
+import type { Point } from "../schemas/place";
 import { type Fix, headingOf, isMoving, type Motion, type TimedPoint, timedPoint } from "./fix";
 import { positionAlong, type Projection } from "./line";
 import { bestMatch, headingError, type Search } from "./matching";
@@ -8,10 +9,12 @@ import type { MeasuredRoute } from "./prepareRoute";
 const OFF_ROUTE_M = 50;
 /** Nearer than this a fix is on the route whichever way it heads, and near enough to rejoin it. */
 const ON_ROAD_M = 30;
-const SAME_WAY_DEGREES = 50;
+const SAME_WAY_DEGREES = 35;
 const CONFIRM_MS = 2000;
-/** How far drift moves a fix along the road. */
+/** How far drift moves a fix. */
 const DRIFT_M = 30;
+/** Searching further back would mistake the way out of a hairpin for the way in. */
+const BEHIND_M = 10;
 const TOP_SPEED_MPS = 60;
 
 export interface Location {
@@ -42,7 +45,7 @@ function searchAhead(route: MeasuredRoute, { alongM, matched }: Location, fix: F
   }
   const seconds = (fix.at - matched.at) / 1000;
   return {
-    fromM: alongM - DRIFT_M,
+    fromM: alongM - BEHIND_M,
     toM: alongM + DRIFT_M + TOP_SPEED_MPS * seconds,
     expectedM: alongM + movedM,
     spreadM: 10 + movedM / 4 + 3 * seconds,
@@ -50,10 +53,16 @@ function searchAhead(route: MeasuredRoute, { alongM, matched }: Location, fix: F
   };
 }
 
+const isSameWay = (road: { heading: number }, heading: number | null) =>
+  headingError(road, heading) <= SAME_WAY_DEGREES;
+
 function isOnRoute(match: Projection, fix: Fix) {
-  const sameWay = headingError(match, headingOf(null, fix)) <= SAME_WAY_DEGREES;
+  const sameWay = isSameWay(match, headingOf(null, fix));
   return match.awayM <= Math.max(sameWay ? OFF_ROUTE_M : ON_ROAD_M, 2 * (fix.accuracyM ?? 0));
 }
+
+const isStillAt = (road: { point: Point; heading: number }, fix: Fix) =>
+  metresBetween(fix, road.point) <= DRIFT_M && isSameWay(road, headingOf(null, fix));
 
 const onRouteAt = (alongM: number, fix: Fix): Location => ({
   alongM,
@@ -68,8 +77,7 @@ function rejoin(route: MeasuredRoute, last: Location, fix: Fix, { heading }: Mot
   const match = bestMatch(route, fix, { ...search, spreadM: route.lengthM + DRIFT_M });
   if (!match || match.awayM > ON_ROAD_M) return null;
   const atStop = route.lengthM - match.alongM + match.awayM <= ON_ROAD_M;
-  const rejoined = atStop || headingError(match, heading) <= SAME_WAY_DEGREES;
-  return rejoined ? onRouteAt(match.alongM, fix) : null;
+  return atStop || isSameWay(match, heading) ? onRouteAt(match.alongM, fix) : null;
 }
 
 function stray(last: Location, fix: Fix, convincing: boolean): Location {
@@ -86,8 +94,7 @@ export function locate(route: MeasuredRoute, last: Location, fix: Fix, motion: M
   const moving = isMoving(motion.speedMps);
   const match = bestMatch(route, fix, searchAhead(route, last, fix));
   if (match && isOnRoute(match, fix)) {
-    const parked =
-      !moving && metresBetween(fix, positionAlong(route, last.alongM).point) <= DRIFT_M;
+    const parked = !moving && isStillAt(positionAlong(route, last.alongM), fix);
     return onRouteAt(parked ? last.alongM : Math.max(last.alongM, match.alongM), fix);
   }
   // Drift can take a parked vehicle past the limit, but not out of the search.

@@ -17,7 +17,7 @@ export interface Search {
 }
 
 /** How far the vehicle's heading is from the road's; 0 if it is unknown. */
-export const headingError = (road: Projection, heading: number | null) =>
+export const headingError = (road: { heading: number }, heading: number | null) =>
   heading === null ? 0 : angleBetween(road.heading, heading);
 
 /** The nearest point is not enough: at a crossing or a hairpin it is often on the wrong pass. */

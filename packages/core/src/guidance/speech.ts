@@ -14,12 +14,16 @@ import type { MeasuredRoute } from "./prepareRoute";
 type Stretch = { seconds: number; metres: number };
 const NOTICE: Stretch = { seconds: 35, metres: 300 };
 const INSTRUCTION: Stretch = { seconds: 8, metres: 60 };
+/** Between a notice and its instruction. */
+const PAUSE: Stretch = { seconds: 4, metres: 80 };
 const CLOSE_TURNS: Stretch = { seconds: 5, metres: 60 };
 /** From here an instruction no longer waits for the voice to finish. */
 const LAST_CHANCE: Stretch = { seconds: 2, metres: 35 };
+/** Any shorter, and "Continue for…" would run into the notice of the next turn. */
+const LONG_ROAD: Stretch = { seconds: 70, metres: 1000 };
 
-/** About 170 words a minute. */
-const MS_A_CHARACTER = 65;
+/** About 150 words a minute. */
+const MS_A_CHARACTER = 75;
 
 const metresOf = ({ seconds, metres }: Stretch, speedMps: number) =>
   Math.max(metres, seconds * speedMps);
@@ -90,36 +94,37 @@ function dueInstruction(route: MeasuredRoute, spoken: Spoken, now: Situation): S
   return then ? upTo(thenIndex, twoInstructions(step, then)) : upTo(index, instruction(step));
 }
 
-function comingUp(route: MeasuredRoute, spoken: Spoken, now: Situation, toStepM: number) {
-  const { stepIndex, speedMps } = now;
-  const [departure, step] = [route.steps[0], route.steps[stepIndex]];
-  const announced = Math.max(spoken.noticed, spoken.instructed, stepIndex - 1);
-  if (!step || stepAfter(route, announced) > stepIndex) return null;
-  // A compass direction helps only a driver who has yet to set off.
-  if (departure && spoken.endsAt === null && now.alongM < INSTRUCTION.metres && !isMoving(speedMps))
-    return { text: instruction(departure), covers: {} };
-
-  const noticeM = metresOf(NOTICE, speedMps);
-  if (toStepM <= noticeM)
-    return { text: advanceNotice(step, toStepM), covers: { noticed: stepIndex } };
-  if (toStepM > 2 * noticeM && spoken.continued < stepIndex)
-    return { text: continueFor(toStepM), covers: { continued: stepIndex } };
-  return null;
+/** A compass direction helps only a driver who has yet to set off. */
+function dueDeparture({ steps: [step] }: MeasuredRoute, spoken: Spoken, now: Situation) {
+  const atStart = now.alongM < INSTRUCTION.metres && !isMoving(now.speedMps);
+  return step && atStart && spoken.endsAt === null ? { text: instruction(step), covers: {} } : null;
 }
 
 /** What lies further ahead, if there is time to say it before the instruction. */
 function dueNotice(route: MeasuredRoute, spoken: Spoken, now: Situation): Sentence | null {
-  const toStepM = (route.stepAtM[now.stepIndex] ?? 0) - now.alongM;
-  const sentence = comingUp(route, spoken, now, toStepM);
-  if (!sentence) return null;
-  const spareM = toStepM - metresOf(INSTRUCTION, now.speedMps);
-  const needed = { seconds: speakingMs(sentence.text) / 1000 + 3, metres: 50 };
-  return spareM >= metresOf(needed, now.speedMps) ? sentence : null;
+  const { stepIndex, speedMps } = now;
+  const step = route.steps[stepIndex];
+  const announced = Math.max(spoken.noticed, spoken.instructed, stepIndex - 1);
+  if (!step || stepAfter(route, announced) > stepIndex) return null;
+
+  const toStepM = (route.stepAtM[stepIndex] ?? 0) - now.alongM;
+  if (toStepM > metresOf(LONG_ROAD, speedMps) && spoken.continued < stepIndex)
+    return { text: continueFor(toStepM), covers: { continued: stepIndex } };
+  if (toStepM > metresOf(NOTICE, speedMps)) return null;
+
+  const text = advanceNotice(step, toStepM);
+  const needed = { seconds: speakingMs(text) / 1000 + PAUSE.seconds, metres: PAUSE.metres };
+  const fits = toStepM - metresOf(INSTRUCTION, speedMps) >= metresOf(needed, speedMps);
+  return fits ? { text, covers: { noticed: stepIndex } } : null;
 }
 
 function dueSentence(route: MeasuredRoute, spoken: Spoken, now: Situation): Sentence | null {
   if (now.arrived) return spoken.arrived ? null : { text: ARRIVED, covers: { arrived: true } };
-  return dueInstruction(route, spoken, now) ?? dueNotice(route, spoken, now);
+  return (
+    dueInstruction(route, spoken, now) ??
+    dueDeparture(route, spoken, now) ??
+    dueNotice(route, spoken, now)
+  );
 }
 
 export function speak(route: MeasuredRoute, spoken: Spoken, now: Situation) {
