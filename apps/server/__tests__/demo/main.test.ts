@@ -12,9 +12,11 @@ const MAIN = fileURLToPath(new URL("../../demo/main.ts", import.meta.url));
 
 test("the demo runs on real roads, apart from the operator's data, and leaves nothing", async () => {
   const folder = await mkdtemp(join(tmpdir(), "demo-test-"));
-  const demo = spawn(process.execPath, ["--import", "tsx", MAIN], {
+  const demo = spawn(process.execPath, ["--import", "tsx", MAIN, "--orders", "12"], {
     env: {
       PORT: "0",
+      CURRENCY: "JPY",
+      PRICE_SCALE: "160",
       TMPDIR: folder,
       TSX_DISABLE_CACHE: "1",
       DATA_DIR: join(folder, "operator"),
@@ -43,7 +45,7 @@ test("the demo runs on real roads, apart from the operator's data, and leaves no
   expect(flagged).toBe(true);
   await reportAt(driver, center);
   const orders = await driver.call("openOrders", { query: { ...center, radiusKm: 4 } });
-  expect(orders).toHaveLength(9);
+  expect(orders).toHaveLength(12);
   for (const { pickup } of orders) expect(pickup.label).toContain("Göteborg");
 
   demo.kill("SIGINT");

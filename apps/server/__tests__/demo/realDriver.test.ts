@@ -1,8 +1,7 @@
 import { isWithinReach } from "@ride-cargo/core";
 import { describe, expect, test } from "vitest";
 import { createClient } from "../../demo/client";
-import { ERRANDS } from "../../demo/errands";
-import { lookouts } from "../../demo/scout";
+import { searchPoints } from "../../demo/allOpenOrders";
 import { driveTo } from "../support/makers";
 import { eventually, PATIENCE, reaches, reportAt, simulate } from "./support";
 
@@ -22,8 +21,10 @@ describe("the ready driver", PATIENCE, () => {
     const client = createClient(server.url, token);
     const orders = await listAt(client, region.center);
     const count = (field) => orders.filter((order) => order[field]).length;
-    expect(orders).toHaveLength(9);
-    expect(["passengers", "cargoPhotoUrl", "scheduledAt"].map(count)).toEqual([5, 3, 1]);
+    expect(orders).toHaveLength(11);
+    expect(["passengers", "cargoPhotoUrl", "scheduledAt"].map(count)).toEqual([6, 3, 3]);
+    const later = await client.call("openOrders", { query: { ...region.center, when: "later" } });
+    expect(later).toHaveLength(2);
     expect(count("comment")).toBeGreaterThan(1);
     expect(new Set(orders.map((order) => order.offeredPrice)).size).toBeGreaterThan(4);
     const photo = await client.request(orders.find((order) => order.cargoPhotoUrl).cargoPhotoUrl);
@@ -31,7 +32,7 @@ describe("the ready driver", PATIENCE, () => {
   });
 
   test("is rated for a job, whose order is replaced", async () => {
-    const { region, driver } = await simulate({ errands: ERRANDS.slice(0, 1), pace: 5 });
+    const { region, driver } = await simulate({ openOrders: 1, pace: 5 });
     const [{ id }] = await listAt(driver.client, region.center);
     await driveTo(driver.client, id, "completed");
     await eventually(async () => {
@@ -42,7 +43,7 @@ describe("the ready driver", PATIENCE, () => {
   });
 
   test("sees orders taken by others, and cancelled", async () => {
-    const { region, driver } = await simulate({ errands: ERRANDS.slice(0, 4), pace: 200 });
+    const { region, driver } = await simulate({ openOrders: 4, pace: 200 });
     const seen = new Set<string>();
     await eventually(async () => {
       for (const { id } of await listAt(driver.client, region.center)) seen.add(id);
@@ -59,8 +60,8 @@ test.each([
   ["a town", { south: 43.72, west: 7.4, north: 43.76, east: 7.44 }],
   ["a northern county", { south: 68, west: 17, north: 70, east: 23 }],
   ["a province on the equator", { south: -1, west: -79, north: 1, east: -77.5 }],
-])("the scout's tour reaches all of %s", (_, bounds) => {
-  const tour = lookouts(bounds);
+])("the search for orders reaches all of %s", (_, bounds) => {
+  const points = searchPoints(bounds);
   const steps = Array.from({ length: 41 }, (_, step) => step / 40);
   const spots = steps.flatMap((up) =>
     steps.map((across) => ({
@@ -68,5 +69,5 @@ test.each([
       lng: bounds.west + (bounds.east - bounds.west) * across,
     })),
   );
-  expect(spots.filter((spot) => !tour.some((point) => isWithinReach(point, spot)))).toEqual([]);
+  expect(spots.filter((spot) => !points.some((point) => isWithinReach(point, spot)))).toEqual([]);
 });
