@@ -1,7 +1,7 @@
 /** The driver's guidance and the customer's ETA both come from `followRoute`. */
 import type { Point } from "../schemas/place";
 import { type Fix, isMoving, isPrecise, type Motion, motionAt } from "./fix";
-import { countUpTo, positionAlong, segmentAt } from "./line";
+import { countUpTo, positionAlong } from "./line";
 import { AT_START, locate, type Location } from "./locate";
 import { metresBetween } from "./path";
 import { type MeasuredRoute, secondsLeftAt } from "./prepareRoute";
@@ -82,7 +82,7 @@ export function followRoute(
     point: onRoad ? road.point : { lat: fix.lat, lng: fix.lng },
     heading: onRoad ? road.heading : (motion.heading ?? road.heading),
     alongM,
-    segment: segmentAt(route, alongM),
+    segment: road.segment,
     stepIndex,
     toStepM: Math.max(0, toRoadM + (route.stepAtM[stepIndex] ?? 0) - alongM),
     thenIndex: shownThen ?? closeStepAfter(route, stepIndex, speedMps),

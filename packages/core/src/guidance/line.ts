@@ -38,7 +38,7 @@ export function countUpTo(values: number[], limit: number): number {
 
 const lastSegment = (line: Line) => Math.max(0, line.metres.length - 2);
 
-export const segmentAt = (line: Line, alongM: number) =>
+const segmentAt = (line: Line, alongM: number) =>
   Math.max(0, Math.min(countUpTo(line.metres, alongM) - 1, lastSegment(line)));
 
 function vertex({ lats, lngs, metres }: Line, index: number) {
@@ -47,12 +47,12 @@ function vertex({ lats, lngs, metres }: Line, index: number) {
 }
 
 /** The point `metres` along a route, or its nearer end, and the way that the road runs there. */
-export function positionAlong(line: Line, metres: number): { point: Point; heading: number } {
+export function positionAlong(line: Line, metres: number) {
   const segment = segmentAt(line, metres);
   const [a, b] = [vertex(line, segment), vertex(line, segment + 1)];
   const share = Math.max(0, Math.min(1, (metres - a.alongM) / (b.alongM - a.alongM || 1)));
   const point = { lat: a.lat + (b.lat - a.lat) * share, lng: a.lng + (b.lng - a.lng) * share };
-  return { point, heading: bearing(a, b) };
+  return { point, heading: bearing(a, b), segment };
 }
 
 /** Projects `point` on each segment between `fromM` and `toM` that passes within `radiusM`. */
