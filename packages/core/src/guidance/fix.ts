@@ -25,6 +25,8 @@ const PRECISE_M = 50;
 const MOVING_MPS = 1.5;
 /** Drift seldom carries a position this far in this time, and a moving vehicle does. */
 const BASELINE = { metres: 25, seconds: 8 };
+/** In m/s². What would take more is a bad fix. */
+export const TOP_ACCELERATION = 4;
 
 export const isPrecise = ({ accuracyM }: Fix) => (accuracyM ?? 0) <= PRECISE_M;
 
@@ -42,8 +44,10 @@ function motionFromPositions(last: Motion, fix: Fix): Motion {
   const metres = metresBetween(last.since, fix);
   const seconds = (fix.at - last.since.at) / 1000;
   const since = timedPoint(fix);
-  if (metres >= BASELINE.metres)
-    return { speedMps: metres / seconds, heading: bearing(last.since, fix), since };
+  if (metres >= BASELINE.metres) {
+    const speedMps = Math.min(metres / seconds, last.speedMps + TOP_ACCELERATION * seconds);
+    return { speedMps, heading: bearing(last.since, fix), since };
+  }
   return seconds >= BASELINE.seconds ? { ...last, speedMps: 0, since } : last;
 }
 

@@ -1,6 +1,14 @@
 /** How far along its route a vehicle is, or that it has left it. docs/guidance.md has the reasons. */
 import type { Point } from "../schemas/place";
-import { type Fix, headingOf, isMoving, type Motion, type TimedPoint, timedPoint } from "./fix";
+import {
+  type Fix,
+  headingOf,
+  isMoving,
+  type Motion,
+  type TimedPoint,
+  timedPoint,
+  TOP_ACCELERATION,
+} from "./fix";
 import { positionAlong, type Projection } from "./line";
 import { bestMatch, headingError, type Search } from "./matching";
 import { metresBetween } from "./path";
@@ -44,9 +52,10 @@ function searchAhead(route: MeasuredRoute, { alongM, matched }: Location, fix: F
     return { fromM: 0, toM, expectedM: 0, spreadM: toM, heading };
   }
   const seconds = (fix.at - matched.at) / 1000;
+  const fastestMps = (fix.speedMps ?? Infinity) + TOP_ACCELERATION * seconds;
   return {
     fromM: alongM - BEHIND_M,
-    toM: alongM + DRIFT_M + TOP_SPEED_MPS * seconds,
+    toM: alongM + DRIFT_M + Math.min(fastestMps, TOP_SPEED_MPS) * seconds,
     expectedM: alongM + movedM,
     spreadM: 10 + movedM / 4 + 3 * seconds,
     heading,
