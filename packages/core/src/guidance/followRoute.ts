@@ -8,7 +8,7 @@ import { type MeasuredRoute, secondsLeftAt } from "./prepareRoute";
 import { closeStepAfter, NOTHING_SPOKEN, speak, type Spoken } from "./speech";
 
 const ARRIVED_WITHIN_M = 15;
-/** A driver who stands on the last street may have found no nearer place to park. */
+/** A driver who has stopped may have found no nearer place to park. */
 const PULLED_UP_WITHIN_M = 40;
 
 /** A fix this much older than the last is not a late one: the clock was set back. */
@@ -66,8 +66,7 @@ export function followRoute(
   const toRoadM = matched ? 0 : metresBetween(fix, road.point);
   const stepIndex = countUpTo(route.stepPassedM, alongM);
   const leftM = toRoadM + route.lengthM - alongM;
-  const pulledUp = !isMoving(speedMps) && stepIndex >= route.stepAtM.length - 1;
-  const atStop = leftM <= (pulledUp ? PULLED_UP_WITHIN_M : ARRIVED_WITHIN_M);
+  const atStop = leftM <= (isMoving(speedMps) ? ARRIVED_WITHIN_M : PULLED_UP_WITHIN_M);
   const arrived = onRoad && (atStop || last?.arrived === true);
   // Slowing for the first turn must not take the second off the card.
   const shownThen = last?.stepIndex === stepIndex ? last.thenIndex : null;
