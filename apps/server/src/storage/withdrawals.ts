@@ -1,3 +1,4 @@
+import { preparedQuery } from "./prepared";
 import type { Db, WithdrawalRow } from "./tables";
 
 export const insertWithdrawal = (trx: Db, withdrawal: WithdrawalRow) =>
