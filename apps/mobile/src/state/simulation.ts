@@ -1,8 +1,8 @@
 /** The demo's simulated position: switching to it, the road that it drives, and its wrong turn. */
 import {
-  decodePath,
+  metresBetween,
+  positionAlong,
   prepareRoute,
-  straightLineKm,
   toPointPair,
   type Point,
 } from "@ride-cargo/core";
@@ -51,33 +51,53 @@ const SIDES = [
   [-0.005, 0],
   [0, -0.008],
 ] as const;
-const CLEAR_OF_ROUTE_KM = 0.2;
+const OFF_ROUTE_M = 100;
+const SAMPLE_M = 20;
 
-/** Has the simulated position drive on, by real roads, to somewhere well off the route. */
+/** How far `detour` runs before it is well off `route`. Infinity if it never is. */
+function partsAfter(detour: PreparedRoute, route: PreparedRoute) {
+  const sample = (line: PreparedRoute) =>
+    Array.from(
+      { length: line.lengthM / SAMPLE_M + 1 },
+      (_, i) => positionAlong(line, i * SAMPLE_M).point,
+    );
+  const road = sample(route);
+  const index = sample(detour).findIndex((point) =>
+    road.every((at) => metresBetween(at, point) > OFF_ROUTE_M),
+  );
+  return index < 0 ? Infinity : index * SAMPLE_M;
+}
+
+/** Has the simulated position leave the route, by a real road, as soon as it can. */
 export const takeWrongTurn = (): AsyncThunk => async (dispatch, getState) => {
-  const isClear = (point: Point) =>
-    selectPreparedRoute(getState())?.path.every(
-      (at) => straightLineKm(at, point) > CLEAR_OF_ROUTE_KM,
-    );
-
-  for (const [north, east] of SIDES) {
-    const progress = selectProgress(getState());
-    if (!progress) return;
-    const { point, heading } = progress;
-    const aside = { lat: point.lat + north, lng: point.lng + east };
-    const query = { from: toPointPair(point), to: toPointPair(aside), heading };
-    const { data: route } = await dispatch(
-      providerApi.endpoints.routeLeg.initiate(query, UNTRACKED),
-    );
-    if (route && decodePath(route.polyline).slice(-1).every(isClear))
-      return void dispatch(wrongTurnTaken(route));
-  }
-  dispatch(
-    noticeRaised({
-      topic: "wrong-turn",
-      title: "No wrong turn here",
-      body: "Try again further on.",
-      lasting: false,
+  const [route, progress] = [selectPreparedRoute(getState()), selectProgress(getState())];
+  if (!route || !progress) return;
+  const { point, heading } = progress;
+  const answers = await Promise.all(
+    SIDES.map(([north, east]) => {
+      const to = toPointPair({ lat: point.lat + north, lng: point.lng + east });
+      return dispatch(
+        providerApi.endpoints.routeLeg.initiate(
+          { from: toPointPair(point), to, heading },
+          UNTRACKED,
+        ),
+      );
     }),
+  );
+  const [soonest] = answers
+    .flatMap(({ data }) =>
+      data ? { detour: data, afterM: partsAfter(prepareRoute(data, point), route) } : [],
+    )
+    .filter(({ afterM }) => afterM < Infinity)
+    .sort((a, b) => a.afterM - b.afterM);
+  dispatch(
+    soonest
+      ? wrongTurnTaken(soonest.detour)
+      : noticeRaised({
+          topic: "wrong-turn",
+          title: "No wrong turn here",
+          body: "Try again further on.",
+          lasting: false,
+        }),
   );
 };
