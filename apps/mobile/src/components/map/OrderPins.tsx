@@ -22,9 +22,10 @@ const pinWidth = (order: OpenOrder) => 36 + 7 * fare(order).length;
 /** Past any map's, so that orders at one address never come apart into pins that hide each other. */
 const MAX_ZOOM = 22;
 
-const indexOf = (orders: OpenOrder[]) =>
+const indexOf = (orders: OpenOrder[], zoom: number) =>
   new Supercluster<{ order: OpenOrder }, object>({
-    radius: Math.max(0, ...orders.map(pinWidth)),
+    // The library knows only whole zooms.
+    radius: Math.max(0, ...orders.map(pinWidth)) / 2 ** (zoom % 1),
     maxZoom: MAX_ZOOM,
   }).load(
     orders.map((order) => ({
@@ -35,26 +36,25 @@ const indexOf = (orders: OpenOrder[]) =>
   );
 
 export const OrderPins = memo(function OrderPins({ orders, onOrder, onCluster }: Props) {
-  const index = useMemo(() => indexOf(orders), [orders]);
-  return index
-    .getClusters([-180, -90, 180, 90], use(ZoomContext))
-    .map(({ properties, geometry }) => {
-      if ("order" in properties)
-        return <OrderPin key={properties.order.id} order={properties.order} onPress={onOrder} />;
-      const members = index
-        .getLeaves(properties.cluster_id, Infinity)
-        .map((leaf) => leaf.properties.order);
-      const [lng = 0, lat = 0] = geometry.coordinates;
-      return (
-        <ClusterPin
-          // With the count, as a phone draws a marker's view only as it mounts.
-          key={`${members[0]?.id} ${members.length}`}
-          point={{ lat, lng }}
-          count={members.length}
-          onPress={() => onCluster(members)}
-        />
-      );
-    });
+  const zoom = use(ZoomContext);
+  const index = useMemo(() => indexOf(orders, zoom), [orders, zoom]);
+  return index.getClusters([-180, -90, 180, 90], zoom).map(({ properties, geometry }) => {
+    if ("order" in properties)
+      return <OrderPin key={properties.order.id} order={properties.order} onPress={onOrder} />;
+    const members = index
+      .getLeaves(properties.cluster_id, Infinity)
+      .map((leaf) => leaf.properties.order);
+    const [lng = 0, lat = 0] = geometry.coordinates;
+    return (
+      <ClusterPin
+        // With the count, as a phone draws a marker's view only as it mounts.
+        key={`${members[0]?.id} ${members.length}`}
+        point={{ lat, lng }}
+        count={members.length}
+        onPress={() => onCluster(members)}
+      />
+    );
+  });
 });
 
 function ClusterPin({ point, count, onPress }: { point: Point; count: number; onPress(): void }) {

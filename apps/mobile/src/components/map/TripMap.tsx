@@ -79,7 +79,7 @@ const FramedMap = memo(function FramedMap(props: Omit<TripMapProps, "focus"> & {
           props.onPan?.();
         }}
         onSettle={(centre, settledZoom) => {
-          setZoom(Math.floor(settledZoom));
+          setZoom(Math.floor(4 * settledZoom) / 4);
           props.onSettle?.(centre);
         }}
       >

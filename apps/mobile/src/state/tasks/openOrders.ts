@@ -1,7 +1,6 @@
 import { isAvailable, LIMITS, MINUTE_MS, TIMING, type OpenOrder } from "@ride-cargo/core";
 import type { PushMessage } from "../../services/push";
 import { fare, kindAndLoad } from "../../wording/orders";
-import { distance } from "../../wording/quantities";
 import { api, UNTRACKED } from "../api";
 import { toFailure } from "../failures";
 import type { RootState } from "../reducer";
@@ -34,7 +33,7 @@ function matchedPoint(state: RootState) {
 const newOrdersMessage = (first: OpenOrder, count: number): PushMessage => ({
   topic: "new-order",
   title: count === 1 ? "New order" : `${count} new orders`,
-  body: `${kindAndLoad(first)} · ${fare(first)} · ${distance(first.pickupDistanceKm)} direct`,
+  body: `${fare(first)} · ${kindAndLoad(first)}`,
   lasting: false,
   sound: "newOrder",
   offer: first,
