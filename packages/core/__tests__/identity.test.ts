@@ -41,6 +41,8 @@ describe("an e-mail address", () => {
     "a,b@example.com",
     "ana@example..com",
     "ana@192.0.2.1",
+    "ana@example.c0m",
+    "ana@example.com»",
     "ana@example",
     "a na@example.com",
     "a@example.com\nbcc:b@example.com",

@@ -5,8 +5,12 @@ import { plain, plainText } from "./plain";
 import { text } from "./text";
 
 const LOCAL_PART = /^[\w!#$%&'*+/=?^`{|}~-]+(?:\.[\w!#$%&'*+/=?^`{|}~-]+)*@[^@]+$/;
-/** In any script. The server gives a domain's two spellings one form. */
-const DOMAIN = /@(?:[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}-]*\.)+(?:\p{L}[\p{L}\p{M}]+|xn--[a-z\d-]+)$/u;
+const DOMAIN = /@(?:[^.-][^.]*\.)+(?:[^\d.-]{2,}|xn--[a-z\d-]+)$/;
+/** Of any script. The server gives a domain's two spellings one form. */
+const DOMAIN_CHARACTERS = /@[\p{L}\p{M}\p{Nd}.-]+$/u;
+
+const isEmail = (value: string) =>
+  [LOCAL_PART, DOMAIN_CHARACTERS, DOMAIN].every((rule) => rule.test(value));
 
 export const EMAIL_RULE = "Enter an e-mail address like name@example.com";
 
@@ -21,7 +25,7 @@ export const emailField = z
       .replace(/^mailto:/, ""),
   )
   .max(254, "An e-mail address holds at most 254 characters")
-  .pipe(z.string().refine((email) => LOCAL_PART.test(email) && DOMAIN.test(email), EMAIL_RULE));
+  .pipe(z.string().refine(isEmail, EMAIL_RULE));
 
 /** A password being checked, which the rules for new ones don't apply to. */
 export const givenPasswordField = z
