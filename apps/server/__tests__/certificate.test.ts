@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from "node:crypto";
 import { once } from "node:events";
 import { readFile, rename, rm, symlink, writeFile } from "node:fs/promises";
 import { Agent, get } from "node:https";
@@ -31,15 +32,12 @@ test("a certificate renewed by swapping a link is served within 10 s, and connec
 });
 
 test("a pair that can't be used is logged once, and only a settled one is taken", async () => {
-  async function makePair(keyType?) {
-    const { TLS_CERT: certFile, TLS_KEY: keyFile } = await makeCertificate("127.0.0.1", keyType);
+  async function makePair() {
+    const { TLS_CERT: certFile, TLS_KEY: keyFile } = await makeCertificate("127.0.0.1");
     return [await readCertificate({ certFile, keyFile }), { certFile, keyFile }];
   }
-  const [[first, files], [renewed], [otherKind]] = [
-    await makePair(),
-    await makePair(),
-    await makePair("ed25519"),
-  ];
+  const [[first, files], [renewed]] = [await makePair(), await makePair()];
+  const otherKind = generateKeyPairSync("ed25519").privateKey;
   const logged = [];
   const server = { setSecureContext: vi.fn() };
   const check = createRenewalCheck(
@@ -57,7 +55,7 @@ test("a pair that can't be used is logged once, and only a settled one is taken"
   await expectRefused("bad end line");
   await writeFile(files.certFile, renewed.cert);
   await expectRefused("key values mismatch");
-  await writeFile(files.keyFile, otherKind.key);
+  await writeFile(files.keyFile, otherKind.export({ type: "pkcs8", format: "pem" }));
   await expectRefused("belongs to another certificate");
   await rm(files.keyFile);
   await expectRefused("ENOENT");

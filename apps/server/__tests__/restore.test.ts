@@ -124,6 +124,7 @@ describe.skipIf(POSTGRES)("restoring to SQLite", () => {
 
   test.each([
     ["missing", () => rm(database)],
+    ["empty", () => truncate(database)],
     ["cut off", () => truncate(database, 5000)],
     [
       "overwritten",

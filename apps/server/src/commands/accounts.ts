@@ -34,7 +34,7 @@ export const unblock = databaseCommand(async (context, typed) => {
   return [`${email} can sign in again.`];
 });
 
-export const deleteAccount = databaseCommand(async (context, typed) => {
+export const deleteOnRequest = databaseCommand(async (context, typed) => {
   const { id, email, blockedAt } = await accountOf(context, typed);
   const { order, job } = await currentActiveOrders(context, id);
   if (order ?? job) {

@@ -44,7 +44,7 @@ async function limitAccess(settings: Settings, restored: Db, replacedFile: strin
     if (isDiskFull(causeOf(error))) throw error;
     await revokeAllTokens(restored);
     return [
-      `The previous database can't be read, so everyone is signed out. ${String(causeOf(error))}`,
+      `${replacedFile} can't be read, so everyone is signed out. ${String(causeOf(error))}`,
       "Deletions, blocks and new passwords since the backup are not known, and must be made again.",
     ];
   }
@@ -112,7 +112,7 @@ export const restore: Command = async (settings, file, print) => {
     await (databaseUrl
       ? copyToPostgres(databaseUrl, backup, copy, print)
       : replaceSqlite(settings, backup, copy, print));
-    print(`Restored ${backup}`);
+    print(`Restored ${backup} to ${databaseUrl ? "PostgreSQL" : dataDir}`);
   } finally {
     await removeTemporary();
     lock.release();

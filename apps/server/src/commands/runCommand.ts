@@ -1,6 +1,6 @@
 import { Refusal } from "../refusal";
 import { readSettings } from "../settings";
-import { block, deleteAccount, unblock } from "./accounts";
+import { block, deleteOnRequest, unblock } from "./accounts";
 import { backup } from "./backup";
 import type { Command, Print } from "./command";
 import { cancelOrder, showOrder } from "./orders";
@@ -18,7 +18,7 @@ const COMMANDS: { name: string; argument?: string; summary: string; run: Command
   { name: "cancel-order", argument: "REFERENCE", summary: "Cancel an order", run: cancelOrder },
   { name: "block", argument: "EMAIL", summary: "Sign an account out and keep it out", run: block },
   { name: "unblock", argument: "EMAIL", summary: "Let it sign in again", run: unblock },
-  { name: "delete-account", argument: "EMAIL", summary: "Delete its data", run: deleteAccount },
+  { name: "delete-account", argument: "EMAIL", summary: "Delete its data", run: deleteOnRequest },
   { name: "backup", argument: "FILE", summary: "Copy the SQLite database", run: backup },
   {
     name: "restore",

@@ -53,6 +53,8 @@ export async function carryOver(restored: Db, replacedFile: string) {
   await sql`attach ${replacedFile} as replaced`.execute(restored);
   try {
     return await restored.transaction().execute(async (trx) => {
+      const accounts = await sql`select 1 from replaced.users limit 1`.execute(trx);
+      if (accounts.rows.length === 0) throw new Error("It holds no accounts");
       for (const statement of STATEMENTS) await statement.execute(trx);
       return Number((await END_OTHER_SESSIONS.execute(trx)).numAffectedRows);
     });

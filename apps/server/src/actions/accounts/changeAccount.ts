@@ -16,13 +16,15 @@ const wrongPassword = () => invalidField("currentPassword", "That isn't your cur
 /** Gives the hash that the password was checked against, and whether the new one is already set. */
 async function confirmPassword(
   context: Context,
-  userId: string,
-  { current, next }: { current: string; next?: string },
+  caller: Caller,
+  { password, currentPassword }: ProfileChange,
   sender: Sender,
 ) {
-  const account = await getAccount(context.db, userId);
-  const isRetry = next !== undefined && (await isPasswordRetry(context, account, next, sender));
-  if (!isRetry && !(await checkPassword(context, account, current, sender))) throw wrongPassword();
+  if (!currentPassword) return null;
+  const account = await getAccount(context.db, caller.id);
+  const isRetry = password && (await isPasswordRetry(context, account, password, sender));
+  const right = isRetry || (await checkPassword(context, account, currentPassword, sender));
+  if (!right) throw wrongPassword();
   return { hash: account.passwordHash, isRetry };
 }
 
@@ -34,14 +36,7 @@ export async function changeAccount(
 ): Promise<Me> {
   if (change.mode === "provider" && !caller.vehicle) throw noVehicle();
   const email = change.email && toAsciiEmail(change.email);
-  const confirmed = currentPassword
-    ? await confirmPassword(
-        context,
-        caller.id,
-        { current: currentPassword, next: password },
-        sender,
-      )
-    : null;
+  const confirmed = await confirmPassword(context, caller, { password, currentPassword }, sender);
   const newPassword =
     password && !confirmed?.isRetry ? await toStoredPassword(password, sender) : null;
 
