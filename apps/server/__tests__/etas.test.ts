@@ -23,7 +23,7 @@ function watchRouter(answered = Promise.resolve()) {
   return { etas, guidedRoute, poll, minutes };
 }
 
-test("the route is for the provider's vehicle, from its heading, to the labelled stop", async () => {
+test("the route is for the provider's vehicle, and starts from its heading", async () => {
   const { guidedRoute, poll } = watchRouter();
   const stop = ROAD_PLACES.depot;
   expect(await poll(after(0), { stop })).toMatchObject({ etaMin: 10 });

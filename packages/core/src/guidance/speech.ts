@@ -20,7 +20,7 @@ const CLOSE_TURNS: Stretch = { seconds: 5, metres: 60 };
 /** From here an instruction no longer waits for the voice to finish. */
 const LAST_CHANCE: Stretch = { seconds: 2, metres: 35 };
 /** Any shorter, and "Continue for…" would run into the notice of the next turn. */
-const LONG_ROAD: Stretch = { seconds: 70, metres: 1000 };
+const LONG_ROAD: Stretch = { seconds: 70, metres: 1400 };
 
 /** About 150 words a minute. */
 const MS_A_CHARACTER = 75;
