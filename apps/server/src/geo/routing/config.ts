@@ -33,12 +33,15 @@ const hierarchyLimits = (arterialMetres: number) => ({
   },
 });
 
+export const graphFileIn = (graphDir: string) => join(graphDir, "tiles.tar");
 export const timeZoneFileIn = (graphDir: string) => join(graphDir, "timezone.sqlite");
 
 export const valhallaConfig = (graphDir: string, log: "std_out" | "") => ({
   logging: { type: log, color: false },
   mjolnir: {
     tile_dir: graphDir,
+    // All threads map this one file. From loose tiles, each would read a copy of its own.
+    tile_extract: graphFileIn(graphDir),
     timezone: timeZoneFileIn(graphDir),
     max_cache_size: GRAPH_CACHE_BYTES_PER_THREAD,
     // The default cache indexes the whole globe, in 8 MB a thread.
