@@ -29,6 +29,7 @@ export const eraseAccount = (db: Db, id: string, now: number) =>
         cargoWeightKg: null,
         cargoPhotoUrl: null,
         cancelReason: null,
+        reopenReason: null,
         idempotencyKey: null,
         requestHash: null,
       }),
