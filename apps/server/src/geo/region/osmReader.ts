@@ -50,7 +50,8 @@ export async function* readOsm<Type extends OsmType = OsmType>(
 
 /** Refuses a file of another format, or a cut-off one, without decoding it. */
 export async function checkOsmFile(path: string): Promise<void> {
-  for await (const _blob of dataBlobs(path));
+  const blobs = dataBlobs(path);
+  while (!(await blobs.next()).done);
 }
 
 async function* dataBlobs(path: string): AsyncGenerator<Buffer> {
