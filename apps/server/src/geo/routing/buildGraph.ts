@@ -1,11 +1,13 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readdir, rm } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import { createInterface } from "node:readline";
+import { create as createTar } from "tar";
 import { NO_DRIVABLE_ROADS, RegionFileProblem } from "../region/problem";
 import type { ProgressListener } from "../types";
-import { valhallaConfig } from "./config";
+import { graphFileIn, valhallaConfig } from "./config";
 
 /** The builder's log lines that open its long stages. */
 const STAGES: [logged: string, progress: string][] = [
@@ -20,6 +22,14 @@ const LINES_IN_REPORT = 3;
 function builderPath(): string {
   const packageDir = dirname(createRequire(import.meta.url).resolve("@valhallajs/valhallajs"));
   return join(packageDir, process.platform, process.arch, "valhalla_build_tiles");
+}
+
+/** Moves the builder's loose tiles into the one file that the router reads. */
+async function packGraph(graphDir: string): Promise<void> {
+  const files = await readdir(graphDir, { recursive: true });
+  const tiles = files.filter((file) => file.endsWith(".gph"));
+  await createTar({ cwd: graphDir, file: graphFileIn(graphDir), portable: true }, tiles);
+  for (const tile of tiles) await rm(join(graphDir, tile));
 }
 
 export async function buildGraph(
@@ -44,7 +54,7 @@ export async function buildGraph(
   });
   await once(builder, "close");
   if (foundNoRoads) throw new RegionFileProblem(NO_DRIVABLE_ROADS);
-  if (builder.exitCode === 0) return;
+  if (builder.exitCode === 0) return packGraph(graphDir);
   const ending = builder.signalCode ?? `exit code ${builder.exitCode}`;
   const report = complaints.slice(-LINES_IN_REPORT).join(" ");
   throw new Error(`The route builder stopped with ${ending}. ${report}`.trim());
