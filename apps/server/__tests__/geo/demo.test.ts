@@ -3,6 +3,7 @@ import { isInside, straightLineKm } from "@ride-cargo/core";
 import fc from "fast-check";
 import { beforeAll, expect, test } from "vitest";
 import { demoSourceFile } from "../../src/geo/region/demo";
+import { expectGoodGuidance, expectQuickReroutes } from "./support/guidedDrives";
 import { newSite } from "./support/site";
 
 const streets = JSON.parse(readFileSync(demoSourceFile(), "utf8"))
@@ -48,3 +49,7 @@ test("the whole world's tile is tiny, and an inner-city one is small", async () 
   expect(await sizeOf(0, 0, 0)).toSatisfy((bytes) => bytes > 0 && bytes < 1000);
   expect(await sizeOf(14, 8736, 4960)).toSatisfy((bytes) => bytes > 5000 && bytes < 40_000);
 });
+
+test("100 noisy drives are guided without a fault", () => expectGoodGuidance(geo, 100));
+
+test("a missed turn is rerouted quickly, and forwards", () => expectQuickReroutes(geo));
