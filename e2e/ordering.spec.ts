@@ -85,6 +85,18 @@ test("weights and prices are read as people type them", async ({ scene }) => {
   ]);
 });
 
+test("the message of a half-hidden field scrolls into view", async ({ scene }) => {
+  const { phone } = await scene.customerAtHome();
+  await phone.page.setViewportSize({ width: 390, height: 730 });
+  await phone.startOrder("airfield");
+  const price = phone.field("Your price (EUR)");
+  await expect(price).toBeInViewport();
+  await expect(phone.text("Anything in 10.00–60.00")).not.toBeInViewport();
+  await price.fill("5");
+
+  await expect(phone.alert("10.00–60.00")).toBeInViewport({ ratio: 1 });
+});
+
 test("a 5xx keeps the form, and a retry whose reply is lost orders once", async ({ scene }) => {
   const { customer, phone } = await scene.customerAtHome();
   await phone.startOrder("airfield");

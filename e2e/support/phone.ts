@@ -51,10 +51,10 @@ export class Phone {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
 
-  async pickFile(buffer: Buffer) {
+  async pickFile(buffer: Buffer, format = "jpeg") {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap("Gallery");
-    await (await chooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+    await (await chooser).setFiles({ name: `photo.${format}`, mimeType: `image/${format}`, buffer });
   }
 
   async addPhoto() {

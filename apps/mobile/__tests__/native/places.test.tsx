@@ -35,6 +35,11 @@ describe("Place Search", () => {
     expect(labelsOf("place-suggestion")).toEqual([]);
     await release(link);
     expect(labelsOf("place-suggestion")).toEqual([PLACES.farm.label]);
+
+    await search(`https://www.google.com/maps/search/harbour/?data=${"x".repeat(200)}`);
+    expect(labelsOf("place-suggestion")).toEqual([PLACES.harbour.label]);
+    await search("https://maps.app.goo.gl/abc123");
+    expectText("This link doesn't hold the place");
   });
 
   test("says when a house number isn't on the map, and keeps it as the pin is moved", async () => {

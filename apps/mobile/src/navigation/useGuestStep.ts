@@ -10,7 +10,7 @@ export function useGuestStep({ name, params }: GuestStep) {
   useEffect(() => {
     dispatch(guestStepSet({ name, params } as GuestStep));
     // Not on unmounting, which also happens when Android ends the app.
-    return navigation.addListener("blur", () => dispatch(guestStepSet(null)));
+    return navigation.addListener("beforeRemove", () => dispatch(guestStepSet(null)));
   }, [name, params, dispatch, navigation]);
 }
 

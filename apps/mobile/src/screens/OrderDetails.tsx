@@ -8,6 +8,7 @@ import { FormPrice } from "../components/form/FormPrice";
 import { FormSchedule } from "../components/form/FormSchedule";
 import { FormSeats } from "../components/form/FormSeats";
 import { FormText } from "../components/form/FormText";
+import { OfferMore } from "../components/form/OfferMore";
 import { EMPTY_ORDER_FORM, orderForm, quoteFor } from "../components/form/orderForm";
 import { OrderSummary } from "../components/form/OrderSummary";
 import { useDraftForm } from "../components/form/useDraftForm";
@@ -80,13 +81,17 @@ export function OrderDetails({ navigation, route: { params } }: ScreenProps<"Ord
           testID="suggested-price"
         />
       </Card>
-      <Hint id="order-details" />
+      {expiredOffer ? (
+        <OfferMore control={control} quote={quote} expiredOffer={expiredOffer} />
+      ) : (
+        <Hint id="order-details" />
+      )}
       {kind === "cargo" ? (
         <FormText control={control} name="cargoWeightKg" kind="decimal" label="Weight (kg)" />
       ) : (
         <FormSeats control={control} name="passengers" label="Passengers" />
       )}
-      {quote && <FormPrice control={control} quote={quote} expiredOffer={expiredOffer} />}
+      <FormPrice control={control} quote={quote} />
       <FormSchedule control={control} name="scheduledAt" />
       {kind === "cargo" && (
         <>

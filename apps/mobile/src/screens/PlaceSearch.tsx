@@ -1,4 +1,5 @@
 /** Full-screen search for either end of the trip. */
+import { searchTextOf } from "@ride-cargo/core";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
@@ -46,7 +47,8 @@ export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
   const located = useAppSelector((state) => selectPointInRegion(state) !== null);
   const [typed, setTyped] = useState("");
   const searching = typed.trim() !== "";
-  const { places, failure, retry } = useSearch(typed.trim(), end);
+  const q = searchTextOf(typed).trim();
+  const { places, failure, retry } = useSearch(q, end);
   const recent = api.useRecentPlacesQuery().data;
 
   function choose(place: Stop | null) {
@@ -70,7 +72,14 @@ export function PlaceSearch({ navigation, route }: ScreenProps<"PlaceSearch">) {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-6">
         {!searching && <Hint id="search-place" />}
         <FailureBanner failure={failure} onRetry={retry} />
-        {searching && !places && !failure && <Spinner label="Searching" />}
+        {q !== "" && !places && !failure && <Spinner label="Searching" />}
+        {searching && q === "" && (
+          <EmptyNotice
+            icon={SearchIcon}
+            title="This link doesn't hold the place"
+            text="Open it, and copy the address or the coordinates."
+          />
+        )}
         {places?.length === 0 && (
           <EmptyNotice
             icon={SearchIcon}

@@ -51,7 +51,7 @@ export function VehicleData({ navigation }: ScreenProps<"VehicleData">) {
   const { control } = form;
   // Until it is left, a restart half-way through registering comes back here.
   useEffect(
-    () => navigation.addListener("blur", () => dispatch(vehicleWantedSet(false))),
+    () => navigation.addListener("beforeRemove", () => dispatch(vehicleWantedSet(false))),
     [navigation, dispatch],
   );
 

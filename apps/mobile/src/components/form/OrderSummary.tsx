@@ -1,21 +1,15 @@
-import type { NewOrder, OrderKind } from "@ride-cargo/core";
-import { useWatch, type Control } from "react-hook-form";
+import type { OrderKind } from "@ride-cargo/core";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Text } from "../../ui/Text";
 import { money } from "../../wording/quantities";
 import { pickupTime } from "../../wording/times";
-import { offerField, type OrderFormValues, type Quote } from "./orderForm";
-
-interface Props {
-  control: Control<OrderFormValues, unknown, NewOrder>;
-  kind: OrderKind;
-  quote: Quote | null;
-}
+import { useOfferField, type OfferProps } from "./useOfferField";
 
 /** What Place order will send, since its fields may be out of sight or typed for another stop. */
-export function OrderSummary({ control, kind, quote }: Props) {
-  const { scheduledAt = null, offeredPrice, ...texts } = useWatch({ control });
-  const offer = quote && offerField(quote).safeParse(offeredPrice).data;
+export function OrderSummary({ control, kind, quote }: OfferProps & { kind: OrderKind }) {
+  const { scheduledAt = null, ...texts } = useWatch({ control });
+  const { offer } = useOfferField({ control, quote });
   const attached = [
     texts.comment?.trim() && "comment",
     kind === "cargo" && texts.cargoDescription?.trim() && "description",
@@ -23,7 +17,7 @@ export function OrderSummary({ control, kind, quote }: Props) {
   ].filter(Boolean);
   const parts = [
     scheduledAt !== "" && pickupTime(scheduledAt),
-    offer && money(offer, quote.tariff.currency),
+    quote && offer && money(offer, quote.tariff.currency),
     attached.length > 0 ? `With ${attached.join(", ")}` : "No comment",
   ];
   return (
