@@ -1,10 +1,10 @@
 // What search keeps on disk: labels and numbers in SQLite, read a row at a time, and the word and
 // position indexes as flat arrays, which load at once and take little memory.
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
-import { deserialize, serialize } from "node:v8";
 import type { Bounds, Place, Point } from "@ride-cargo/core";
 import Database from "better-sqlite3";
+import { readIndex, writeIndex } from "./indexFiles";
 import { openLines, type Lines } from "./lines";
 import { openRoads, type RoadIndex } from "./roads";
 import type { WordIndex } from "./search/wordIndex";
@@ -33,7 +33,6 @@ type RangeRow = NumberRange & { entryId: number; addressId: number };
 export type Postcode = Place & { key: string };
 
 const ROWS_FILE = "places.sqlite";
-const indexFile = (dir: string, name: string) => join(dir, `${name}.index`);
 
 export function createStore(dir: string) {
   mkdirSync(dir, { recursive: true });
@@ -79,7 +78,7 @@ export function createStore(dir: string) {
       const houses = db.prepare("SELECT count(*) FROM houses").pluck().get() as number;
       db.exec("COMMIT").close();
       for (const [name, index] of Object.entries(indexes)) {
-        writeFileSync(indexFile(dir, name), serialize(index));
+        writeIndex(dir, name, index);
       }
       return houses;
     },
@@ -89,8 +88,7 @@ export function createStore(dir: string) {
 export type StoreWriter = ReturnType<typeof createStore>;
 
 export function openStore(dir: string) {
-  const read = <Name extends keyof Indexes>(name: Name) =>
-    deserialize(readFileSync(indexFile(dir, name))) as Indexes[Name];
+  const read = <Name extends keyof Indexes>(name: Name) => readIndex(dir, name) as Indexes[Name];
   const indexes = {
     words: read("words"),
     roads: openRoads(read("roads")),
@@ -99,6 +97,8 @@ export function openStore(dir: string) {
     centre: read("centre"),
   };
   const db = new Database(join(dir, ROWS_FILE), { readonly: true });
+  // Keeps the read lock, which other readers share, in place of taking it anew for each row.
+  db.pragma("locking_mode = EXCLUSIVE");
   const entry = db.prepare<[number], Place>("SELECT label, lat, lng FROM entries WHERE id = ?");
   const takesNumber = db.prepare<[number]>("SELECT 1 FROM entries WHERE id = ? AND takesNumber");
   const streetOf = db

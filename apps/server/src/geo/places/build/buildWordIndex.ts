@@ -1,6 +1,6 @@
 import { unique } from "../collections";
 import { appendLists, collectLists, listAt } from "../lists";
-import { PROMINENCE, rarity, SLOTS, type WordIndex } from "../search/wordIndex";
+import { isCommon, PROMINENCE, rarity, SLOTS, type WordIndex } from "../search/wordIndex";
 import { KINDS } from "../text/kinds";
 import { postcodeWord, spellingsOf } from "../text/words";
 import type { Entry } from "./entries";
@@ -74,6 +74,12 @@ export function buildWordIndex(entries: Entry[], localities: Localities): WordIn
     usesBefore[word + 1] = (usesBefore[word + 1] ?? 0) + (usesBefore[word] ?? 0) + uses;
   }
 
+  const inContexts = collectLists();
+  const listed = words.map((_, word) => !isCommon({ usesBefore, bearers }, word, word + 1));
+  entries.forEach((_, entryId) => {
+    for (const word of listAt(contexts, entryId)) if (listed[word]) inContexts.add(word, entryId);
+  });
+
   const ofKind = collectLists();
   entries.forEach(({ kind }, entryId) => kind && ofKind.add(kind.id, entryId));
   const column = (valueOf: (entry: Entry) => number) => new Float32Array(entries.map(valueOf));
@@ -82,6 +88,7 @@ export function buildWordIndex(entries: Entry[], localities: Localities): WordIn
     usesBefore,
     rarities,
     inNames,
+    inContexts: inContexts.finish(words.length),
     weights,
     bearers,
     contexts,

@@ -1,4 +1,5 @@
 // What OpenStreetMap's tags mean to search.
+import { forbidsStopping } from "../../routing/graphTags";
 import { unique } from "../collections";
 import { GRADE } from "../roads";
 import { listedNumbers } from "../text/houseNumbers";
@@ -7,7 +8,6 @@ import { hasWords } from "../text/words";
 export type Tags = Record<string, string | undefined>;
 
 const STREET = /^(primary|secondary|tertiary|unclassified|residential|living_street|road)(_link)?$/;
-const MOTORWAY = /^(motorway|motorway_link|trunk_link)$/;
 const NOT_A_STREET = /^(proposed|abandoned|razed|platform|bus_stop|elevator|services|rest_area)$/;
 const OPEN_TO_CARS = /^(yes|permissive|designated|destination|delivery|customers)$/;
 const OTHER_NAME =
@@ -36,14 +36,13 @@ export const isRoad = (tags: Tags) =>
   tags.highway !== undefined && !NOT_A_STREET.test(tags.highway) && !isPlatform(tags);
 
 export function gradeOf(tags: Tags) {
-  const { highway = "", tunnel = "no", area, motorroad } = tags;
-  if (tunnel !== "no" && tunnel !== "building_passage") return GRADE.tunnel;
-  if (MOTORWAY.test(highway) || motorroad === "yes") return GRADE.motorway;
+  const { highway = "", tunnel = "no", area } = tags;
+  if (forbidsStopping(tags)) return tunnel === "no" ? GRADE.motorway : GRADE.tunnel;
   const isStreet = STREET.test(highway);
   if (!isStreet && !/^(trunk|service|pedestrian)$/.test(highway)) return GRADE.path;
   const usual = highway === "pedestrian" ? "no" : (tags.access ?? "yes");
   const access = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? usual;
-  if (!OPEN_TO_CARS.test(access) || area === "yes" || tunnel !== "no") return GRADE.closed;
+  if (!OPEN_TO_CARS.test(access) || area === "yes") return GRADE.closed;
   return isStreet ? GRADE.street : GRADE.service;
 }
 

@@ -2,6 +2,7 @@ import type { Point } from "@ride-cargo/core";
 import { cheapest, groupBy } from "../collections";
 import { partsOfLabel, toLabel } from "../label";
 import type { RoadLines } from "../roads";
+import { toWords } from "../text/words";
 import type { Finder, Search } from "./finder";
 import { explainsAll, type Match } from "./ranking";
 import type { Scored } from "./scores";
@@ -11,7 +12,8 @@ const OPENING =
 const JOINT =
   /[&/\\+@×]| (?:and|at|x|e|y|et|und|och|og|en|и|com|con|ecke|corner|angolo|esq(?:uina|\.)?(?: co[mn])?)(?= )/giu;
 /** Each costs two more searches. A name may hold such a word itself. */
-const MOST_JOINTS = 3;
+const MOST_JOINTS = 2;
+const MOST_WORDS = 16;
 const STREETS_TRIED = 4;
 /** Streets that end at one roundabout or square meet too. */
 const MEETING_KM = 0.04;
@@ -66,6 +68,7 @@ function junctionsOf(firstText: string, secondText: string, search: Search): Sco
 /** "Main St & High St", "corner of Main and High". */
 export const findJunctions: Finder = (typed, search) => {
   const text = typed.replace(OPENING, "");
+  if (toWords(text).length > MOST_WORDS) return [];
   return [...text.matchAll(JOINT)]
     .slice(0, MOST_JOINTS)
     .flatMap(({ 0: joint, index }) =>

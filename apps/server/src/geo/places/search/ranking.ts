@@ -1,7 +1,7 @@
 import type { Point } from "@ride-cargo/core";
 import { listAt } from "../lists";
 import type { Kind } from "../text/kinds";
-import { CONTEXT_QUALITY, createContextMatcher } from "./contexts";
+import { createContextMatcher } from "./contexts";
 import { maskOf, weightOf, type Query, type Term } from "./query";
 import { COMPLETENESS, createShortlist, remotenessFrom } from "./scores";
 import { PROMINENCE, SLOTS, type WordIndex } from "./wordIndex";
@@ -20,6 +20,8 @@ const OTHER_NAME_PENALTY = 0.03;
 const FRAGMENT_PENALTY = 0.3;
 /** Less of the typed words explained than this is no match. */
 const LEAST_EXPLAINED = 0.4;
+/** Text such as "s b g k s b" matches half of a large map a little, and mustn't hold others up. */
+const MOST_WEAK_MATCHES = 20_000;
 
 /** Whether no word that counts is left over. A country that the map lacks doesn't count. */
 export const explainsAll = ({ words }: Query, explained: number) =>
@@ -58,7 +60,8 @@ export function createRanking(index: WordIndex) {
     const { words, terms } = query;
     for (const tally of [inName, slotsTaken, gains, covered]) tally.fill(0);
     terms.forEach(matchNames);
-    const inContext = matchContexts(query);
+    const contexts = matchContexts(query);
+    const { commonWords, rareWords } = contexts;
 
     const total = weightOf(words);
     const proper = words.filter(({ role }) => role === "word");
@@ -67,47 +70,65 @@ export function createRanking(index: WordIndex) {
     const leastGain = weightOf(needed) * LEAST_EXPLAINED;
     const remoteness = remotenessFrom(near);
     const best = createShortlist<Match>(CANDIDATES);
+    let contextsRead = 0;
 
     /** Most entries are ruled out by the best that they could score, before their context is read. */
-    function offerBearers(spelling: number, named: number) {
+    function offerBearers(spelling: number) {
+      const named = inName[spelling] ?? 0;
+      if (!(named & neededMask)) return;
       const gain = gains[spelling] ?? 0;
       const completeness = (covered[spelling] ?? 0) / (weights[spelling] ?? 1);
       const ofName = gain / total + COMPLETENESS * completeness;
-      let open = 0;
-      for (const { mask, weight } of words) if (!(mask & named)) open += weight * CONTEXT_QUALITY;
-      if (!best.wouldTake(ofName + open / total + PROMINENCE.town)) return;
+      const mayWin = (score: number, contextGain: number) =>
+        gain + contextGain >= leastGain && best.wouldTake(score + contextGain / total);
+      if (!mayWin(ofName + PROMINENCE.town, contexts.mostGain(~0, named))) return;
+      const commonGain = contexts.mostGain(commonWords, named);
+      const needsRareWord = !mayWin(ofName + PROMINENCE.town, commonGain);
 
       for (let at = bearers.starts[spelling] ?? 0; at < (bearers.starts[spelling + 1] ?? 0); at++) {
         const bearer = bearers.items[at] ?? 0;
         const entryId = bearer >> 1;
+        const rare = (rareWords[entryId] ?? 0) & ~named;
+        if ((needsRareWord && !rare) || (isWanted && !isWanted(entryId))) continue;
+        const mostGain = rare ? contexts.mostGain(commonWords | rare, named) : commonGain;
         let score = ofName + (prominence[entryId] ?? 0) - (bearer & 1) * OTHER_NAME_PENALTY;
-        if (!best.wouldTake(score + open / total) || (isWanted && !isWanted(entryId))) continue;
+        if (!mayWin(score, mostGain)) continue;
         score -= remoteness(lats[entryId] ?? 0, lngs[entryId] ?? 0);
-        if (!best.wouldTake(score + open / total)) continue;
+        if (!mayWin(score, mostGain)) continue;
 
-        const context = inContext(entryId, named);
+        contextsRead++;
+        const context = contexts.match(entryId, named);
+        if (!mayWin(score, context.gain)) continue;
         score += context.gain / total;
-        if (gain + context.gain < leastGain || !best.wouldTake(score)) continue;
         if (words.some(({ mask }) => named & mask && ~named & mask)) score -= FRAGMENT_PENALTY;
         best.add({ entryId, score, inName: named, explained: named | context.mask });
       }
     }
 
-    for (let spelling = 0; spelling < inName.length; spelling++) {
-      const named = inName[spelling] ?? 0;
-      if (named & neededMask) offerBearers(spelling, named);
+    // Names that hold most of the text go first: they set a score that few of the others can reach.
+    const isStrong = (spelling: number) => (gains[spelling] ?? 0) > total / 2;
+    for (let spelling = 0; spelling < gains.length; spelling++) {
+      if (isStrong(spelling)) offerBearers(spelling);
+    }
+    contextsRead = 0;
+    for (
+      let spelling = 0;
+      spelling < gains.length && contextsRead < MOST_WEAK_MATCHES;
+      spelling++
+    ) {
+      if (inName[spelling] && !isStrong(spelling)) offerBearers(spelling);
     }
     return best.items;
   }
 
   /** The nearest places of a kind whose context holds all of `where`. Scores are 0 or less. */
   function byKind(kind: Kind, where: Query, near: Point | null, count: number) {
-    const inContext = matchContexts(where);
+    const contexts = matchContexts(where);
     const remoteness = remotenessFrom(near);
     const nearest = createShortlist<{ entryId: number; score: number }>(count);
     for (const entryId of listAt(index.ofKind, kind.id)) {
       const score = -remoteness(lats[entryId] ?? 0, lngs[entryId] ?? 0);
-      if (nearest.wouldTake(score) && explainsAll(where, inContext(entryId, 0).mask)) {
+      if (nearest.wouldTake(score) && explainsAll(where, contexts.match(entryId, 0).mask)) {
         nearest.add({ entryId, score });
       }
     }

@@ -1,5 +1,5 @@
 import { lowerBound } from "../collections";
-import { rarity, type WordIndex } from "./wordIndex";
+import { rarity, usesOf, type WordIndex } from "./wordIndex";
 
 /** Word numbers from `from` up to `to`. */
 export interface WordRange {
@@ -10,7 +10,9 @@ export interface WordRange {
 const LAST_CHARACTER = "\uffff";
 
 /** Looks words up in the index's sorted list. Each look-up gives one range or none. */
-export function createVocabulary({ words, usesBefore, bearers }: WordIndex) {
+export function createVocabulary(index: WordIndex) {
+  const { words, bearers } = index;
+
   function exactly(word: string): WordRange[] {
     const from = lowerBound(words, word);
     return words[from] === word ? [{ from, to: from + 1 }] : [];
@@ -46,10 +48,7 @@ export function createVocabulary({ words, usesBefore, bearers }: WordIndex) {
   }
 
   function rarityOf(ranges: WordRange[]) {
-    const uses = ranges.reduce(
-      (sum, { from, to }) => sum + (usesBefore[to] ?? 0) - (usesBefore[from] ?? 0),
-      0,
-    );
+    const uses = ranges.reduce((sum, { from, to }) => sum + usesOf(index, from, to), 0);
     return rarity(uses, bearers.items.length);
   }
 

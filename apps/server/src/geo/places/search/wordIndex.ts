@@ -11,6 +11,8 @@ export interface WordIndex {
   rarities: Float32Array;
   /** For each word: spelling × SLOTS + the word's position in it. */
   inNames: Lists;
+  /** For each word that isn't common: the entries that have it in their context. */
+  inContexts: Lists;
 
   /** For each spelling: the summed rarity of its words. */
   weights: Float32Array;
@@ -32,6 +34,19 @@ export const SLOTS = 32;
 
 /** A small lead among equal matches: the town before the street before the café of that name. */
 export const PROMINENCE = { town: 0.1, district: 0.04, street: 0.04, landmark: 0.04, venue: 0 };
+
+/** A word used by more than this share of the names rules out too few to be worth listing. */
+const COMMON_SHARE = 0.05;
+
+/** How often the words from number `from` up to `to` are used. */
+export const usesOf = ({ usesBefore }: Pick<WordIndex, "usesBefore">, from: number, to: number) =>
+  (usesBefore[to] ?? 0) - (usesBefore[from] ?? 0);
+
+export const isCommon = (
+  index: Pick<WordIndex, "usesBefore" | "bearers">,
+  from: number,
+  to: number,
+) => usesOf(index, from, to) > index.bearers.items.length * COMMON_SHARE;
 
 /** How much a word with that many uses says about which place is meant: "street" says little. */
 export const rarity = (uses: number, names: number) =>
