@@ -19,6 +19,7 @@ const HOUSE = {
   ...at(700, 1430),
   tags: { "addr:street": "High Terrace", "addr:housenumber": "222" },
 };
+const BOLLARD = { ...at(-300, 1400), tags: { barrier: "bollard" } };
 const AIRFIELD = [at(2000, 0), at(5000, 0), at(5000, 3000), at(2000, 3000), at(2000, 0)];
 const TERMINAL = [at(2010, 580), at(2050, 580), at(2050, 620), at(2010, 620), at(2010, 580)];
 
@@ -41,6 +42,9 @@ const site = newSite(
         at(700, -30),
         at(700, -200),
       ),
+      road({ name: "Closed Close" }, at(0, 1400), BOLLARD),
+      road({ highway: "service" }, BOLLARD, at(-400, 1400)),
+      road({ name: "Back Street" }, at(0, 1200), at(-100, 1370), at(-400, 1370)),
       road({ name: "Terminal Road" }, at(1400, 600), at(1990, 600)),
       { tags: { aeroway: "aerodrome", name: "Field Airport", iata: "FLD" }, points: AIRFIELD },
       { tags: { aeroway: "terminal", building: "yes" }, points: TERMINAL },
@@ -64,6 +68,8 @@ test.each([
   ["on a trunk road that is a high street", at(700, 1065), at(700, 1060)],
   ["in a car park beside a street", at(550, -30), at(550, 0)],
   ["deep in a car park", at(705, -150), at(700, -150)],
+  ["on a street that ends at a bollard", at(-250, 1400), at(-250, 1400)],
+  ["just past that bollard", at(-310, 1400), BOLLARD],
   ["at a house that is nearer the street behind it", at(700, 1430), at(700, 1480)],
   ["in the middle of an airfield", at(3500, 1500), at(1990, 600)],
 ])("price, guidance and road times agree on the kerb for a stop %s", async (_, stop, kerb) => {

@@ -1,9 +1,8 @@
-import type { DriverPosition, RoutedVehicle, RouteOptions, Stop } from "../../geo/types";
+import { CAR } from "../../geo/routing/vehicles";
+import type { DriverPosition, RouteOptions, Stop } from "../../geo/types";
 import { Refusal } from "../../refusal";
 import { findVehicle } from "../../storage/vehicles";
 import type { Context } from "../context";
-
-const CAR: RoutedVehicle = { type: "car", capacityKg: 0 };
 
 /** Steps for the account's own vehicle, or for a car if it has none. */
 export async function findGuidedRoute(

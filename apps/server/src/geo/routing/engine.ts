@@ -1,30 +1,10 @@
-// The one place that calls Valhalla.
-import { pointSchema, type Point } from "@ride-cargo/core";
-import { Actor } from "@valhallajs/valhallajs";
+// Valhalla's searches: for one trip, and for the times of several.
 import { z } from "zod";
 import type { RoutedVehicle } from "../types";
 import { LEAP_YEAR, type DayOfYear } from "./closures";
-import { valhallaConfig } from "./config";
 import { osrmStepSchema, type OsrmStep } from "./steps";
+import { actorFor, toValhalla, type Location } from "./valhalla";
 import { CAR, costingOf } from "./vehicles";
-
-/** A point, with Valhalla's own options for finding its road. */
-export interface Location extends Point {
-  minimum_reachability?: number;
-  radius?: number;
-  search_cutoff?: number;
-  node_snap_tolerance?: number;
-  heading?: number;
-  heading_tolerance?: number;
-  display_lat?: number;
-  display_lon?: number;
-  search_filter?: {
-    exclude_tunnel?: true;
-    exclude_ferry?: true;
-    exclude_restricted?: true;
-    min_road_class?: "residential";
-  };
-}
 
 export interface Conditions {
   vehicle: RoutedVehicle;
@@ -42,16 +22,6 @@ export interface Trip extends TripTime {
   polyline: string;
   /** Empty unless asked for. */
   steps: OsrmStep[];
-}
-
-export interface Road {
-  /** Its nearest point to the one asked about. */
-  point: Point;
-  wayId: number;
-  inCarPark: boolean;
-  /** Junctions that it is reached from and that it leads to, counted up to the reach asked for. */
-  reachIn: number;
-  reachOut: number;
 }
 
 /** Too long, in unconnected regions, no road near a point, or no way between the roads. */
@@ -73,33 +43,6 @@ const matrixReplySchema = z.object({
   sources_to_targets: z.object({ distances: oneRow, durations: oneRow }),
 });
 
-const edgeSchema = z.object({
-  correlated_lat: z.number(),
-  correlated_lon: z.number(),
-  inbound_reach: z.number(),
-  outbound_reach: z.number(),
-  edge: z.object({ classification: z.object({ use: z.string() }) }),
-  edge_info: z.object({ way_id: z.number() }),
-});
-const locateReplySchema = z.tuple([z.object({ edges: z.array(edgeSchema) })]);
-
-// The binding files each thread's state under its Actor's memory address. Were an Actor
-// collected, a later one at the same address would answer from the old graph.
-const actors = new Map<string, Actor>();
-
-function actorFor(graphDir: string): Actor {
-  const actor = actors.get(graphDir) ?? new Actor(valhallaConfig(graphDir, ""));
-  actors.set(graphDir, actor);
-  return actor;
-}
-
-function toValhalla({ lat, lng, ...options }: Location) {
-  // Valhalla would wrap a longitude of 367 round the globe.
-  pointSchema.parse({ lat, lng });
-  return { lat, lon: lng, ...options };
-}
-
-const FURTHEST_ROAD_LATITUDE = 85;
 const SAME_TIME_THROUGHOUT = 3;
 
 const toOptions = ({ vehicle, day }: Conditions) => ({
@@ -157,23 +100,4 @@ export async function findTripTimes(
     const seconds = durations[0][i] ?? null;
     return km === null || seconds === null ? null : { metres: km * 1000, seconds };
   });
-}
-
-/** Nearest first: the roads within the radius, or else the nearest one and the nearest with reach. */
-export async function findRoads(
-  graphDir: string,
-  location: Location,
-  vehicle: RoutedVehicle,
-): Promise<Road[]> {
-  // At the pole Valhalla looks past the edge of its grid, and throws.
-  if (Math.abs(location.lat) > FURTHEST_ROAD_LATITUDE) return [];
-  const query = { locations: [toValhalla(location)], ...costingOf(vehicle), verbose: true };
-  const [{ edges }] = locateReplySchema.parse(await actorFor(graphDir).locate(query));
-  return edges.map((edge) => ({
-    point: { lat: edge.correlated_lat, lng: edge.correlated_lon },
-    wayId: edge.edge_info.way_id,
-    inCarPark: ["parking_aisle", "drive_through"].includes(edge.edge.classification.use),
-    reachIn: edge.inbound_reach,
-    reachOut: edge.outbound_reach,
-  }));
 }

@@ -1,7 +1,8 @@
 import type { DriverPosition } from "../types";
 import { SNAP_METRES } from "./config";
-import { findRoads, type Location } from "./engine";
-import { CAN_STOP, exactly, FITS, type Search } from "./locations";
+import { findRoads } from "./findRoads";
+import { CAN_STOP, exactly, FITS, isJoined, type Search } from "./locations";
+import type { Location } from "./valhalla";
 
 /** From the middle of the road, GPS error included. */
 const PARKED_METRES = 20;
@@ -23,7 +24,10 @@ export async function locateDriver(
   async function nearest(filter: Location["search_filter"], metres: number) {
     const around = { ...here, search_filter: filter, search_cutoff: metres };
     const roads = await queue(() => findRoads(graphDir, around, vehicle));
-    return { any: roads[0], withWayOut: roads.find((road) => road.reachOut >= reach) };
+    return {
+      any: roads[0],
+      withWayOut: roads.find((road) => road.reachOut >= reach || isJoined(road, reach)),
+    };
   }
 
   const kerb = (await nearest(CAN_STOP, PARKED_METRES)).withWayOut;

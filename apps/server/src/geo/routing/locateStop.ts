@@ -6,8 +6,9 @@ import type { PlaceIndex } from "../places/types";
 import type { Stop } from "../types";
 import { openClosures } from "./closures";
 import { SNAP_METRES, WIDEST_RADIUS_METRES } from "./config";
-import { findRoads, type Location, type Road } from "./engine";
-import { CAN_STOP, exactly, searchKey, type Search } from "./locations";
+import { findRoads, type Road } from "./findRoads";
+import { CAN_STOP, exactly, isJoined, searchKey, type Search } from "./locations";
+import type { Location } from "./valhalla";
 import { CAR } from "./vehicles";
 
 const STOPS_KEPT = 20_000;
@@ -30,17 +31,23 @@ export function createLocateStop(graphDir: string, places: Pick<PlaceIndex, "acc
     cache: false,
   });
 
-  async function nearestOpen(around: Location, { vehicle, day, queue, reach }: KerbSearch) {
+  async function nearestOpen(
+    around: Location & { search_cutoff: number },
+    { vehicle, day, queue, reach }: KerbSearch,
+  ) {
     const roadsWithin = (radius: number) =>
       queue(() => findRoads(graphDir, { ...around, radius, minimum_reachability: reach }, vehicle));
     const isOpen = ({ wayId }: Road) => !closures.isClosed(wayId, vehicle.type, day);
-    const isJoined = ({ reachIn, reachOut }: Road) => Math.min(reachIn, reachOut) >= reach;
+    const isUsable = (road: Road) => isOpen(road) && isJoined(road, reach);
 
     let roads = await roadsWithin(0);
-    if (!roads.every(isOpen)) roads = (await roadsWithin(WIDEST_RADIUS_METRES)).filter(isOpen);
-    const joined = roads.find(isJoined);
+    if (roads[0] && !isUsable(roads[0])) {
+      const knownWithin = roads.find(isUsable)?.metresAway ?? around.search_cutoff;
+      roads = await roadsWithin(Math.min(Math.ceil(knownWithin), WIDEST_RADIUS_METRES));
+    }
+    const joined = roads.find(isUsable);
     // On a small island no road reaches far, and trips are made there all the same.
-    return { joined, best: joined ?? roads[0] };
+    return { joined, best: joined ?? roads.find(isOpen) };
   }
 
   async function findCarKerb(stop: Stop, search: KerbSearch) {

@@ -1,7 +1,7 @@
 import { roundKm, toPointPair, type GuidedRoute, type Point } from "@ride-cargo/core";
 import { LRUCache } from "lru-cache";
 import type { PlaceIndex } from "../places/types";
-import type { DriverPosition, Router, VehicleRouteOptions } from "../types";
+import type { Router, VehicleRouteOptions } from "../types";
 import { dayAt } from "./closures";
 import { REACH } from "./config";
 import type { TripTime } from "./engine";
@@ -15,7 +15,7 @@ import {
   type Queue,
 } from "./queue";
 import { toSteps } from "./steps";
-import { createTrips } from "./trips";
+import { createTrips, type TripRequest } from "./trips";
 import { CAR } from "./vehicles";
 
 const CACHE_BYTES = 16 * 2 ** 20;
@@ -23,12 +23,6 @@ const BYTES_AN_OBJECT = 300;
 
 /** Calls for road times that are taken at once: enough to keep a thread busy, too few to wait long. */
 const TIMES_AT_ONCE = 3;
-
-type RouteRequest = [
-  from: DriverPosition | Point,
-  to: Point,
-  search: Search & { withSteps: boolean },
-];
 
 const searchFrom = (
   from: Point,
@@ -50,7 +44,7 @@ export function createRouter(
     durationMin: Math.max(1, Math.round((seconds * trafficFactor) / 60)),
   });
 
-  async function findRoute(...request: RouteRequest): Promise<GuidedRoute | null> {
+  async function findRoute(...request: TripRequest): Promise<GuidedRoute | null> {
     const trip = await trips.between(...request);
     if (!trip) return null;
     const steps = toSteps(trip.steps, trafficFactor);
@@ -58,7 +52,7 @@ export function createRouter(
   }
 
   // `fetch` shares a search that is under way, and keeps no failure.
-  const routes = new LRUCache<string, { route: GuidedRoute | null }, RouteRequest>({
+  const routes = new LRUCache<string, { route: GuidedRoute | null }, TripRequest>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ route }) =>
       BYTES_AN_OBJECT * (1 + (route?.steps.length ?? 0)) + (route?.polyline.length ?? 0),
@@ -67,7 +61,7 @@ export function createRouter(
     fetchMethod: async (_key, _stale, { context }) => ({ route: await findRoute(...context) }),
   });
 
-  async function cachedRoute(...request: RouteRequest) {
+  async function cachedRoute(...request: TripRequest) {
     const [from, to, search] = request;
     const start = "heading" in from ? `heading ${from.heading}` : "stop";
     const key = [toPointPair(from), start, toPointPair(to), searchKey(search), search.withSteps];

@@ -1,11 +1,18 @@
-import { isDeepStrictEqual } from "node:util";
 import { straightLineKm } from "@ride-cargo/core";
 import type { DriverPosition, Stop } from "../types";
 import { ONE_SEARCH_METRES, REACH } from "./config";
-import { findTrip, findTripTimes, type Location, type TripTime } from "./engine";
+import { findTrip, findTripTimes, type TripTime } from "./engine";
 import { locateDriver } from "./locateDriver";
 import type { LocateStop } from "./locateStop";
 import type { Search } from "./locations";
+import type { Location } from "./valhalla";
+import { CAR } from "./vehicles";
+
+export type TripRequest = [
+  from: DriverPosition | Stop,
+  to: Stop,
+  search: Search & { withSteps?: boolean },
+];
 
 /** Roads seldom wind more than this, and with no bound one cut-off stop searches the region. */
 const roadMetresFor = (straightMetres: number) => 2 * straightMetres + 2000;
@@ -14,22 +21,23 @@ export function createTrips(graphDir: string, locateStop: LocateStop) {
   const locate = (end: DriverPosition | Stop, search: Search, reach: number) =>
     "heading" in end ? locateDriver(graphDir, end, search, reach) : locateStop(end, search, reach);
 
-  async function between(
-    from: DriverPosition | Stop,
-    to: Stop,
-    search: Search & { withSteps?: boolean },
-  ) {
-    let tried: unknown;
+  async function withReach(reach: number, ...[from, to, search]: TripRequest) {
+    const [start, end] = await Promise.all([
+      locate(from, search, reach),
+      locateStop(to, search, reach),
+    ]);
+    return start && end && search.queue(() => findTrip(graphDir, start, end, search));
+  }
+
+  async function between(...[from, to, search]: TripRequest) {
+    const trip = await withReach(REACH.usual, from, to, search);
+    if (trip) return trip;
+    // Where a car gets through, the stops are right and the vehicle is too big.
+    const asCar = { ...search, vehicle: CAR, withSteps: false };
+    if (search.vehicle.type !== "car" && (await withReach(REACH.usual, from, to, asCar)))
+      return null;
     // A point may lie in a big gated estate or port. Looking past one is too slow to do every time.
-    for (const reach of [REACH.usual, REACH.thorough]) {
-      const ends = await Promise.all([locate(from, search, reach), locateStop(to, search, reach)]);
-      const [start, end] = ends;
-      if (!start || !end || isDeepStrictEqual(ends, tried)) break;
-      const trip = await search.queue(() => findTrip(graphDir, start, end, search));
-      if (trip) return trip;
-      tried = ends;
-    }
-    return null;
+    return withReach(REACH.thorough, from, to, search);
   }
 
   async function timesInOneSearch(start: Location, ends: (Location | null)[], search: Search) {
