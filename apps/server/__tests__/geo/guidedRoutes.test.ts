@@ -133,7 +133,7 @@ describe("vehicles", () => {
     ["van", 600, "5 t", VAN],
     ["truck for 1 t", 0, "10 t", truck(1000)],
     ["truck for 5 t", 0, "10 t", truck(5000)],
-    ["truck for 5.1 t", 0, "Open Bridge", truck(5100)],
+    ["truck for 5.1 t", 0, "no limit", truck(5100)],
   ])("a %s, %i m up the river, takes the bridge of %s", async (_, north, name, options) => {
     const [from, to] = [at(1300, north), at(1700, north)];
     const route = await geo.guidedRoute(heading(null, from), to, options);

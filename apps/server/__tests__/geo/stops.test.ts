@@ -23,10 +23,27 @@ const BOLLARD = { ...at(-300, 1400), tags: { barrier: "bollard" } };
 const AIRFIELD = [at(2000, 0), at(5000, 0), at(5000, 3000), at(2000, 3000), at(2000, 0)];
 const TERMINAL = [at(2010, 580), at(2050, 580), at(2050, 620), at(2010, 620), at(2010, 580)];
 
+const closed = (when, key = "motor_vehicle") => ({ [`${key}:conditional`]: `no @ (${when})` });
+const mainRoad = (tags, ...points) => road({ highway: "primary", ...tags }, ...points);
+const HILLS_NORTH = 10_000;
+const inHills = (east, north) => at(east, HILLS_NORTH + north);
+
+/** Two more towns, 5 km apart over a pass and 17 km by the valley. */
+const HILLS = [
+  ...grid(8, [0, HILLS_NORTH]),
+  ...grid(8, [6000, HILLS_NORTH]),
+  mainRoad(closed("Oct; Jul 04", "hgv"), inHills(1400, 0), inHills(2000, 0)),
+  mainRoad(closed("Nov-Apr"), inHills(2000, 0), inHills(5000, 0)),
+  mainRoad(closed("10:00-14:00"), inHills(5000, 0), inHills(6000, 0)),
+  mainRoad({}, inHills(1400, 1400), inHills(1400, 6000), inHills(6000, 6000), inHills(6000, 1400)),
+  road(closed("Jun-Aug", "vehicle"), inHills(0, 600), inHills(-100, 600)),
+];
+
 const site = newSite(
   mapFile(
     [
       ...grid(8),
+      ...HILLS,
       acrossTown(60, { highway: "primary", tunnel: "yes" }),
       acrossTown(260, { highway: "motorway" }),
       acrossTown(460, { highway: "motorway_link" }),
@@ -106,5 +123,44 @@ describe("a driver", () => {
   test("parked above a tunnel is guided from the street", async () => {
     const { steps } = await geo.guidedRoute(heading(null, at(700, 1212)), IN_TOWN, CAR);
     expect(steps[0].street).toBe("Row 6");
+  });
+});
+
+describe("a road that closes for the season", () => {
+  const [WEST, EAST] = [inHills(1200, 0), inHills(6200, 0)];
+  const on = (date) => ({ at: Date.parse(`${date}T12:00Z`) });
+
+  test.each([
+    ["2027-01-15", 17, 17],
+    ["2028-02-29", 17, 17],
+    ["2027-04-30", 17, 17],
+    ["2027-05-01", 5, 5],
+    ["2027-07-04", 5, 17],
+    ["2027-10-31", 5, 17],
+    ["2027-11-01", 17, 17],
+  ])("on %s the other town is %i km away by car and %i by truck", async (date, carKm, truckKm) => {
+    expect((await geo.route(WEST, EAST, on(date))).distanceKm).toBeCloseTo(carKm, 1);
+    for (const [vehicle, km] of [
+      [CAR, carKm],
+      [truck(5000), truckKm],
+    ]) {
+      const options = { ...vehicle, ...on(date) };
+      const guided = await geo.guidedRoute(heading(90, WEST), EAST, options);
+      const [time] = await geo.routeTimes(WEST, [EAST], options);
+      expect([guided.distanceKm, time.distanceKm].map(Math.round)).toEqual([km, km]);
+    }
+  });
+
+  test("a stop on the pass is reached only while it is open", async () => {
+    const hut = inHills(3500, 10);
+    expect(await geo.route(WEST, hut, on("2027-01-15"))).toBeNull();
+    expect(await geo.route(hut, WEST, on("2027-01-15"))).toBeNull();
+    expect(await geo.route(WEST, hut, on("2027-06-15"))).toMatchObject({ distanceKm: 2.3 });
+  });
+
+  test("a stop on a street that is closed for the summer moves to its corner", async () => {
+    const endOn = async (date) => endOf(await geo.route(WEST, inHills(-80, 600), on(date)));
+    expect(metresBetween(await endOn("2027-05-31"), inHills(-80, 600))).toBeLessThan(2);
+    expect(metresBetween(await endOn("2027-06-01"), inHills(0, 600))).toBeLessThan(2);
   });
 });
