@@ -1,15 +1,14 @@
 // The roads and towns of a region file, in one reading for both the router and the map.
 import type { Point } from "@ride-cargo/core";
 import type { OsmRelation, OsmTags, OsmWay } from "../osmWriter";
-import { NodeTable, NumberList } from "./nodeTable";
+import { NodeTable, NumberList, type Run } from "./nodeTable";
 import { readOsm } from "./osmReader";
 import { PackedList } from "./packedList";
 import { NO_DRIVABLE_ROADS, RegionFileProblem } from "./problem";
 import { isRoadRelation, lookOf, mayCarryVehicles, type RoadLook } from "./roadTags";
 
 export interface Road extends RoadLook {
-  /** The ids of at least two nodes, all of them in the extract. */
-  refs: [number, ...number[]];
+  refs: Run;
 }
 
 const TOWN_KINDS = ["city", "town", "village", "suburb"] as const;
@@ -45,7 +44,7 @@ export async function readNetwork(osmFile: string) {
   const { nodeTags, towns } = await readNodes(osmFile, nodes);
   const routing: RoutingData = { nodes, nodeTags, ways, relations: await readRelations(osmFile) };
 
-  const roads = drawn.flatMap((road) => unbrokenRuns(road, nodes));
+  const roads = drawn.flatMap((road) => nodes.runsOf(road.refs).map((refs) => ({ ...road, refs })));
   if (!roads.some((road) => road.drivable)) throw new RegionFileProblem(NO_DRIVABLE_ROADS);
   const network: Network = { roads, towns, pointOf: (ref) => nodes.get(ref) as Point };
   return { network, routing };
@@ -95,12 +94,4 @@ async function readRelations(osmFile: string) {
     }
   }
   return relations;
-}
-
-/** An extract leaves out the nodes beyond its border; a road must not be drawn across the gap. */
-function unbrokenRuns(road: RoadLook & { refs: number[] }, nodes: NodeTable): Road[] {
-  const gaps = road.refs.flatMap((ref, i) => (nodes.get(ref) ? [] : i));
-  return [-1, ...gaps]
-    .map((gap, i) => ({ ...road, refs: road.refs.slice(gap + 1, gaps[i]) }))
-    .filter((run): run is Road => run.refs.length > 1);
 }

@@ -22,6 +22,9 @@ export class NumberList {
   }
 }
 
+/** The ids of at least two nodes, all of them in the extract. */
+export type Run = [number, number, ...number[]];
+
 /** No latitude is this low. */
 const UNKNOWN = -(2 ** 31);
 
@@ -53,6 +56,14 @@ export class NodeTable {
   get(id: number): Point | undefined {
     const row = lowerBound(this.ids, id);
     return this.ids[row] === id ? this.pointAt(row) : undefined;
+  }
+
+  /** The stretches of a way that lie in the extract. One that leaves and comes back is two. */
+  runsOf(refs: number[]): Run[] {
+    const gaps = refs.flatMap((ref, i) => (this.get(ref) ? [] : i));
+    return [-1, ...gaps]
+      .map((gap, i) => refs.slice(gap + 1, gaps[i]))
+      .filter((run): run is Run => run.length > 1);
   }
 
   /** The nodes that were found, in the order of their ids. */
