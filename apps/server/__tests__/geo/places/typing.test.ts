@@ -17,7 +17,7 @@ const numbers = {
   "Main Street": ["3", "12", "20-24", "46;48"],
   Hauptstraße: ["7b", "12-14"],
   "Rua 31 de Janeiro": ["31", "112"],
-  "улица Гончарова": ["2", "17", "17А к2"],
+  "улица Гончарова": ["2", "17", "17А к2", "вл4"],
 };
 for (const [name, list] of Object.entries(numbers)) {
   const north = STREETS.indexOf(name) * 0.1 + 0.01;
@@ -81,6 +81,7 @@ describe.each([
   ["Hauptstraße 7b", "hauptstr 7"],
   ["Rua 31 de Janeiro 31", "rua 31 de janeiro 31"],
   ["Rua 31 de Janeiro 112", "R. 31 de Janeiro, nº 112, 2º", "112 rua 31 janeiro"],
+  ["улица Гончарова вл4", "гончарова вл. 4", "гончарова 4"],
   ["улица Гончарова 17А к2", "ул. Гончарова, д. 17а, корп. 2", "17А к2 гончарова"],
 ])("%s", (place, ...typings) => {
   it.each(typings)("is first for %s", (typed) => {

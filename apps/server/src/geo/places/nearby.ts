@@ -1,7 +1,8 @@
 // Finds what lies near a point. Indexes are in the Mercator projection, which keeps circles round.
-import type { Bounds, Point } from "@ride-cargo/core";
+import type { Point } from "@ride-cargo/core";
 import Flatbush from "flatbush";
 import { units } from "../osmWriter";
+import { boundsAround } from "../region/area";
 
 /** Null when there is nothing in it, which Flatbush doesn't allow. */
 export type BoxIndex = ArrayBufferLike | null;
@@ -13,22 +14,11 @@ const LAST_LATITUDE = 85;
 const radiansOf = (lat: number) => Math.max(-LAST_LATITUDE, Math.min(LAST_LATITUDE, lat)) * RADIANS;
 const northingOf = (lat: number) => units(Math.asinh(Math.tan(radiansOf(lat))) / RADIANS);
 
-export function boxAround(points: Point[]): Bounds {
-  const box = { south: 90, west: 180, north: -90, east: -180 };
-  for (const { lat, lng } of points) {
-    box.south = Math.min(box.south, lat);
-    box.west = Math.min(box.west, lng);
-    box.north = Math.max(box.north, lat);
-    box.east = Math.max(box.east, lng);
-  }
-  return box;
-}
-
 export function indexBoxes(count: number, pointsOf: (id: number) => Point[]): BoxIndex {
   if (count === 0) return null;
   const index = new Flatbush(count, undefined, Int32Array);
   for (let id = 0; id < count; id++) {
-    const { south, west, north, east } = boxAround(pointsOf(id));
+    const { south, west, north, east } = boundsAround(pointsOf(id));
     index.add(units(west), northingOf(south), units(east), northingOf(north));
   }
   index.finish();

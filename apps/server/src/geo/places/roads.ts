@@ -24,6 +24,7 @@ export function openRoads(index: RoadIndex) {
   const gradeOf = (id: number) => index.grades[id] ?? GRADE.tunnel;
   const entryOf = (id: number) => index.entryIds[id] ?? UNNAMED;
   const allowsStop = (id: number) => gradeOf(id) <= GRADE.service;
+  const isAboveGround = (id: number) => gradeOf(id) < GRADE.tunnel;
 
   /** The street that people would name a point by: never a tunnel, and a motorway last. */
   function streetAt(point: Point, maxKm: number, isWanted = (_entryId: number) => true) {
@@ -44,12 +45,12 @@ export function openRoads(index: RoadIndex) {
     ...lines,
     entryOf,
     allowsStop,
+    isAboveGround,
     streetAt,
     linesOf: (entryId: number) => listAt(index.linesOf, entryId),
     isStreet: (entryId: number) => entryId + 1 < index.linesOf.starts.length,
     /** Picks out a street's lines, but for those underground. */
-    surfaceOf: (entryId: number) => (id: number) =>
-      entryOf(id) === entryId && gradeOf(id) < GRADE.tunnel,
+    surfaceOf: (entryId: number) => (id: number) => entryOf(id) === entryId && isAboveGround(id),
     nearestStop: (point: Point, maxKm: number) => lines.nearest(point, maxKm, allowsStop),
   };
 }

@@ -1,5 +1,5 @@
+import { boundsAround } from "../../region/area";
 import type { ProgressListener } from "../../types";
-import { boxAround } from "../nearby";
 import { openRoads } from "../roads";
 import { createStore } from "../store";
 import { buildWordIndex } from "./buildWordIndex";
@@ -60,7 +60,7 @@ export async function buildStore(
     words: buildWordIndex(entries, localities),
     roads: roadIndex,
     airports: entries.flatMap(({ outline }, entryId) =>
-      outline ? { entryId, outline, bounds: boxAround(outline.flat()) } : [],
+      outline ? { entryId, outline, bounds: boundsAround(outline.flat()) } : [],
     ),
     centre: localities.centre,
   });

@@ -3,7 +3,7 @@ import { NumberList } from "../../region/nodeTable";
 import { streetAndNumber } from "../label";
 import { collectLines } from "../lines";
 import { UNNAMED } from "../roads";
-import { pointAlong, type Outline } from "../shapes";
+import { middleOf, type Outline } from "../shapes";
 import type { NumberRange } from "../store";
 import { kindOf, type Kind } from "../text/kinds";
 import { interpolatedAddresses } from "./interpolation";
@@ -45,6 +45,10 @@ const NO_NAMES: readonly string[] = [];
 /** Most things have one name, and share an empty list for the rest. */
 export const afterFirst = (names: string[]) => (names.length > 1 ? names.slice(1) : NO_NAMES);
 
+/** The middle node, or the point between the two in the middle. */
+const halfWayAlong = (line: Point[]) =>
+  middleOf(line.slice(Math.ceil(line.length / 2) - 1, Math.floor(line.length / 2) + 1));
+
 export const radiusKmOf = (middle: Point, outline: Outline = []) =>
   outline.flat().reduce((km, corner) => Math.max(km, straightLineKm(middle, corner)), 0);
 
@@ -65,7 +69,7 @@ export async function collectFeatures(osmFile: string) {
     grades.push(grade);
     const [name] = names;
     if (!name) return;
-    const { lat, lng } = pointAlong(line, 0.5);
+    const { lat, lng } = halfWayAlong(line);
     ways.push({ lat, lng, name, otherNames: afterFirst(names), lineId, grade });
     if (postcode) postcoded.push({ lat, lng, postcode });
   }

@@ -117,23 +117,17 @@ export async function readFeatures(file: string, listener: FeatureListener) {
     if (corners.length > 0) listener.spot(tags, middleOf(corners), outline);
   }
 
-  /** A way that leaves the extract and comes back is two lines, not one that cuts across. */
-  function linesOf(refs: number[]) {
-    const lines: TaggedPoint[][] = [[]];
-    for (const id of refs) {
-      const at = nodes.get(id);
-      if (at) lines.at(-1)?.push({ lat: at.lat, lng: at.lng, tags: numberedNodes.get(id) });
-      else lines.push([]);
-    }
-    return lines.filter((line) => line.length > 1);
-  }
-
   for (const { facts, refs } of ways.roads) {
-    for (const line of linesOf(refs)) listener.road(facts, line);
+    for (const run of nodes.runsOf(refs)) listener.road(facts, pointsOf(run));
   }
   for (const { id, tags, refs } of ways.interpolations) {
-    for (const line of linesOf(refs))
+    for (const run of nodes.runsOf(refs)) {
+      const line = run.map((ref) => ({
+        ...(nodes.get(ref) as Point),
+        tags: numberedNodes.get(ref),
+      }));
       listener.interpolation(streets.withStreet("way", id, tags), line);
+    }
   }
   for (const { id, tags, refs } of ways.outlines)
     emitOutline(streets.withStreet("way", id, tags), [refs]);

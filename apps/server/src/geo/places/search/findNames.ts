@@ -1,4 +1,4 @@
-import { splitUnit } from "../text/units";
+import { splitJoinedUnit, splitWordedUnit } from "../text/units";
 import { toWords } from "../text/words";
 import type { Finder, Search } from "./finder";
 import { housesOf, type House } from "./houses";
@@ -42,19 +42,25 @@ function lookUp(text: string, { store, readQuery, rank, near }: Search): Found[]
 
 /** Whether what looks like a flat is on the map: the bar "Porta 4", or the house "17/2". */
 function accountsFor({ place, leftOver }: Found, unit: string) {
-  const unitWords = toWords(unit);
-  const isGuess = /[/-]/.test(place.unmappedNumber ?? "");
-  return (
-    !isGuess && !leftOver.some(({ text, role }) => role === "number" || unitWords.includes(text))
-  );
+  const isInUnit = (word: string) => toWords(unit).includes(word);
+  const guessedEnding = toWords(place.unmappedNumber ?? "").slice(1);
+  if (guessedEnding.some(isInUnit)) return false;
+  return leftOver.every(({ text, role }) => role !== "number" && !isInUnit(text));
 }
 
 /** Streets, addresses, towns and named places. */
-export const findNames: Finder = (text, search) => {
-  const asTyped = lookUp(text, search);
-  const { rest, unit } = splitUnit(text) ?? {};
-  if (!rest || !unit || (asTyped[0] && accountsFor(asTyped[0], unit))) return asTyped;
-  const found = lookUp(rest, search);
-  if (found.length === 0) return asTyped;
-  return found.map(({ place, score }) => ({ place: { ...place, unit }, score }));
+export const findNames: Finder = (typed, search) => {
+  let text = typed;
+  let found = lookUp(text, search);
+  const units: string[] = [];
+  for (const split of [splitWordedUnit, splitJoinedUnit]) {
+    const { rest, unit } = split(text) ?? {};
+    if (!rest || !unit || (found[0] && accountsFor(found[0], unit))) continue;
+    const without = lookUp(rest, search);
+    if (without.length === 0) continue;
+    [text, found] = [rest, without];
+    units.push(unit);
+  }
+  const unit = units.join(" ");
+  return unit ? found.map(({ place, score }) => ({ place: { ...place, unit }, score })) : found;
 };

@@ -22,6 +22,7 @@ const UNMAPPED_PENALTY = REMOTENESS + 0.01;
 const SECOND_CHOICE_PENALTY = 0.01;
 /** A house whose number is further off than this says little about where the typed one is. */
 const NEIGHBOURING_NUMBERS = 30;
+const SETBACK_KM = 0.2;
 
 /** The number with the capitals and spaces that it was typed with. */
 function asTyped(number: QueryWord[], typed: string) {
@@ -35,7 +36,7 @@ function asTyped(number: QueryWord[], typed: string) {
 function besideNeighbour(entryId: number, number: number, { houseClosestTo, roads }: Store) {
   const house = houseClosestTo(entryId, number);
   if (!house || house.gap > NEIGHBOURING_NUMBERS) return undefined;
-  return roads.nearest(house, 0.2, roads.surfaceOf(entryId))?.point;
+  return roads.nearest(house, SETBACK_KM, roads.surfaceOf(entryId))?.point;
 }
 
 function interpolated(entryId: number, number: number, store: Store): Point | undefined {
@@ -58,11 +59,7 @@ function estimated(entryId: number, number: string, store: Store): SearchResult 
 
 /** The house that takes the most of the words from `start` on: "12 a" before "12". */
 function mappedHouse(entryId: number, words: QueryWord[], start: number, store: Store) {
-  for (
-    let run = words.slice(start, start + LONGEST_NUMBER);
-    run.length > 0;
-    run = run.slice(0, -1)
-  ) {
+  for (const run = words.slice(start, start + LONGEST_NUMBER); run.length > 0; run.pop()) {
     const house = store.houseNumbered(entryId, houseKey(run.map(({ text }) => text)));
     if (house) return { ...house, run };
   }

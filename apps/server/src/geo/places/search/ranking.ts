@@ -111,11 +111,8 @@ export function createRanking(index: WordIndex) {
       if (isStrong(spelling)) offerBearers(spelling);
     }
     contextsRead = 0;
-    for (
-      let spelling = 0;
-      spelling < gains.length && contextsRead < MOST_WEAK_MATCHES;
-      spelling++
-    ) {
+    for (let spelling = 0; spelling < gains.length; spelling++) {
+      if (contextsRead > MOST_WEAK_MATCHES) break;
       if (inName[spelling] && !isStrong(spelling)) offerBearers(spelling);
     }
     return best.items;

@@ -1,7 +1,7 @@
 import type { QueryWord } from "./query";
 import type { Match } from "./ranking";
 
-const LONGEST_NUMBER = 5;
+const MOST_DIGITS = 5;
 const ORDINAL_ENDING = /^(st|nd|rd|th)$/;
 
 /** The numbers next to a name that may be its house number, likeliest first. */
@@ -15,7 +15,7 @@ export function typedNumbers(
   const isOrdinal = (next?: QueryWord) => next?.gap === "" && ORDINAL_ENDING.test(next.text);
   const isFree = ({ role, mask, text }: QueryWord, at: number) =>
     role === "number" &&
-    text.length <= LONGEST_NUMBER &&
+    text.length <= MOST_DIGITS &&
     !(mask & explained) &&
     !isOrdinal(words[at + 1]);
   const before = words.findLastIndex((word, at) => at < name && isFree(word, at));

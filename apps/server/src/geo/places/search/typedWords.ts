@@ -13,7 +13,7 @@ export interface TypedWord {
 export const MOST_WORDS = 20;
 const TOKEN = new RegExp(`(?<postcode>${POSTCODE.source})|${WORD.source}`, "gu");
 /** Words that only announce the number. */
-const ASIDE = /(?<!\p{L})(?:no|nr|num|numero|number|д|дом)\.? *(?=\d)/gu;
+const ASIDE = /(?<!\p{L})(?:no|nr|num|numero|number|д|дом|вл?|владение)\.? *(?=\d)/gu;
 const NUMBER_SIGN = /\bn\.?[º°]/gi;
 
 /** Whether a word goes on with the house number that `previous` is part of. */

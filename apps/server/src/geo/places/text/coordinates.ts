@@ -1,4 +1,5 @@
 import { pointSchema, type Point } from "@ride-cargo/core";
+import anyAscii from "any-ascii";
 import plusCodes from "pluscodes";
 
 const raw = String.raw;
@@ -29,6 +30,7 @@ function normalised(text: string) {
     .replace(/[”“″]|''/g, '"')
     .replace(/[−–]/g, "-")
     .normalize("NFKC")
+    .replace(/\p{Nd}/gu, (digit) => anyAscii(digit))
     .replace(/\b(?:lat|lon|lng)[a-z]*[.:=]?|[()[\]]/gi, " ")
     .replace(/\b(?:north|south|east|west)\b/gi, (side) => side.charAt(0))
     .replace(/\s+/g, " ")

@@ -26,10 +26,12 @@ function rangeOf(words: string[]) {
 /** The keys that find a house, the exact one first: "12-16" is also found as 14, and "12a" as 12. */
 export function houseKeys(number: string) {
   const words = toWords(number);
+  // Letters before the number, as in the Russian "вл4", may be left out.
+  const numbered = words.slice(words.findIndex(isNumber));
   const range = /[-–]/.test(number) ? rangeOf(words) : [];
   // A Czech house such as "791/41" goes by either number.
   const parts = /^\d{3,}\//.test(number) ? [houseKey(words.slice(1))] : [];
-  return unique([houseKey(words), ...words.slice(0, 1), ...range, ...parts]);
+  return unique([houseKey(words), houseKey(numbered), ...numbered.slice(0, 1), ...range, ...parts]);
 }
 
 /** A tag can list several doors: "46;48", "76, 76a". */

@@ -6,12 +6,11 @@ const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join("|")})`;
 
 const FLOOR = anyOf(`floor fl level lvl andar piso planta piano [eé]tage etasje stock stockwerk og
   obergeschoss v[aå]n v[aå]ning tr trappor sal verdieping pi[eę]tro kat этаж эт`);
-const FLAT =
-  anyOf(`flat apartment apt unit suite ste room rm building bldg block door staircase entrance
-  apartamento casa apto ap sala loja bloco fra[cç]{1,2}[aã]o porta puerta pta escalera esc departamento de?pto
-  appartement appt app b[aâ]timent b[aâ]t escalier porte appartamento interno int scala
-  wohnung whg top t[uü]r stiege aufgang zimmer l[aä]genhet lgh uppg[aå]ng leilighet lejlighed bus
-  mieszkanie lokal lok daire квартира кв офис оф подъезд под`);
+const FLAT = anyOf(`flat apartment apt unit suite ste room rm building bldg block door staircase
+  entrance apartamento apto ap casa sala loja bloco fra[cç]{1,2}[aã]o porta puerta pta escalera esc
+  departamento de?pto appartement appt app b[aâ]timent b[aâ]t escalier porte appartamento interno
+  int scala wohnung whg top t[uü]r stiege aufgang zimmer l[aä]genhet lgh uppg[aå]ng leilighet
+  lejlighed bus mieszkanie lokal lok daire квартира кв офис оф подъезд под`);
 const SIDE = anyOf(`direit[oa] dto? dta drt dir esquerd[oa] esqo? frente frt tr[aá]s traseiras
   derecha dcha izquierda izq izda gauche droite links rechts left right th tv mf`);
 /** Floors and wings that have a name in place of a number. */
@@ -30,25 +29,45 @@ const AFTER_NUMBER = raw`(?<=\d.*[ ,-])(?:${[
   raw`\d{1,2} ?${FLOOR}(?!\.? ?\d{1,2}\b)`,
   raw`(?:\d{1,2}[.o]? ?(?!th)|\d{1,2}\.? |st\.? )${SIDE}`,
   raw`${MARKED}(?! d[eio] )\p{L}?`,
+  raw`(?<=\d, ?|\d - )\d{1,2}(?:[ -]?\p{L})?(?=,|$| \d{4})`,
   raw`m\.? ?\d{1,3}`,
   raw`# ?${ID}`,
   NAMED,
 ].join("|")})`;
+/** The "12a" of "Main St 12a floor 3" is no ordinal. */
+const NOT_THE_HOUSE = raw`(?!(?<=^\D+)\d+[eoa.] ?${FLOOR}\.? ?\d)`;
+/** The "Scala" of "Via della Scala 12" is no staircase. */
+const NOT_THE_STREET = raw`(?<!(?:^| )(?:d[aeou]|del|della|la) )`;
 const PART = raw`(?:${[
-  raw`${ORDINAL} ?${FLOOR}(?: flat(?! ${ID}\b,))?`,
-  raw`(?:${FLAT}|${FLOOR})[.:]? ?(?:#|n[or]?\.?[º°]? ?(?=\d))?${ID}`,
+  raw`${NOT_THE_HOUSE}${ORDINAL} ?${FLOOR}(?: flat(?! ${ID}\b,))?`,
+  raw`${NOT_THE_STREET}(?:${FLAT}|${FLOOR})[.:]? ?(?:#|n[or]?\.?[º°]? ?(?=\d))?${ID}`,
   AFTER_NUMBER,
 ].join("|")})`;
-const UNIT = new RegExp(
-  raw`(?<![\p{L}\d])${PART}(?:[ ,.-]{0,3}(?:${PART}|${SIDE}[º°]?(?!\.? d[aeo]s? )|(?<!\p{L})\p{L}(?=,|$))){0,3}(?![\p{L}\d])`,
-  "giu",
-);
+/** After a floor may come a side or a door's letter. "Tv. da" starts a street, though. */
+const NEXT_PART = raw`[ ,.-]{0,3}(?:${PART}|${SIDE}[º°]?(?!\.? d[aeo]s? )|(?<!\p{L})\p{L}(?=,|$))`;
+const UNIT = new RegExp(raw`(?<![\p{L}\d])${PART}(?:${NEXT_PART}){0,3}(?![\p{L}\d])`, "giu");
 
 /** "3/12 Main St" and Canada's "3-12 Main St" start with the flat; "Ringstraße 12/3" ends with it. */
 const FLAT_FIRST = /^(\d{1,4}\p{L}?|\p{L}\d{0,3}) ?([/-]) ?(\d[\p{L}\d/-]*)(?=,? [\p{L}\d])/u;
 const FLAT_LAST = /(?<=\p{L}[., ]+)(\d+\p{L}?)(?: ?\/ ?\d+\p{L}?)+/u;
 
-function splitJoined(text: string) {
+/** The text without its flat or floor, and that as it was typed. Undefined if it has none. */
+type UnitSplit = (text: string) => { rest: string; unit: string } | undefined;
+
+const tidy = (text: string) =>
+  text
+    .normalize("NFC")
+    .replace(/\s+/g, " ")
+    .replace(/^[ ,]+| $/g, "");
+
+export const splitWordedUnit: UnitSplit = (typed) => {
+  const text = tidy(typed);
+  const unit = text.match(UNIT)?.join(" ").replace(/[ ,]+/g, " ");
+  return unit ? { rest: text.replace(UNIT, " "), unit } : undefined;
+};
+
+export const splitJoinedUnit: UnitSplit = (typed) => {
+  const text = tidy(typed);
   const [first, flat, joint, house = ""] = FLAT_FIRST.exec(text) ?? [];
   if (first && !(joint === "-" && isRange(Number(flat), Number(house)))) {
     const rest = text.slice(first.length);
@@ -57,12 +76,4 @@ function splitJoined(text: string) {
   }
   const [last] = FLAT_LAST.exec(text) ?? [];
   return last ? { rest: text.replace(FLAT_LAST, "$1"), unit: last } : undefined;
-}
-
-/** The text without its flat or floor, and that as it was typed. Undefined if it has none. */
-export function splitUnit(typed: string) {
-  const text = typed.normalize("NFC").replace(/\s+/g, " ").trim();
-  const found = text.match(UNIT);
-  if (!found) return splitJoined(text);
-  return { rest: text.replace(UNIT, " "), unit: found.join(" ").replace(/[ ,]+/g, " ") };
-}
+};
