@@ -7,7 +7,7 @@ const patient = { testTimeout: 60_000, hookTimeout: 60_000 };
 const ISOLATED = ["__tests__/{geo,demo}/**/*.test.ts", "__tests__/faults/postgresRestart.test.ts"];
 
 const SAME_ON_ANY_DATABASE = [
-  "__tests__/{backup,http,mail,map,running,settings}.test.ts",
+  "__tests__/{backup,certificate,http,mail,map,restore,running,settings}.test.ts",
   "__tests__/faults/rates.test.ts",
 ];
 
