@@ -1,7 +1,11 @@
 import { defineConfig } from "vitest/config";
 
 const postgres = process.env.TEST_DATABASE_URL;
-const patient = { testTimeout: 60_000, hookTimeout: 60_000 };
+const common = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  setupFiles: ["__tests__/support/setup.ts"],
+};
 
 /** These load native engines or set up their whole process, so each file gets a new one. */
 const ISOLATED = ["__tests__/{geo,demo}/**/*.test.ts", "__tests__/faults/postgresRestart.test.ts"];
@@ -33,5 +37,9 @@ const projects = [
 ];
 
 export default defineConfig({
-  test: { maxWorkers: 2, projects: projects.map((test) => ({ test: { ...patient, ...test } })) },
+  test: {
+    maxWorkers: 2,
+    globalSetup: "__tests__/support/bundlePrograms.ts",
+    projects: projects.map((test) => ({ test: { ...common, ...test } })),
+  },
 });

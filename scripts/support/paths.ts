@@ -2,7 +2,7 @@ import { join, resolve } from "node:path";
 
 export const ROOT = resolve(import.meta.dirname, "../..");
 export const MOBILE = join(ROOT, "apps/mobile");
-const DIST = join(ROOT, "dist");
+export const DIST = join(ROOT, "dist");
 export const WEB_BUILD = join(DIST, "web");
 export const SERVER_MAIN = join(DIST, "server/main.js");
 export const CLI = join(DIST, "server/cli.js");
