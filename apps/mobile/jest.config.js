@@ -51,10 +51,12 @@ const onPhone = (platform) => ({
     "^@reduxjs/toolkit(/query|/query/react)?$": `${installed("@reduxjs/toolkit")}/dist$1/cjs/index.js`,
     "^lucide-react-native/icons/(.*)$": `${dirname(require.resolve("lucide-react-native/icons/x"))}/$1.js`,
   },
+  transform: { "\\.[jt]sx?$": ["<rootDir>/jest.transformer.js", { platform }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join("|")})`,
     "/node_modules/react-native-(reanimated|worklets)/plugin/",
     "/node_modules/@react-native/babel-preset/",
+    "/node_modules/react-native/Libraries/Renderer/implementations/",
   ],
 });
 
@@ -62,7 +64,8 @@ module.exports = {
   projects: [state, onPhone("ios"), onPhone("android")],
   globalSetup: "<rootDir>/__tests__/support/startStandIns.js",
   globalTeardown: "<rootDir>/__tests__/support/stopStandIns.js",
-  maxWorkers: 2,
+  // A second worker would transpile React Native again.
+  maxWorkers: 1,
   // Not a measure of speed: the first screen to render also transpiles React Native.
   testTimeout: 180_000,
 };
