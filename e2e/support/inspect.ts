@@ -65,7 +65,12 @@ export async function inspect({ page }: Phone, name: string) {
   }
 
   await test.step(name, async () => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    // Sending axe to the page again, or listing all that passes, would take longer than the checks.
+    const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
+    const { violations } = await new AxeBuilder({ page, axeSource })
+      .options({ resultTypes: ["violations"] })
+      .setLegacyMode()
+      .analyze();
     const grave = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));

@@ -1,5 +1,10 @@
 /** The tests' fixtures: an empty stand-in, phones, and the clock that they share. */
-import { test as base, expect, type BrowserContextOptions } from "@playwright/test";
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+} from "@playwright/test";
 import { TIMING, type Point } from "@ride-cargo/core";
 import type { Person } from "../../apps/server/__tests__/support/makers";
 import { Phone, toGeolocation } from "./phone";
@@ -22,12 +27,13 @@ export type OpenPhone = (server: { url: string }, options?: PhoneOptions) => Pro
 const SAVE_KEY = "ride-cargo/state";
 
 /** The one shortcut past the screens: a fresh install's saved data, with a session put into it. */
-async function savedSession(freshSave: string, person: Person) {
+async function saveSession(context: BrowserContext, freshSave: string, person: Person) {
   const saved = JSON.parse(freshSave);
   const me = await person.call("me");
   Object.assign(saved.state.session, { token: person.token, me, mode: me.mode });
-  const localStorage = [{ name: SAVE_KEY, value: JSON.stringify(saved) }];
-  return { cookies: [], origins: [{ origin: person.url, localStorage }] };
+  // Playwright's `storageState` would open a page of its own to do this.
+  const entry = { key: SAVE_KEY, value: JSON.stringify(saved) };
+  return context.addInitScript(({ key, value }) => localStorage.setItem(key, value), entry);
 }
 
 interface Time {
@@ -82,14 +88,15 @@ export const test = base.extend<
     await use(async ({ url }, { as, at, ...options } = {}) => {
       const context = await browser.newContext({
         ...(at && { geolocation: toGeolocation(at), permissions: ["geolocation"] }),
-        storageState: as && (await savedSession(freshSave, as)),
         ...options,
       });
       await context.clock.install();
       const phone = new Phone(await context.newPage());
       phones.push(phone);
       watchForFaults(phone.page, url, faults);
+      const saving = as && (await saveSession(context, freshSave, as));
       await phone.page.goto(url);
+      await saving?.dispose();
       return phone;
     });
     expect(faults).toEqual([]);
