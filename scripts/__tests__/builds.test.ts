@@ -73,5 +73,5 @@ test("a killed build is not taken for a finished one, and its files go", async (
 
   await build();
   expect(await output()).toBe("one");
-  expect(await readdir(join(root, "dist/.work"))).toEqual(["thing.lock"]);
+  expect(await readdir(join(root, "dist/.work"))).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { writeFile } from "node:fs/promises";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { runSteps } from "../checks/runSteps";
 import { countTests } from "../checks/suites";
+import { run } from "../support/processes";
 
 const STEPS = {
   broken: () => Promise.reject(new Error("A check that fails on purpose")),
@@ -33,4 +34,22 @@ test.each([
     return code;
   };
   expect(await countTests(runner)).toEqual(tally);
+});
+
+test("steps overlap, and each one's output is printed in one piece", async () => {
+  const say = (text: string) => run("sh", ["-c", `echo ${text}; echo ${text}! >&2`]);
+  let secondHasSpoken = false;
+  async function first() {
+    await say("one");
+    await vi.waitUntil(() => secondHasSpoken, 60_000);
+    throw new Error("three");
+  }
+  async function second() {
+    await say("two");
+    secondHasSpoken = true;
+  }
+  const printed: string[] = [];
+  await runSteps({ first, second }, [], (text) => printed.push(text.trim()));
+  expect(printed).toContain("=== first\none\none!\nthree");
+  expect(printed).toContain("=== second\ntwo\ntwo!");
 });

@@ -3,8 +3,8 @@ import { existsSync } from "node:fs";
 import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { lock } from "proper-lockfile";
 import { glob } from "tinyglobby";
-import { tryLock } from "../../apps/server/src/services/fileLock";
 import { print } from "../support/output";
 import { ROOT } from "../support/paths";
 import { interrupted } from "../support/processes";
@@ -27,10 +27,14 @@ async function fingerprint(root: string, sources: string[]) {
   return hash.digest("hex");
 }
 
-async function waitForLock(file: string) {
+/** Gives the function that unlocks. The lock of a killed build lapses after some seconds. */
+async function waitForLock(path: string) {
   while (!interrupted()) {
-    const lock = tryLock(file, "exclusive");
-    if (lock) return lock;
+    try {
+      return await lock(path, { realpath: false });
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== "ELOCKED") throw error;
+    }
     await sleep(200);
   }
   throw new Error("Stopped while waiting for another build.");
@@ -46,7 +50,7 @@ export async function ensureBuilt({ name, sources, make }: Build, root = ROOT) {
   const stampIn = (folder: string) => join(folder, ".sources");
   await mkdir(workDir, { recursive: true });
 
-  const lock = await waitForLock(`${workDir}.lock`);
+  const unlock = await waitForLock(target);
   try {
     const wanted = await fingerprint(root, sources);
     const stamp = stampIn(target);
@@ -63,6 +67,6 @@ export async function ensureBuilt({ name, sources, make }: Build, root = ROOT) {
     return target;
   } finally {
     await rm(workDir, { recursive: true, force: true, maxRetries: 3 });
-    lock.release();
+    await unlock();
   }
 }

@@ -6,8 +6,8 @@ import type { Tally } from "./suites";
 /** A step that has no tests to count is one check, which fails by throwing. */
 export type Step = () => Promise<Tally | void>;
 
-/** Half of the steps can use only one core, and the others often wait. */
-const STEPS_AT_ONCE = 2;
+/** Keeps two cores busy: most steps can use only one, and tests often wait. */
+const STEPS_AT_ONCE = 3;
 
 async function attempt(step: Step): Promise<Tally> {
   try {

@@ -35,9 +35,9 @@ export const countTests = (runner: (reportFile: string) => Promise<number>) =>
 // Whatever this shell has: under "production", React has no `act`.
 const TESTING = { NODE_ENV: "test" };
 
-export const jest = (workspace: string) =>
+export const jest = (workspace: string, ...options: string[]) =>
   countTests((file) => {
-    const args = ["test", "-w", workspace, "--", "--json", `--outputFile=${file}`];
+    const args = ["test", "-w", workspace, "--", "--json", `--outputFile=${file}`, ...options];
     return start("npm", args, { env: TESTING, detached: true }).ended;
   });
 

@@ -1,5 +1,4 @@
 import { buildWeb } from "../build/app";
 import { buildServer } from "../build/server";
 
-await buildServer();
-await buildWeb();
+await Promise.all([buildServer(), buildWeb()]);

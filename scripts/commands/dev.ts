@@ -4,6 +4,7 @@ import { startSimulation } from "../../apps/server/demo/simulation";
 import { welcome } from "../../apps/server/demo/welcome";
 import { watchServer } from "../dev/watchServer";
 import { serveApp } from "../support/expo";
+import { ensureCompiled } from "../support/nativeModules";
 import { freePort } from "../support/ports";
 import { extraArguments } from "../support/processes";
 import { inScratch } from "../support/scratch";
@@ -13,6 +14,7 @@ function reportUnlessRestarting(actor: string, error: unknown) {
   if (!unreachable) console.error(`${actor}:`, error);
 }
 
+await ensureCompiled();
 await inScratch(async (dataDir) => {
   const port = await freePort(demoSettings(dataDir).port).catch((cause: unknown) => {
     throw new Error(`Choose another PORT. ${String(cause)}`, { cause });

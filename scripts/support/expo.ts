@@ -1,5 +1,6 @@
 import { createRequire } from "node:module";
 import { join } from "node:path";
+import pLimit from "p-limit";
 import { MOBILE } from "./paths";
 import { runNode, start } from "./processes";
 import type { Server } from "./serving";
@@ -16,14 +17,19 @@ export const NO_PHONE_SETTINGS = {
   GOOGLE_MAPS_ANDROID_KEY: "",
 };
 
-/** A release bundle that holds none of this shell's phone settings. */
-export const exportApp = (platform: "web" | "ios" | "android", outDir: string, ...more: string[]) =>
-  runNode([EXPO, "export", "--platform", platform, "--output-dir", outDir, ...more], {
-    cwd: MOBILE,
-    // Not to standard output, where `npm pack` prints its result.
-    stdio: ["ignore", 2, 2],
-    env: { ...OFFLINE, ...NO_PHONE_SETTINGS, NODE_ENV: "production" },
-  });
+/** NativeWind empties its generated styles as Metro starts, also under one that is running. */
+const oneAtATime = pLimit(1);
+
+/** Runs an Expo command that makes a release bundle, with none of this shell's phone settings. */
+export const runMetro = (args: string[]) =>
+  oneAtATime(() =>
+    runNode([EXPO, ...args], {
+      cwd: MOBILE,
+      // Not to standard output, where `npm pack` prints its result.
+      stdio: ["ignore", 2, 2],
+      env: { ...OFFLINE, ...NO_PHONE_SETTINGS, NODE_ENV: "production" },
+    }),
+  );
 
 /** Runs Expo's development server, which forwards /api to `server`. Gives the exit code. */
 export async function serveApp(server: Server, options: string[]) {

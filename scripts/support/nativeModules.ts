@@ -12,5 +12,8 @@ async function compile() {
 
 let compiled: Promise<void> | undefined;
 
-/** Runs the install scripts that launch.mjs left out, unless their work is already there. */
+/**
+ * Runs the install scripts that launch.mjs left out, unless their work is there. Compiling SQLite
+ * takes minutes on one core, so only what opens a database waits for it.
+ */
 export const ensureCompiled = () => (compiled ??= compile());
