@@ -9,7 +9,7 @@ const unswept = (ms) => server.advance(ms, { sweeping: false });
 const statusOf = async (person, id) => (await person.read(id)).status;
 
 describe("10 minutes after it was placed, before any sweep, an order", () => {
-  const witnesses = {
+  const checks = {
     "reads as expired": async ({ customer, order }) => {
       const { expiresAt, id } = order;
       expect(await customer.read(id)).toMatchObject({ status: "expired", expiresAt });
@@ -33,13 +33,13 @@ describe("10 minutes after it was placed, before any sweep, an order", () => {
       expect((await customer.send("placeOrder", { headers: {}, body: RIDE })).status).toBe(201),
   };
 
-  test.each(Object.keys(witnesses))("%s", async (name) => {
+  test.each(Object.keys(checks))("%s", async (name) => {
     const [customer, provider] = [await makeCustomer(server), await makeProvider(server)];
     const order = await makeOrder(customer);
     expect(await provider.list()).toHaveLength(1);
     await unswept(10 * MINUTE_MS);
     await provider.reportAt(PLACES.harbour);
-    await witnesses[name]({ customer, provider, order });
+    await checks[name]({ customer, provider, order });
   });
 });
 

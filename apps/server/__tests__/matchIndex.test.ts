@@ -45,7 +45,7 @@ const pollNear = (center) =>
     }),
   });
 
-const spellNear = (center) =>
+const roundNear = (center) =>
   fc.record({
     placed: fc.array(orderNear(center), { maxLength: 250, size: "max" }),
     gone: fc.array(fc.noBias(fc.nat(400)).map(String), { maxLength: 150, size: "max" }),
@@ -56,12 +56,12 @@ test("through any changes, the index lists what the plain rule does", () => {
   const isOffered = (order) => !order.hidden;
   const rows = (matches) => matches.map((match) => `${match.order.id} ${match.pickupDistanceKm}`);
   const lengths = new Set();
-  const spells = fc
+  const rounds = fc
     .constantFrom(...CENTERS)
-    .chain((center) => fc.array(spellNear(center), { minLength: 4, maxLength: 4 }));
+    .chain((center) => fc.array(roundNear(center), { minLength: 4, maxLength: 4 }));
 
   fc.assert(
-    fc.property(spells, (history) => {
+    fc.property(rounds, (history) => {
       const [index, all] = [new MatchIndex(), new Map()];
       for (const { placed, gone, polls } of history) {
         for (const order of placed) {

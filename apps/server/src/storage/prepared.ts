@@ -23,10 +23,10 @@ export function preparedQuery<Row, Keys extends (string | number)[] = string[]>(
   const byKeyCount = new WeakMap<Db, Prepared<Row>[]>();
 
   function prepare(db: Db, keyCount: number): Prepared<Row> {
-    const standIns = Array.from({ length: keyCount }, (_, index) => `\0key ${index}`);
-    const query = build(db, ...(standIns as Keys)).compile();
+    const placeholders = Array.from({ length: keyCount }, (_, index) => `\0key ${index}`);
+    const query = build(db, ...(placeholders as Keys)).compile();
     if (!names.has(query.sql)) names.set(query.sql, `lookup_${names.size}`);
-    return { query, slots: query.parameters.map((value) => standIns.indexOf(String(value))) };
+    return { query, slots: query.parameters.map((value) => placeholders.indexOf(String(value))) };
   }
 
   return async (db: Db, ...keys: Keys) => {
