@@ -67,6 +67,11 @@ test("parked, even 60 m of drift is no detour", () => {
   expect(firstOff(follow(town, fixes))).toBeUndefined();
 });
 
+test("a vague first fix starts nothing", () => {
+  const [first] = follow(town, [fixAt(0, 1400, 0, { accuracyM: 900 })]);
+  expect(first).toMatchObject({ alongM: 0, offRoute: false, speech: null });
+});
+
 test("a run of vague fixes is no detour", () => {
   const fixes = drive([
     [0, 0],

@@ -74,7 +74,8 @@ export function followRoute(
   // A driver who rejoins the route needs its next turn again.
   const spoken = last && !last.offRoute ? last.spoken : NOTHING_SPOKEN;
   const situation = { at: fix.at, alongM: alongM - toRoadM, stepIndex, speedMps, arrived };
-  const voice = strayedAt === null ? speak(route, spoken, situation) : { speech: null, spoken };
+  const certain = strayedAt === null && isPrecise(fix);
+  const voice = certain ? speak(route, spoken, situation) : { speech: null, spoken };
 
   return {
     at: fix.at,

@@ -57,6 +57,7 @@ function searchAhead(route: MeasuredRoute, { alongM, matched }: Location, fix: F
     fromM: alongM - BEHIND_M,
     toM: alongM + DRIFT_M + Math.min(fastestMps, TOP_SPEED_MPS) * seconds,
     expectedM: alongM + movedM,
+    // Bends and gaps make the straight line a poorer guide to the distance driven.
     spreadM: 10 + movedM / 4 + 3 * seconds,
     heading,
   };
