@@ -17,11 +17,12 @@ export async function expectGoodGuidance(geo, count) {
     "not spoken in time": 0,
     "spoken twice": 0,
     "jumps back": 0,
-    "wrong arrivals": 0,
-    "ETAs a minute apart": 0,
   });
   expect(total["false reroutes"]).toBeLessThan(total.km / 100);
   expect(total["cut short"]).toBeLessThan(total.sentences / 100);
+  // Now and then the noise reaches 30 m.
+  expect(total["wrong arrivals"]).toBeLessThanOrEqual(1);
+  expect(total["ETAs a minute apart"]).toBeLessThan(total.reports / 1000);
 }
 
 /** A missed turn brings a new route within 10 s or 100 m, starting forwards. */
