@@ -93,7 +93,7 @@ describe("a customer", () => {
   });
 
   test("Presence stops for 60 s: age shown, ETA hidden, job intact", async () => {
-    const { customer } = await makeJob(server);
+    const { customer, provider } = await makeJob(server);
     await launch(customer);
     expect(screen.getByTestId("eta")).toHaveTextContent(/6 min/);
     await skip(60 * SECOND_MS);
@@ -101,5 +101,10 @@ describe("a customer", () => {
     expect(screen.queryByTestId("eta")).toBeNull();
     expect(screen.getByTestId("last-seen")).toHaveTextContent(/1 min ago/);
     expect(screen.getByRole("heading", { name: "Your driver is on the way" })).toBeOnTheScreen();
+
+    await provider.reportAt(PLACES.harbour);
+    await wait(TIMING.pollMs);
+    expect(screen.getByTestId("eta")).toHaveTextContent(/6 min/);
+    expect(screen.queryByTestId("last-seen")).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { profileForm, vehicleForm } from "../../src/components/form/schemas";
-import { suggestEmail } from "../../src/components/form/suggestEmail";
+import { likelyAddress } from "../../src/components/form/likelyAddress";
 import { money } from "../../src/wording/quantities";
 
 test.each([
@@ -8,7 +8,7 @@ test.each([
   ["ana@gmail.cm", "ana@gmail.com"],
   ["ana@hotmial.se", "ana@hotmail.se"],
   ["b&b@bücher.con", "b&b@bücher.com"],
-])("%s is taken for a slip of %s", (typed, meant) => expect(suggestEmail(typed)).toBe(meant));
+])("%s is taken for a slip of %s", (typed, meant) => expect(likelyAddress(typed)).toBe(meant));
 
 test.each([
   "ana@gmail.com",
@@ -19,7 +19,7 @@ test.each([
   "ana@bücher.example",
   "ana@example.xn--p1ai",
   "ana@gm",
-])("%s is left alone", (typed) => expect(suggestEmail(typed)).toBeNull());
+])("%s is left alone", (typed) => expect(likelyAddress(typed)).toBeNull());
 
 test.each(["1,000", "1 000", "1.000"])("a capacity of %s is 1,000 kg", (typed) =>
   expect(vehicleForm.shape.capacityKg.parse(typed)).toBe(1000),

@@ -1,5 +1,5 @@
 /** The customer's order, live: its status in plain words, the driver, and where they are. */
-import { isActive, legTarget, type RoutedOrder } from "@ride-cargo/core";
+import { isActive, type RoutedOrder } from "@ride-cargo/core";
 import { View } from "react-native";
 import { Arrival } from "../components/customer/Arrival";
 import { CancelOrder } from "../components/customer/CancelOrder";

@@ -11,6 +11,10 @@ export const isCallFailure = (error: unknown): error is CallFailure =>
 export const failureOf = ({ isFetching, error }: { isFetching: boolean; error?: unknown }) =>
   !isFetching && isCallFailure(error) ? error : null;
 
+/** A write that got no answer may have taken effect, and `message` says so. */
+export const ifUnanswered = (failure: CallFailure, message: string): CallFailure =>
+  failure.code === "unreachable" ? { ...failure, message } : failure;
+
 const UNEXPECTED: CallFailure = {
   httpStatus: null,
   code: "internal",

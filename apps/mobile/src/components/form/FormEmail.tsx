@@ -2,7 +2,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { Banner } from "../../ui/Banner";
 import { FormText, TYPING_PAUSE_MS, type FieldOf } from "./FormText";
-import { suggestEmail } from "./suggestEmail";
+import { likelyAddress } from "./likelyAddress";
 
 /** An address that mail must reach. A likely slip is pointed out, and never refused. */
 export function FormEmail<Typed extends FieldValues, Parsed>(
@@ -10,7 +10,7 @@ export function FormEmail<Typed extends FieldValues, Parsed>(
 ) {
   const { value, onChange } = useController(props).field;
   const typed: string = value;
-  const suggestion = useDebouncedValue(typed, TYPING_PAUSE_MS) === typed && suggestEmail(typed);
+  const suggestion = useDebouncedValue(typed, TYPING_PAUSE_MS) === typed && likelyAddress(typed);
   return (
     <>
       <FormText {...props} kind="email" label="E-mail" />

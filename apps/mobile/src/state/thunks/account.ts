@@ -8,7 +8,7 @@ import {
 import { api, UNTRACKED } from "../api";
 import { forgetDeletedAccount } from "../deletedAccount";
 import { signedIn, signedOut } from "../events";
-import { toFailure, type CallFailure } from "../failures";
+import { ifUnanswered, toFailure, type CallFailure } from "../failures";
 import { passwordChangeKeySet } from "../slices/drafts";
 import { noticeRaised } from "../slices/notices";
 import { revocationQueued } from "../slices/phone";
@@ -66,11 +66,14 @@ export const signOut = (): AppThunk => (dispatch, getState) => {
   dispatch(signedOut());
 };
 
+const DELETION_UNANSWERED =
+  "No answer came, so your account may be closed already. Try again to find out";
+
 export const deleteMyData = (): AsyncThunk => async (dispatch, getState) => {
   const { error } = await dispatch(api.endpoints.requestDeletion.initiate({}, UNTRACKED));
-  if (!error) forgetDeletedAccount(dispatch);
-  // After a lost reply it is a refusal that says the account is gone, and has it forgotten.
-  else if (getState().session.me) throw toFailure(error);
+  if (!error) return forgetDeletedAccount(dispatch);
+  // A retry is refused because the account is gone, and the base query has then forgotten it.
+  if (getState().session.me) throw ifUnanswered(toFailure(error), DELETION_UNANSWERED);
 };
 
 export const changeProfile =

@@ -1,6 +1,6 @@
 import { isActive, type NewOrder, type NewRating } from "@ride-cargo/core";
 import { api, UNTRACKED } from "../api";
-import { isRetryable, toFailure } from "../failures";
+import { ifUnanswered, isRetryable, toFailure } from "../failures";
 import { selectActiveOrder } from "../selectors";
 import { attemptRefused, attemptSet, formCleared } from "../slices/drafts";
 import { awaitsRating, orderClosed } from "../slices/trips";
@@ -48,7 +48,7 @@ export const placeOrder =
     else if (isRetryable(failure)) void dispatch(fetchActiveOrders());
     else dispatch(attemptRefused());
     if (selectActiveOrder(getState())) return;
-    throw failure.code === "unreachable" ? { ...failure, message: UNANSWERED } : failure;
+    throw ifUnanswered(failure, UNANSWERED);
   };
 
 /** Home leaves an ended order's screen. An older order has none, and must not bring it back. */

@@ -2,7 +2,7 @@ import { emailField } from "@ride-cargo/core";
 import { POPULAR_TLDS, run } from "@zootools/email-spell-checker";
 
 /** The address that was probably meant, if this one looks like a slip of the finger. */
-export function suggestEmail(typed: string): string | null {
+export function likelyAddress(typed: string): string | null {
   const email = emailField.safeParse(typed).data;
   if (!email) return null;
   // The library lacks most countries' endings, and would "correct" .pt to .it.
