@@ -1,17 +1,15 @@
 import { execFile } from "node:child_process";
 import { readdir, readFile, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import Sqlite from "better-sqlite3";
 import { describe, expect, test } from "vitest";
 import { SQLITE_FILE } from "../src/storage/sqlite";
+import { bundled } from "./support/bundled";
 import { POSTGRES } from "./support/database";
 import { actAs, driveTo, makeJob, makeOrder } from "./support/makers";
 import { PLACES } from "./support/places";
 import { freshEnv, operate, scratchFolder, startReal } from "./support/realServer";
-
-const CLI = fileURLToPath(new URL("../src/commands/cli.ts", import.meta.url));
 
 describe.skipIf(POSTGRES)("a backup", () => {
   test("taken under writes restores every trip that was finished before it began", async () => {
@@ -31,7 +29,7 @@ describe.skipIf(POSTGRES)("a backup", () => {
     }
     for (let trip = 0; trip < 5; trip += 1) await completeTrip();
     const before = [...finished];
-    const backup = promisify(execFile)(process.execPath, ["--import", "tsx", CLI, "backup", file], {
+    const backup = promisify(execFile)(process.execPath, [bundled("cli.ts"), "backup", file], {
       env,
     }).finally(() => (writing = false));
     const writes = async () => {

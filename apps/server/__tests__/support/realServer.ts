@@ -4,7 +4,6 @@ import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 import { onTestFinished } from "vitest";
 import { runCommand } from "../../src/commands/runCommand";
 import { startServer, type ServerOptions } from "../../src/server";
@@ -12,6 +11,7 @@ import { createLog } from "../../src/services/log";
 import { readSettings } from "../../src/settings";
 import { openDatabase } from "../../src/storage/database";
 import { createClient } from "../../demo/client";
+import { bundled } from "./bundled";
 import { createPostgresDatabase, POSTGRES } from "./database";
 import { straightGeo } from "./straightGeo";
 
@@ -53,14 +53,13 @@ export async function operate(env: Record<string, string>, ...words: string[]) {
   return printed.join("\n");
 }
 
-/** In a process of its own. `script` is relative to this folder; `launcher` goes before Node. */
+/** In a process of its own. bundlePrograms.ts lists each `script`; `launcher` goes before Node. */
 export function spawnProcess(
   env: Record<string, string>,
   script = "serveStraight.ts",
   launcher: string[] = [],
 ) {
-  const path = fileURLToPath(new URL(script, import.meta.url));
-  const [program, ...args] = [...launcher, process.execPath, "--import", "tsx", path];
+  const [program, ...args] = [...launcher, process.execPath, bundled(script)];
   const child = spawn(program, args, { env: { PATH: process.env.PATH, ...env } });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
