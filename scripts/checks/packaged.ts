@@ -23,11 +23,13 @@ async function tryCommand(cwd: string) {
   try {
     await loadPages(server.url);
     await completeTrip(server.url);
+    await run("npx", [...command, "status"], options);
     await run("npx", [...command, "backup", "copy.sqlite"], options);
     assert.ok((await readdir(cwd)).includes("copy.sqlite"), "The backup is missing");
   } finally {
     await server.stop();
   }
+  await run("npx", [...command, "restore", "copy.sqlite"], options);
 }
 
 const inEmptyProject = (install: (project: string) => Promise<void>) =>
