@@ -7,14 +7,14 @@ export const PATIENCE = { timeout: 60_000 };
 export const eventually = <T>(check: () => Promise<T>) =>
   vi.waitFor(check, { timeout: 50_000, interval: 20 });
 
-/** A simulation on the stand-in, which fails the test if any actor meets the unexpected. */
+/** A simulation on the stand-in, which fails the test if any task meets the unexpected. */
 export async function simulate(options = {}) {
   const server = await startStandIn({ demo: true, env: { RATE_LIMITS: "off" } });
   const errors: string[] = [];
   const simulation = await startSimulation({
     url: server.url,
     pace: 60,
-    onError: (actor, error) => errors.push(`${actor}: ${error}`),
+    onError: (task, error) => errors.push(`${task}: ${error}`),
     ...options,
   });
   onTestFinished(async () => {
