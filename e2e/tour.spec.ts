@@ -218,7 +218,7 @@ test("the screens of a job", async ({ server, openPhone, time }) => {
   await inspect(phone, "job-accepted");
   expectRefusal(phone, ANY_CALL);
   await phone.setAirplaneMode(true);
-  await expect(phone.id("sharing-banner")).toBeVisible();
+  await expect(phone.id("offline-banner")).toContainText("The customer can't see you");
   await inspect(phone, "job-offline");
   for (const control of ["Arrived", "Call"])
     await expect(phone.button(control)).toBeInViewport({ ratio: 1 });

@@ -276,6 +276,12 @@ describe("Active Job", () => {
     expect((await provider.read(id)).status).toBe("arrived");
   });
 
+  test("Presence fails mid-job: the driver reads that the customer can't see them", async () => {
+    failAlways(await launch((await makeJob(server)).provider), "reportPresence");
+    await wait(TIMING.presenceMs);
+    expect(byId("active-job-screen")).toHaveTextContent(/The customer can't see you/);
+  });
+
   test("A step keeps getting 500: saved and retried, also behind a screen that fails to render", async () => {
     const { provider, id } = await makeJob(server);
     moveTo(station);

@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { navigationRef } from "../navigation/navigationRef";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
-import { selectOffline, selectSignedIn } from "../state/selectors";
+import { selectActiveJob, selectOffline, selectSignedIn } from "../state/selectors";
 import { noticeRead, type Notice } from "../state/slices/notices";
 import { floating } from "../theme";
 import { Banner } from "../ui/Banner";
@@ -23,6 +23,7 @@ export function Notices({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const offline = useAppSelector(selectOffline);
+  const onJob = useAppSelector((state) => selectActiveJob(state) !== null);
   const notices = useAppSelector((state) => state.notices);
   const signedIn = useAppSelector(selectSignedIn);
   const lasting = signedIn ? notices.findLast((notice) => notice.lasting) : undefined;
@@ -40,7 +41,7 @@ export function Notices({ children }: { children: ReactNode }) {
             <Banner
               tint="caution"
               icon={WifiOffIcon}
-              text="No connection. Showing what was last known; reconnecting by itself."
+              text={`No connection. ${onJob ? "The customer can't see you until it is back." : "Showing what was last known; reconnecting by itself."}`}
               testID="offline-banner"
             />
           )}

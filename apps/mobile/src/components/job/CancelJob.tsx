@@ -42,7 +42,7 @@ function ReasonDialog({ job, blocked, onClose }: { job: Job; blocked: boolean; o
   return (
     <Dialog
       title="Why are you cancelling?"
-      text="The customer is told your reason, and the order goes to other drivers."
+      text="The customer is told why, and other drivers get the order."
       closeLabel="Keep job"
       onClose={onClose}
     >

@@ -10,13 +10,14 @@ import { fare } from "../../wording/orders";
 import { distance, minutes } from "../../wording/quantities";
 import { clockTime, stopwatch } from "../../wording/times";
 
+/** It grows little with large text, as a second row of them would cover the turn card. */
 function Figure({ label, value, testID }: { label: string; value: string; testID?: string }) {
   return (
     <View className="shrink">
-      <Text look="price" testID={testID}>
+      <Text look="price" maxFontSizeMultiplier={1.2} testID={testID}>
         {value}
       </Text>
-      <Text look="caption" color="muted">
+      <Text look="caption" color="muted" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </View>

@@ -3,14 +3,13 @@ import { selectSharingProblem } from "../../state/selectors";
 import { Banner } from "../../ui/Banner";
 import { LocationBanner } from "../LocationBanner";
 
-const CAUSES = {
-  connection: "The customer can't see you until the connection is back.",
-  report: "The customer can't see you: your position isn't getting through.",
-} as const;
-
-/** Tells a driver whose position isn't reaching the customer. */
+/** Tells a driver whose position isn't reaching the customer. With no connection, `Notices` does. */
 export function SharingBanner() {
-  const problem = useAppSelector(selectSharingProblem);
-  if (!problem || problem === "location") return <LocationBanner situation="job" />;
-  return <Banner tint="caution" text={CAUSES[problem]} testID="sharing-banner" />;
+  if (useAppSelector(selectSharingProblem) !== "report") return <LocationBanner situation="job" />;
+  return (
+    <Banner
+      tint="caution"
+      text="The customer can't see you: your position isn't getting through."
+    />
+  );
 }

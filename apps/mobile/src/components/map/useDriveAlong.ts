@@ -1,5 +1,5 @@
 import {
-  followRoute,
+  followReport,
   metresBetween,
   positionAlong,
   TIMING,
@@ -31,9 +31,6 @@ const DUE = TIMING.presenceMs / (TIMING.presenceMs + TIMING.pollMs);
 const ease = (time: number) =>
   time < DUE ? (SHARE_WHEN_DUE * time) / DUE : 1 - ((1 - SHARE_WHEN_DUE) * (1 - time)) / (1 - DUE);
 
-/** Further from the route than this, a position is shown where it is. */
-const ON_ROAD_M = 30;
-
 function place(
   route: PreparedRoute,
   last: RouteProgress | null,
@@ -41,15 +38,8 @@ function place(
   heading: number | null,
   at: number,
 ) {
-  const progress = followRoute(route, last, {
-    ...point,
-    at,
-    heading,
-    accuracyM: null,
-    speedMps: null,
-  });
-  const onRoad = metresBetween(point, positionAlong(route, progress.alongM).point) < ON_ROAD_M;
-  return { progress, on: onRoad ? { route, alongM: progress.alongM } : undefined };
+  const progress = followReport(route, last, { ...point, heading, at });
+  return { progress, on: progress?.matched ? { route, alongM: progress.alongM } : undefined };
 }
 
 /** By the road where both ends are on it. A new route is first joined where it starts. */
@@ -73,7 +63,11 @@ export function useDriveAlong(
 ): Pose {
   const [pose, setPose] = useState<Shown>({ point: { lat, lng }, heading: heading ?? 0 });
   const shown = useRef<Shown | null>(null);
-  const followed = useRef<{ route: PreparedRoute | null; progress?: RouteProgress; at: number }>({
+  const followed = useRef<{
+    route: PreparedRoute | null;
+    progress?: RouteProgress | null;
+    at: number;
+  }>({
     route: null,
     at: 0,
   });

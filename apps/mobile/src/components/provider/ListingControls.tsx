@@ -26,7 +26,7 @@ export const ListingControls = memo(function ListingControls() {
     <View className="flex-row flex-wrap gap-1.5 px-4 pb-3">
       <Segments
         label="Filter"
-        className="grow"
+        className="max-w-full grow flex-wrap"
         segments={FILTERS}
         value={filter}
         onChange={(next) => dispatch(listingChosen({ filter: next }))}

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import {
-  followRoute,
+  followReport,
   metresBetween,
   MINUTE_MS,
   minutesLeft,
@@ -54,17 +54,8 @@ function slim(route: GuidedRoute, origin: Point): LegState["route"] {
   return { measured: { ...measured, steps: [] }, shown: { routeId, polyline } };
 }
 
-/** Reports are too far apart to wait for a second one that confirms a detour. */
-function progressOf({ route, progress, position }: LegState): RouteProgress | null {
-  if (!route) return null;
-  const fix = { ...position, at: position.recordedAt, accuracyM: null, speedMps: null };
-  const followFrom = (last: RouteProgress | null) => {
-    const next = followRoute(route.measured, last, fix);
-    return next.strayedAt === null ? next : null;
-  };
-  // After a jump in the position or the clock, the provider may still be somewhere on the route.
-  return (progress && fix.at > progress.at ? followFrom(progress) : null) ?? followFrom(null);
-}
+const progressOf = ({ route, progress, position }: LegState) =>
+  route && followReport(route.measured, progress, { ...position, at: position.recordedAt });
 
 function needsRoute({ position, askedFrom, route, progress }: LegState) {
   if (route) return !progress;
