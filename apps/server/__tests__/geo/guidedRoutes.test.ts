@@ -1,7 +1,7 @@
-import { decodePath } from "@ride-cargo/core";
+import { decodePath, metresBetween } from "@ride-cargo/core";
 import { beforeAll, describe, expect, test } from "vitest";
 import { at, grid, mapFile, road } from "./support/maps";
-import { CAR, endOf, heading, metresBetween, truck, VAN } from "./support/routes";
+import { CAR, endOf, heading, truck, VAN } from "./support/routes";
 import { newSite } from "./support/site";
 
 /** Four arms of 300 m, with the ring drawn the way that traffic goes round it. */
@@ -95,6 +95,11 @@ describe("steps", () => {
   test("start on the carriageway that runs that way, though the other is nearer", async () => {
     const { steps } = await geo.guidedRoute(heading(359.9, at(396, 2000)), at(0, 200), CAR);
     expect(steps[0].street).toBe("Northbound");
+  });
+
+  test("don't go round the block to a stop that is just behind", async () => {
+    const route = await geo.guidedRoute(heading(90, at(310, 400)), at(300, 400), CAR);
+    expect(route.distanceKm).toBe(0.01);
   });
 
   test("are still given to a vehicle that stands across the road", async () => {

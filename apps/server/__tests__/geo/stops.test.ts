@@ -1,6 +1,8 @@
+import { metresBetween } from "@ride-cargo/core";
 import { beforeAll, describe, expect, test } from "vitest";
-import { at, grid, mapFile, road } from "./support/maps";
-import { CAR, endOf, heading, metresBetween, startOf, truck, VAN } from "./support/routes";
+import { encodeOsm } from "../../src/geo/osmWriter";
+import { at, grid, road, toOsm } from "./support/maps";
+import { CAR, endOf, heading, startOf, truck, VAN } from "./support/routes";
 import { newSite } from "./support/site";
 
 /** A one-way road from the town's west edge to its east edge, which joins no street between. */
@@ -28,7 +30,7 @@ const mainRoad = (tags, ...points) => road({ highway: "primary", ...tags }, ...p
 const HILLS_NORTH = 10_000;
 const inHills = (east, north) => at(east, HILLS_NORTH + north);
 
-/** Two more towns, 5 km apart over a pass and 17 km by the valley. */
+/** Two more towns, 5 km apart over a pass and 17 km by the valley. Rules by the hour never apply. */
 const HILLS = [
   ...grid(8, [0, HILLS_NORTH]),
   ...grid(8, [6000, HILLS_NORTH]),
@@ -39,36 +41,47 @@ const HILLS = [
   road(closed("Jun-Aug", "vehicle"), inHills(0, 600), inHills(-100, 600)),
 ];
 
-const site = newSite(
-  mapFile(
-    [
-      ...grid(8),
-      ...HILLS,
-      acrossTown(60, { highway: "primary", tunnel: "yes" }),
-      acrossTown(260, { highway: "motorway" }),
-      acrossTown(460, { highway: "motorway_link" }),
-      acrossTown(660, { highway: "primary", motorroad: "yes" }),
-      acrossTown(860, { highway: "trunk", maxspeed: "50 mph" }),
-      acrossTown(1060, { highway: "trunk", maxspeed: "30 mph" }),
-      acrossTown(1215, { highway: "primary", tunnel: "yes", name: "Shallow Tunnel" }),
-      road({ name: "High Terrace" }, at(1400, 1400), at(1400, 1480), at(600, 1480)),
-      road(
-        { highway: "service", service: "parking_aisle" },
-        at(400, 0),
-        at(400, -30),
-        at(700, -30),
-        at(700, -200),
-      ),
-      road({ name: "Closed Close" }, at(0, 1400), BOLLARD),
-      road({ highway: "service" }, BOLLARD, at(-400, 1400)),
-      road({ name: "Back Street" }, at(0, 1200), at(-100, 1370), at(-400, 1370)),
-      road({ name: "Terminal Road" }, at(1400, 600), at(1990, 600)),
-      { tags: { aeroway: "aerodrome", name: "Field Airport", iata: "FLD" }, points: AIRFIELD },
-      { tags: { aeroway: "terminal", building: "yes" }, points: TERMINAL },
-    ],
-    [HOUSE],
-  ),
+const map = toOsm(
+  [
+    ...grid(8),
+    ...HILLS,
+    acrossTown(60, { highway: "primary", tunnel: "yes" }),
+    acrossTown(260, { highway: "motorway" }),
+    acrossTown(460, { highway: "motorway_link" }),
+    acrossTown(660, { highway: "primary", motorroad: "yes" }),
+    acrossTown(860, { highway: "trunk", maxspeed: "50 mph" }),
+    acrossTown(1060, { highway: "trunk", maxspeed: "30 mph" }),
+    acrossTown(1215, { highway: "primary", tunnel: "yes", name: "Shallow Tunnel" }),
+    road({ name: "High Terrace" }, at(1400, 1400), at(1400, 1480), at(600, 1480)),
+    road(
+      { highway: "service", service: "parking_aisle" },
+      at(400, 0),
+      at(400, -30),
+      at(700, -30),
+      at(700, -200),
+    ),
+    road({ name: "Closed Close" }, at(0, 1400), BOLLARD),
+    road({ highway: "service" }, BOLLARD, at(-400, 1400)),
+    road({ name: "Back Street" }, at(0, 1200), at(-100, 1370), at(-400, 1370)),
+    road({ name: "Terminal Road" }, at(1400, 600), at(1990, 600)),
+    { tags: { aeroway: "aerodrome", name: "Field Airport", iata: "FLD" }, points: AIRFIELD },
+    { tags: { aeroway: "terminal", building: "yes" }, points: TERMINAL },
+  ],
+  [HOUSE],
 );
+
+const pass = map.ways.find(({ tags }) => tags["motor_vehicle:conditional"]?.includes("Nov-Apr"));
+const middayTurnBan = {
+  id: 1,
+  tags: { type: "restriction", "restriction:conditional": "no_straight_on @ (10:00-14:00)" },
+  members: [
+    { type: "way", ref: pass.id, role: "from" },
+    { type: "node", ref: pass.refs.at(-1), role: "via" },
+    { type: "way", ref: pass.id + 1, role: "to" },
+  ],
+};
+
+const site = newSite(encodeOsm({ ...map, relations: [middayTurnBan] }));
 let geo;
 beforeAll(async () => {
   geo = await site.open();

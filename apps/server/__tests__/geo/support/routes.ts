@@ -1,4 +1,4 @@
-import { decodePath, straightLineKm } from "@ride-cargo/core";
+import { decodePath } from "@ride-cargo/core";
 
 export const CAR = { vehicle: { type: "car", capacityKg: 100 } };
 export const VAN = { vehicle: { type: "van", capacityKg: 900 } };
@@ -9,4 +9,3 @@ export const heading = (degrees, point) => ({ ...point, heading: degrees });
 
 export const startOf = (route) => decodePath(route.polyline)[0];
 export const endOf = (route) => decodePath(route.polyline).at(-1);
-export const metresBetween = (a, b) => straightLineKm(a, b) * 1000;

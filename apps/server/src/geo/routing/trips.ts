@@ -1,4 +1,4 @@
-import { straightLineKm } from "@ride-cargo/core";
+import { metresBetween } from "@ride-cargo/core";
 import type { DriverPosition, Stop } from "../types";
 import { ONE_SEARCH_METRES, REACH } from "./config";
 import { findTrip, findTripTimes, type TripTime } from "./engine";
@@ -14,6 +14,8 @@ export type TripRequest = [
   search: Search & { withSteps?: boolean },
 ];
 
+const AT_STOP_METRES = 20;
+
 /** Roads seldom wind more than this, and with no bound one cut-off stop searches the region. */
 const roadMetresFor = (straightMetres: number) => 2 * straightMetres + 2000;
 
@@ -26,7 +28,10 @@ export function createTrips(graphDir: string, locateStop: LocateStop) {
       locate(from, search, reach),
       locateStop(to, search, reach),
     ]);
-    return start && end && search.queue(() => findTrip(graphDir, start, end, search));
+    if (!start || !end) return null;
+    // A driver who is already there isn't sent round the block for facing away.
+    const heading = metresBetween(start, end) < AT_STOP_METRES ? undefined : start.heading;
+    return search.queue(() => findTrip(graphDir, { ...start, heading }, end, search));
   }
 
   async function between(...[from, to, search]: TripRequest) {
@@ -41,7 +46,7 @@ export function createTrips(graphDir: string, locateStop: LocateStop) {
   }
 
   async function timesInOneSearch(start: Location, ends: (Location | null)[], search: Search) {
-    const metresTo = (end: Location) => straightLineKm(start, end) * 1000;
+    const metresTo = (end: Location) => metresBetween(start, end);
     const near = ends.flatMap((end) => (end && metresTo(end) < ONE_SEARCH_METRES ? end : []));
     if (near.length === 0) return new Map<Location, TripTime>();
     const withinMetres = roadMetresFor(Math.max(...near.map(metresTo)));
