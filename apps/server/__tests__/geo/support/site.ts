@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, vi } from "vitest";
 import { openGeo } from "../../../src/geo";
+import { bundled } from "../../support/bundled";
 
 // Most of these tests build a region or two, which takes a while on a busy machine.
 vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
@@ -47,9 +48,7 @@ export function newSite(content?, fileName = "my region.osm.pbf") {
     /** Opens the region in a process of its own, which dies at the progress message `killAt`. */
     async openInChild({ trip = [], killAt = null }) {
       const task = JSON.stringify({ regionFile, dataDir, trip, killAt });
-      const child = fork(join(import.meta.dirname, "child.ts"), [task], {
-        execArgv: ["--import", "tsx"],
-      });
+      const child = fork(bundled("child.ts"), [task], { execArgv: [] });
       let report;
       child.on("message", (message) => (report = message));
       const [code, signal] = await once(child, "close");
