@@ -4,7 +4,7 @@ import {
   positionAlong,
   prepareRoute,
   toPointPair,
-  type Point,
+  type PreparedRoute,
 } from "@ride-cargo/core";
 import { createSelector, type Dispatch } from "@reduxjs/toolkit";
 import { createSimulatedLocation } from "../services/simulatedLocation";

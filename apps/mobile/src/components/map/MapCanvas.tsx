@@ -2,7 +2,7 @@
 import type { Point } from "@ride-cargo/core";
 import { createContext, use, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import MapView, { Marker, Polyline, PROVIDER_DEFAULT, PROVIDER_GOOGLE } from "react-native-maps";
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import { mapProvider } from "../../services/buildSettings";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useTimeout } from "../../hooks/useTimeout";
@@ -93,7 +93,7 @@ function NativeMap({
   return (
     <MapView
       ref={map}
-      provider={isGoogle ? PROVIDER_GOOGLE : PROVIDER_DEFAULT}
+      provider={isGoogle ? PROVIDER_GOOGLE : undefined}
       style={StyleSheet.absoluteFill}
       initialRegion={{
         latitude: (start.south + start.north) / 2,
