@@ -4,14 +4,15 @@ const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
 
-// `npm run phone` names its server here. It stays on loopback, and phones reach it at /api.
+// `npm run phone` and `dev` name their server here. It stays on loopback, and the app reaches it at /api.
 const target = process.env.FORWARD_API_TO;
 if (target) {
   const proxy = createProxyServer({ target });
   config.server.enhanceMiddleware = (metro) => (request, response, next) => {
     if (!request.url.startsWith("/api/")) return metro(request, response, next);
     request.url = request.url.slice("/api".length);
-    proxy.web(request, response, next);
+    // The server is away for a moment at each save, which the app takes as a lost connection.
+    proxy.web(request, response, (error) => response.destroy(error));
   };
 }
 

@@ -1,4 +1,5 @@
 /** The demo from its sources. The simulation runs here, so that it outlasts the server's restarts. */
+import { setTimeout as sleep } from "node:timers/promises";
 import { demoSettings } from "../../apps/server/demo/settings";
 import { startSimulation } from "../../apps/server/demo/simulation";
 import { welcome } from "../../apps/server/demo/welcome";
@@ -14,6 +15,12 @@ function reportUnlessRestarting(actor: string, error: unknown) {
   if (!unreachable) console.error(`${actor}:`, error);
 }
 
+async function announceOnceServing(url: string) {
+  while (!(await fetch(url, { method: "HEAD" }).catch(() => null)))
+    await sleep(200, null, { ref: false });
+  console.log(`Ride Cargo is at ${url}`);
+}
+
 await ensureCompiled();
 await inScratch(async (dataDir) => {
   const port = await freePort(demoSettings(dataDir).port).catch((cause: unknown) => {
@@ -23,7 +30,8 @@ await inScratch(async (dataDir) => {
   try {
     const simulation = await startSimulation({ url: server.url, onError: reportUnlessRestarting });
     console.log(welcome(simulation, dataDir));
-    console.log(`The API is at ${server.url}\nRide Cargo is at http://localhost:${port}`);
+    console.log(`The API is at ${server.url}`);
+    void announceOnceServing(`http://localhost:${port}`);
     const options = ["--localhost", "--port", port, ...extraArguments];
     process.exitCode = await serveApp(server, options).finally(simulation.stop);
   } finally {
