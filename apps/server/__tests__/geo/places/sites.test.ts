@@ -50,6 +50,7 @@ node([30, 0], { place: "village", name: "Eastby" });
 node([0, -1], { amenity: "pharmacy" });
 node([0, -2], { amenity: "pharmacy", name: "Löwen" });
 node([30, -1], { amenity: "pharmacy", name: "Adler" });
+node([30, 1], { amenity: "cafe", name: "Café Front" });
 
 const { accessPoint, first, labels, reverse } = await openMap(map);
 
@@ -97,6 +98,10 @@ describe("a large site", () => {
 });
 
 describe("a kind of place", () => {
+  it("gives way to a mistyped name", () => {
+    expect(first("cafe frnot").label).toBe("Café Front, Eastby");
+  });
+
   it.each(["pharmacy", "Farmácia", "nearest chemist", "pharmacies near me", "аптека", "pharm"])(
     "gives the nearest first, named or not, for %s",
     (typed) => {

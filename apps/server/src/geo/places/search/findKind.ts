@@ -1,5 +1,6 @@
 import { readKind } from "../text/kinds";
 import type { Finder } from "./finder";
+import { withoutTypos } from "./query";
 import { BEFORE_NAMES } from "./scores";
 
 /** Leaves room in the list for places that are named so. */
@@ -12,10 +13,10 @@ export const findKind: Finder = (text, { store, readQuery, rank, near }) => {
   const typed = readKind(text);
   if (!typed) return [];
   const lead = typed.isWhole && !typed.rest ? BEFORE_NAMES : AFTER_NAMES;
-  return rank
-    .byKind(typed.kind, readQuery(typed.rest), near, MOST_OF_A_KIND)
-    .map(({ entryId, score }) => ({
-      place: store.entry(entryId),
-      score: lead + score,
-    }));
+  // With a slip in it, the rest is more likely the place's own name than where it is.
+  const where = withoutTypos(readQuery(typed.rest));
+  return rank.byKind(typed.kind, where, near, MOST_OF_A_KIND).map(({ entryId, score }) => ({
+    place: store.entry(entryId),
+    score: lead + score,
+  }));
 };

@@ -80,10 +80,11 @@ export function housesOf(match: Match, words: QueryWord[], typed: string, store:
       const mapped = mappedHouse(entryId, words, start, store);
       if (mapped) add({ label: mapped.label, lat: mapped.lat, lng: mapped.lng }, mapped.run);
       // "7b" isn't quite the typed "7", nor "12" the typed "12c", so both are offered.
-      const isExact = mapped?.rank === 0 && mapped.run.length >= number.length;
+      const isShorter = mapped && mapped.run.length < number.length;
+      const isExact = mapped?.rank === 0 && !isShorter;
       if (!isExact && !mayBePostcode && store.takesNumber(entryId)) {
         const place = estimated(entryId, asTyped(number, typed), store);
-        add(place, number, mapped || !place.unmappedNumber ? 0 : UNMAPPED_PENALTY);
+        add(place, number, isShorter || !place.unmappedNumber ? 0 : UNMAPPED_PENALTY);
       }
       return houses;
     },

@@ -44,6 +44,11 @@ const LONGEST_WORD = 40;
 /** The share of the rarest word's weight that text other than words has. */
 const NUMBER_SHARE = { number: 0.25, suffix: 0.05, postcode: 0.15 };
 
+export const withoutTypos = ({ words, terms }: Query): Query => ({
+  words,
+  terms: terms.filter(({ quality }) => quality > QUALITY.typo),
+});
+
 const rated = (ranges: WordRange[], quality: number) =>
   ranges.map(({ from, to }): Reading => ({ from, to, quality }));
 
