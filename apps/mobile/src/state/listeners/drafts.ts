@@ -1,4 +1,4 @@
-import { canCancel, toPointPair, type RoutedOrder } from "@ride-cargo/core";
+import { canCancel, isActive, toPointPair, type RoutedOrder } from "@ride-cargo/core";
 import { fare } from "../../wording/orders";
 import { orderChanged } from "../events";
 import { attemptSet, tripCleared, type OrderAttempt } from "../slices/drafts";
@@ -36,10 +36,11 @@ export function addDraftListeners(startListening: StartListening) {
     actionCreator: orderChanged,
     effect({ payload: { role, before, after } }, { dispatch, getState }) {
       if (role !== "customer") return;
-      if (after.status === "completed") dispatch(tripCleared());
+      const { attempt, placedOrderId } = getState().drafts;
+      if (after.status === "completed" || (after.id === placedOrderId && !isActive(after.status)))
+        dispatch(tripCleared());
       if (!canCancel("customer", after.status)) dispatch(noticeRead(standsTopic(after)));
 
-      const { attempt } = getState().drafts;
       if (!attempt || before?.id === after.id) return;
       dispatch(attemptSet(null));
       dispatch(modeChosen("customer"));

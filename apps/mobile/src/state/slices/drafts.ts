@@ -34,6 +34,8 @@ interface DraftsState {
   forms: Partial<Record<FormName, Record<string, unknown>>>;
   trip: TripDraft;
   attempt: OrderAttempt | null;
+  /** Saved format 1 kept the draft of an order that was placed. It goes when that order ends. */
+  placedOrderId: string | null;
   /** The form whose camera or gallery is open, in case Android ends the app meanwhile. */
   awaitingPhoto: FormName | null;
   guestStep: GuestStep | null;
@@ -47,6 +49,7 @@ const initialState: DraftsState = {
   forms: {},
   trip: { kind: "passenger", pickup: null, dropoff: null },
   attempt: null,
+  placedOrderId: null,
   awaitingPhoto: null,
   guestStep: null,
   unansweredEmail: null,
@@ -80,6 +83,7 @@ export const drafts = createSlice({
     },
     tripCleared(state) {
       state.trip = initialState.trip;
+      state.placedOrderId = null;
       delete state.forms.order;
     },
     attemptSet(state, { payload }: PayloadAction<OrderAttempt | null>) {
