@@ -99,4 +99,17 @@ describe("Pin Place", () => {
     await tap("Use this spot");
     expect(button(`To: ${PLACES.airfield.label}`)).toBeOnTheScreen();
   });
+
+  test("a pin that Home couldn't name either is named in Order Details", async () => {
+    const link = await openPin();
+    link.weather = (name) => (name === "namePoint" ? { lose: "request" } : undefined);
+    await movePin(PLACES.airfield);
+    await wait(4 * SECOND_MS);
+    await tap("Use this spot");
+    await wait(4 * SECOND_MS);
+    link.mend();
+    await tap("Continue");
+    await tap("Place order");
+    expect(link.calls("placeOrder")[0].body.dropoff.label).toBe(PLACES.airfield.label);
+  });
 });

@@ -20,6 +20,7 @@ import { placeOrder } from "../state/thunks/orders";
 import { useAppDispatch, useAppSelector } from "../state/hooks";
 import type { RootState } from "../state/reducer";
 import { selectRegion, serverTime } from "../state/selectors";
+import { useNamedStop } from "../state/useNamedPoint";
 import { useRoute } from "../state/useRoute";
 import { Card, Divider } from "../ui/Card";
 import { Fact } from "../ui/Fact";
@@ -34,7 +35,9 @@ function selectBookedTime({ drafts }: RootState) {
 }
 
 export function OrderDetails({ navigation, route: { params } }: ScreenProps<"OrderDetails">) {
-  const { kind, pickup, dropoff, expiredOffer } = params;
+  const { kind, expiredOffer } = params;
+  const pickup = useNamedStop(params.pickup);
+  const dropoff = useNamedStop(params.dropoff);
   const dispatch = useAppDispatch();
   const tariff = useAppSelector(selectRegion);
   const bookedTime = useAppSelector(selectBookedTime);

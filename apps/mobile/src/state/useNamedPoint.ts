@@ -2,7 +2,6 @@ import { straightLineKm, type Place, type Point } from "@ride-cargo/core";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useMemo } from "react";
 import { api } from "./api";
-import type { Stop } from "./slices/drafts";
 
 /** Further than a passenger travels between two fixes. */
 const NEARBY_KM = 0.5;
@@ -27,7 +26,7 @@ export function useNamedPoint(point: Point | null) {
   return { place, naming, named: found !== null, farFromRoad: currentData?.nearRoad === false };
 }
 
-/** A stop that was pinned while no address could be had gets one as soon as it can. */
-export function useNamedStop(stop: Stop | null): Stop | null {
+/** A stop that was chosen while no address could be had gets one as soon as it can. */
+export function useNamedStop<S extends Place | null>(stop: S): S | Place {
   return useNamedPoint(stop && stop.label === coordinatesOf(stop) ? stop : null).place ?? stop;
 }
