@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, TIMING } from "@ride-cargo/core";
 import { formEdited, tripEdited } from "../../src/state/slices/drafts";
-import { dayAndTime } from "../../src/wording/times";
+import { clockTime, dayAndTime } from "../../src/wording/times";
 import { launch, relaunch, screen, tap, wait } from "../support/app";
 import {
   answer,
@@ -57,7 +57,8 @@ describe("Order Details", () => {
     ])
       expect(control).toBeDisabled();
     await release(link);
-    expectScreen("order-tracking");
+    expectText("No driver has accepted yet.");
+    expect(screen.queryByText(/nearby/i)).toBeNull();
   });
 
   test("keeps a typed price, and points out a new suggestion", async () => {
@@ -169,7 +170,12 @@ describe("Order Tracking", () => {
     await skip(80 * MINUTE_MS);
     await provider.step(id, "arrived");
     await wait(TIMING.pollMs);
-    expect(screen.getByTestId("waiting-timer")).toHaveTextContent("Waiting0:00");
+    expect(screen.getByTestId("booked-for")).toHaveTextContent(
+      `Booked for${clockTime(Date.parse(scheduledAt))}`,
+    );
+    await skip(42 * MINUTE_MS);
+    await wait(TIMING.pollMs);
+    expect(screen.getByTestId("waiting-timer")).toHaveTextContent(/^Waiting2:/);
   });
 
   test("takes a position that is dated in the future for stale", async () => {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useNow } from "../../state/hooks";
 import { Text } from "../../ui/Text";
 import { minutes } from "../../wording/quantities";
-import { ago, stopwatch } from "../../wording/times";
+import { ago, clockTime, stopwatch } from "../../wording/times";
 
 /** Judged by the phone's clock too, so that an ETA also goes stale while no poll gets through. */
 function figuresOf({ status, arrivedAt, scheduledAt, tracking }: Order, now: number) {
@@ -11,13 +11,17 @@ function figuresOf({ status, arrivedAt, scheduledAt, tracking }: Order, now: num
   const stale = seenAt !== null && (tracking?.stale || isStale(seenAt, now));
   const etaMin = stale ? null : tracking?.etaMin;
   const bookedFor = scheduledAt === null ? null : Date.parse(scheduledAt);
+  const early = bookedFor !== null && now < bookedFor;
   return [
     status === "arrived" &&
-      arrivedAt && {
-        id: "waiting-timer",
-        label: "Waiting",
-        value: stopwatch(now - waitingSince(Date.parse(arrivedAt), bookedFor)),
-      },
+      arrivedAt &&
+      (early
+        ? { id: "booked-for", label: "Booked for", value: clockTime(bookedFor) }
+        : {
+            id: "waiting-timer",
+            label: "Waiting",
+            value: stopwatch(now - waitingSince(Date.parse(arrivedAt), bookedFor)),
+          }),
     stale && {
       id: "last-seen",
       label: "Last seen",
