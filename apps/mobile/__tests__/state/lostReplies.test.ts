@@ -5,7 +5,7 @@ import * as account from "../../src/state/thunks/account";
 import { register } from "../../src/state/thunks/register";
 import { mailedCode } from "../support/mail";
 import { newPhone, phoneOf } from "../support/phone";
-import { makeCustomer, PASSWORD, registration, server } from "../support/world";
+import { makeCustomer, PASSWORD, registration, server, settle } from "../support/world";
 
 const NEW_PASSWORD = "a new password 2";
 
@@ -28,6 +28,20 @@ describe("registering", () => {
       me: { email: details.email, name: "Corrected Name" },
       vehicleWanted: true,
     });
+  });
+
+  test("leaves no details behind when the account signs out before they are saved", async () => {
+    const phone = await guestPhone();
+    const details = await registration(server, { photoUrl: "file:///me.jpg" });
+    await loseReplyAndRestart(phone, "register", register(details, false));
+    phone.link.weather = (name) => (name === "changeMe" ? { hold: "request" } : undefined);
+    const retry = phone.run(register(details, false));
+    await settle();
+    expect(selectSignedIn(phone.state())).toBe(true);
+    await phone.run(account.signOut());
+    phone.link.release();
+    await retry;
+    expect([phone.state().drafts.forms, phone.notices()]).toEqual([{}, []]);
   });
 
   test("is still refused for someone else's address", async () => {

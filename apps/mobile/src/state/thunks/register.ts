@@ -37,9 +37,10 @@ export const register =
 /** For details that may have changed between two tries. Their form is gone, so a failure is a notice. */
 const saveCorrections =
   (profile: ProfileChange): AsyncThunk =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
+    const userId = getState().session.me?.id;
     const { error } = await dispatch(api.endpoints.changeMe.initiate({ body: profile }, UNTRACKED));
-    if (!error) return;
+    if (!error || getState().session.me?.id !== userId) return;
     dispatch(formEdited({ form: "profile", values: profile }));
     dispatch(
       noticeRaised({
