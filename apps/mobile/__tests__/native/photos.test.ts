@@ -14,6 +14,25 @@ test.each([
   expect(crops.at(-1)).toEqual(crop);
 });
 
+const pngOf = (pixels) =>
+  Buffer.from(UPNG.encode([Uint8Array.from(pixels.flat()).buffer], 2, 2, 0));
+
+async function pickPng(png) {
+  const uri = `data:image/png;base64,${png.toString("base64")}`;
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri, mimeType: "image/png" }],
+  });
+  expect(await photos.pick("gallery")).toEqual({ uri: "file:///2x2.jpeg" });
+}
+
+test("an opaque PNG isn't encoded again in JavaScript", async () => {
+  const png = pngOf(Array(4).fill([200, 0, 0, 255]));
+  const encode = jest.spyOn(UPNG, "encode");
+  await pickPng(png);
+  expect(encode).not.toHaveBeenCalled();
+  encode.mockRestore();
+});
+
 test("a transparent PNG is laid on white before it becomes a JPEG", async () => {
   const pixels = [
     [0, 0, 0, 0],
@@ -21,13 +40,7 @@ test("a transparent PNG is laid on white before it becomes a JPEG", async () => 
     [0, 0, 0, 128],
     [0, 100, 200, 51],
   ];
-  const png = Buffer.from(UPNG.encode([Uint8Array.from(pixels.flat()).buffer], 2, 2, 0));
-  const uri = `data:image/png;base64,${png.toString("base64")}`;
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri, mimeType: "image/png" }],
-  });
-
-  expect(await photos.pick("gallery")).toEqual({ uri: "file:///2x2.jpeg" });
+  await pickPng(pngOf(pixels));
   const [saved] = UPNG.toRGBA8(UPNG.decode(Buffer.from(saves.at(-1).base64, "base64")));
   expect([...new Uint8Array(saved)]).toEqual(
     [

@@ -4,14 +4,18 @@ import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipula
 
 const FULL = 255;
 
+/** Gives whether any pixel needed it. */
 function blendWithWhite(rgba: Uint8ClampedArray) {
+  let blended = false;
   for (let alphaAt = 3; alphaAt < rgba.length; alphaAt += 4) {
     const opacity = (rgba[alphaAt] ?? FULL) / FULL;
     if (opacity === 1) continue;
     for (let at = alphaAt - 3; at < alphaAt; at += 1)
       rgba[at] = (rgba[at] ?? 0) * opacity + FULL * (1 - opacity);
     rgba[alphaAt] = FULL;
+    blended = true;
   }
+  return blended;
 }
 
 /**
@@ -21,9 +25,10 @@ function blendWithWhite(rgba: Uint8ClampedArray) {
 export async function onWhite(image: ImageRef): Promise<ImageRef> {
   const { base64 = "" } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
   const png = UPNG.decode(toByteArray(base64).buffer as ArrayBuffer);
-  const frames = UPNG.toRGBA8(png);
-  for (const frame of frames) blendWithWhite(new Uint8ClampedArray(frame));
-  const opaque = new Uint8Array(UPNG.encode(frames, png.width, png.height, 0));
+  const [pixels] = UPNG.toRGBA8(png);
+  // Screenshots and HEIC photos are opaque, and encoding holds up the whole app.
+  if (!pixels || !blendWithWhite(new Uint8ClampedArray(pixels))) return image;
+  const opaque = new Uint8Array(UPNG.encode([pixels], png.width, png.height, 0));
   return ImageManipulator.manipulate(
     `data:image/png;base64,${fromByteArray(opaque)}`,
   ).renderAsync();
