@@ -20,7 +20,7 @@ export const HINTS = {
   "track-in_progress": "Follow the trip on the map. You can rate it at the end.",
   "rate-trip": "Your stars count towards the driver's average.",
   "go-online": `Go online to see orders within ${LIMITS.matchRadiusKm} km that fit your vehicle.`,
-  "await-orders": "Keep the app open. You hear a sound when an order comes in.",
+  "await-orders": "Keep the app open, and it tells you when an order comes in.",
   "pick-order": "Tap an order or its pin for more.",
   "order-offer": "The first driver to accept gets the job.",
   "job-accepted": "Follow the directions to the pickup, then tap Arrived.",
