@@ -29,7 +29,6 @@ export const api = createApi({
       build.mutation<CallResult<N>, CallInput<N>>({ query: (input) => ({ name, input }) });
 
     return {
-      takings: read("takings", ["Trips"]),
       searchPlaces: read("searchPlaces"),
       // Its failure isn't shown, and would leave the driver with coordinates for an address.
       namePoint: build.query<CallResult<"namePoint">, CallInput<"namePoint">>({
@@ -94,4 +93,3 @@ export const api = createApi({
 
 /** For calls whose result goes to a slice or a caller, and needn't stay in RTK Query's cache. */
 export const UNTRACKED = { track: false } as const;
-export const REFETCH = { forceRefetch: true, subscribe: false } as const;
