@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { z } from "zod";
+import { ROOT } from "../support/paths";
 import { start } from "../support/processes";
 import { inScratch } from "../support/scratch";
 
@@ -41,10 +42,13 @@ export const jest = (workspace: string, ...options: string[]) =>
     return start("npm", args, { env: TESTING, detached: true }).ended;
   });
 
-export const vitest = (root: string, env?: NodeJS.ProcessEnv) =>
+export const vitest = (folder: string, files: string[] = [], env?: NodeJS.ProcessEnv) =>
   countTests((file) => {
     const reporters = ["--reporter=default", "--reporter=json", `--outputFile.json=${file}`];
-    return start("vitest", ["run", ...reporters], { cwd: root, env: { ...TESTING, ...env } }).ended;
+    return start("vitest", ["run", ...files, ...reporters], {
+      cwd: join(ROOT, folder),
+      env: { ...TESTING, ...env },
+    }).ended;
   });
 
 export const playwright = (chromiumPath: string) =>

@@ -1,14 +1,17 @@
 /** The quick part of ./test.ts. */
 import { runSteps } from "../checks/runSteps";
 import { format, lint, types } from "../checks/source";
-import { jest } from "../checks/suites";
+import { jest, vitest } from "../checks/suites";
 import { ensureCompiled } from "../support/nativeModules";
 import { extraArguments } from "../support/processes";
+
+/** The tests that start no server and build no routes. */
+const SERVER_UNITS = ["geo/places/", "geo/region/", "settings.test"];
 
 process.exitCode = await runSteps(
   {
     lint,
-    state: () => ensureCompiled().then(() => jest("apps/mobile", "--selectProjects=state")),
+    server: () => ensureCompiled().then(() => vitest("apps/server", SERVER_UNITS)),
     types,
     core: () => jest("packages/core"),
     format,

@@ -1,4 +1,3 @@
-import { join } from "node:path";
 import { buildWeb } from "../build/app";
 import { buildServer } from "../build/server";
 import { provideChromium } from "../checks/chromium";
@@ -9,12 +8,11 @@ import { runSteps } from "../checks/runSteps";
 import { format, lint, types } from "../checks/source";
 import { jest, playwright, vitest } from "../checks/suites";
 import { ensureCompiled } from "../support/nativeModules";
-import { ROOT } from "../support/paths";
 import { extraArguments } from "../support/processes";
 
 const testServer = () =>
   withPostgres(async (url) => ({
-    ...(await vitest(join(ROOT, "apps/server"), { TEST_DATABASE_URL: url })),
+    ...(await vitest("apps/server", [], { TEST_DATABASE_URL: url })),
     note: url
       ? "on SQLite and PostgreSQL"
       : "skipped the PostgreSQL tests: install PostgreSQL or set TEST_DATABASE_URL",
@@ -35,7 +33,7 @@ process.exitCode = await runSteps(
     lint,
     app: () => ensureCompiled().then(() => jest("apps/mobile")),
     android,
-    scripts: () => ensureCompiled().then(() => vitest(join(ROOT, "scripts"))),
+    scripts: () => ensureCompiled().then(() => vitest("scripts")),
     ios,
     package: () => ensureCompiled().then(checkPackedFiles),
     format,
