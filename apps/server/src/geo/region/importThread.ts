@@ -5,7 +5,7 @@ import { HOW_TO_CUT, RegionFileProblem } from "./problem";
 
 type Tasks = typeof tasks;
 
-/** The import has a thread of its own, so that all the memory it takes is given back afterwards. */
+/** The import has a thread of its own, so that its heap is given back afterwards. */
 export function startImportThread(onProgress: ProgressListener) {
   const pool = startThread(new URL("importWorker", import.meta.url), {
     name: "roads" satisfies keyof Tasks,
