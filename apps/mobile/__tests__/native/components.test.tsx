@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
 import { Platform } from "react-native";
-import { animateCamera, fitToCoordinates } from "react-native-maps";
+import { onCamera, fitToCoordinates } from "react-native-maps";
 import { MapCanvas, MapLine, MapMarker } from "../../src/components/map/MapCanvas";
 import { DateTimeInput } from "../../src/ui/DateTimeInput";
 import { openDialog } from "../support/dateDialogs";
@@ -103,7 +103,7 @@ describe("MapCanvas", () => {
 
   test("follows a camera, with its centre in the lower third of what isn't covered", () => {
     showReady({ frame: null, camera: { centre: { lat: 57.7, lng: 11.9 }, heading: 90, zoom: 16 } });
-    expect(animateCamera.mock.lastCall[0]).toMatchObject({
+    expect(onCamera.mock.lastCall[0]).toMatchObject({
       center: { latitude: 57.7, longitude: 11.9 },
       heading: 90,
       zoom: 17,

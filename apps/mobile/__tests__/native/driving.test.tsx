@@ -2,8 +2,9 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS, TIMING } from "@ride-cargo/core";
 import { act, fireEvent } from "@testing-library/react-native";
 import * as Location from "expo-location";
+import * as Speech from "expo-speech";
 import { AccessibilityInfo } from "react-native";
-import { animateCamera, onRender as onMapRender } from "react-native-maps";
+import { fitToCoordinates, onCamera, onRender as onMapRender } from "react-native-maps";
 import { offset, ROAD_PLACES } from "../../../server/__tests__/support/roadPlaces";
 import { Stops } from "../../src/components/Stops";
 import { modeChosen } from "../../src/state/slices/session";
@@ -150,12 +151,16 @@ describe("a driver", () => {
   });
 
   test("opens an offer from its notice; no way through for the truck is told before accepting", async () => {
-    await launchDriver({ type: "truck" });
+    const { link } = await launchDriver({ type: "truck" });
     await tap("Online", "switch");
     await makeOrder(await makeCustomer(server), { dropoff: ROAD_PLACES.depot, offeredPrice: 6 });
     await wait(TIMING.pollMs);
     expect(byId("open-order")).toHaveTextContent(/€36.00\/h.*6 min · 3.0 km/);
+    failAlways(link, "route");
     await tap(/^New order/);
+    expect(byId("order-offer-screen")).toHaveTextContent(/isn't known yet whether/);
+    link.mend();
+    await wait(TIMING.pollMs + SECOND_MS);
     expect(byId("no-way")).toHaveTextContent(/truck/);
     // From iOS 26 a drag on a map would otherwise go back.
     expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false }).length).toBeGreaterThan(
@@ -243,8 +248,19 @@ describe("Active Job", () => {
     );
 
     expect(byId("turn-card")).toHaveTextContent(/100 m.*Short Lane.*Then turn right/);
-    expect(animateCamera.mock.lastCall[0].heading).toBe(90);
+    expect(onCamera.mock.lastCall[0].heading).toBe(90);
     expect(renders()).toEqual(before);
+
+    fireEvent(byId("map"), "layout", { nativeEvent: { layout: { width: 400, height: 800 } } });
+    await tap("Show the whole route");
+    await wait(SECOND_MS);
+    expect(fitToCoordinates).toHaveBeenCalled();
+    onCamera.mockClear();
+    await tap("Follow my position");
+    await tap("Mute the voice");
+    Speech.speak.mockClear();
+    await driveAlong([320, 340, 360].map(onMillRoad), { speed: 20, heading: 90 });
+    expect([onCamera.mock.calls.length > 0, Speech.speak.mock.calls]).toEqual([true, []]);
   });
 
   test("Arrived, Start or Complete far from the stop asks, naming the distance", async () => {

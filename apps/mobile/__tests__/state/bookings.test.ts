@@ -52,3 +52,12 @@ test("a booking becomes the active job an hour before, with one sound, in either
   expect([selectActiveJob(phone.state()).id, phone.sounds]).toEqual([id, ["accepted"]]);
   expect(phone.state().session.mode).toBe("provider");
 });
+
+test("a booking cancelled while the app was in the background doesn't begin on its return", async () => {
+  const { phone, customer, id } = await driverOnJob(bookedIn(3 * HOUR_MS));
+  await phone.setForeground(false);
+  await customer.step(id, "cancelled");
+  await skip(150 * MINUTE_MS);
+  await phone.setForeground(true);
+  expect([phone.sounds, phone.notices()]).toEqual([["cancelled"], ["The customer cancelled"]]);
+});

@@ -166,9 +166,21 @@ test("the route stays after an early Arrived, and Start routes to the drop-off",
   expect(selectLiveProgress(phone.state()).leftM).toBeCloseTo(10_190, -2);
 });
 
-test("a spot with no route is asked about once", async () => {
+test("a mast's position in a tunnel is neither followed nor sent", async () => {
+  const { phone, status } = await toTheMill();
+  const sent = phone.link.calls("reportPresence").length;
+  phone.locate = async () => ({ fix: phone.fix({ ...offset(station, 900, 0), accuracyM: 2000 }) });
+  await pass(30 * SECOND_MS);
+  expect([status(), phone.link.calls("reportPresence").length]).toEqual(["gpsLost", sent]);
+});
+
+test("a spot with no route is asked about once, and the old route stays to go back to", async () => {
   const { phone, status, routesAsked } = await toTheMill();
   await phone.moveTo(island);
   await pass(8 * TIMING.pollMs);
   expect([routesAsked(), status()]).toEqual([2, "noRoute"]);
+
+  await phone.moveTo(offset(station, 0, 100));
+  await pass(2 * TIMING.pollMs);
+  expect(status()).toBe("onRoute");
 });

@@ -33,6 +33,15 @@ describe("sounds", () => {
     expect(phone.sounds).toEqual(["newOrder", "newOrder"]);
   });
 
+  test("an order that another driver took and left is heard again", async () => {
+    const [{ id }, rival] = await Promise.all([newOrder(), makeProvider(server)]);
+    const { phone } = await driverOnline();
+    await rival.accept(id);
+    await rival.step(id, "cancelled", "Vehicle problem");
+    await pass(TIMING.pollMs);
+    expect(phone.sounds).toEqual(["newOrder"]);
+  });
+
   test("the switch silences them, also after a restart", async () => {
     const { phone } = await driverOnline();
     await phone.run(soundsSet(false));

@@ -2,11 +2,16 @@
 const { createElement, useImperativeHandle } = require("react");
 
 const fitToCoordinates = jest.fn();
-const animateCamera = jest.fn();
+/** Hears of both ways to move the camera. */
+const onCamera = jest.fn();
 const onRender = jest.fn();
 
 function MapView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ fitToCoordinates, animateCamera }));
+  useImperativeHandle(ref, () => ({
+    fitToCoordinates,
+    animateCamera: onCamera,
+    setCamera: onCamera,
+  }));
   onRender();
   return createElement("MapView", { testID: "map", ...props });
 }
@@ -18,6 +23,6 @@ module.exports = {
   Polyline: "Polyline",
   PROVIDER_GOOGLE: "google",
   fitToCoordinates,
-  animateCamera,
+  onCamera,
   onRender,
 };

@@ -24,15 +24,15 @@ export function useFrozenWhileTouched() {
     if (finger.current.withheld) setReleases((count) => count + 1);
   }
 
-  function stir(down: boolean) {
+  function noteTouch(down: boolean) {
     finger.current.down = down;
     finger.current.holding = true;
     clearTimeout(grace.current);
     if (!down) grace.current = setTimeout(release, GRACE_MS);
   }
 
-  const press = () => stir(true);
-  const lift = () => stir(false);
+  const press = () => noteTouch(true);
+  const lift = () => noteTouch(false);
   return {
     unchanged,
     // Phones report touches; a browser reports pointers, its mouse included.
@@ -44,6 +44,6 @@ export function useFrozenWhileTouched() {
       onPointerUp: lift,
       onPointerLeave: lift,
     },
-    scroll: { onScroll: () => stir(finger.current.down), scrollEventThrottle: 500 },
+    scroll: { onScroll: () => noteTouch(finger.current.down), scrollEventThrottle: 500 },
   };
 }

@@ -51,6 +51,12 @@ function Offer({ offer, onBack }: { offer: OpenOrder; onBack(): void }) {
           ) : (
             <>
               {noWay && <Banner tint="bad" text={noWay} testID="no-way" />}
+              {!noWay && !isCar && (trip.failed || approach.failed) && (
+                <Banner
+                  tint="caution"
+                  text="It isn't known yet whether your vehicle can get through. Checking again…"
+                />
+              )}
               <FailureBanner failure={failure} />
               <AcceptButton busy={busy} disabled={checking} onPress={accept} />
             </>

@@ -19,9 +19,18 @@ export async function prepareAudio() {
  * Only a player lowers the music and lets it rise again: expo-speech takes no audio focus on
  * Android, and never gives the session up on iOS. So silence plays under the voice.
  */
-export function duckOthers(on: boolean) {
-  if (!on) return silentPlayer?.pause();
+export async function duckOthers() {
+  // A player that has finished stays at its end.
+  const rewound = silentPlayer?.seekTo(0);
   silentPlayer ??= createAudioPlayer(silence);
   silentPlayer.loop = true;
   silentPlayer.play();
+  await rewound;
+}
+
+export function stopDucking() {
+  if (!silentPlayer) return;
+  // A player that a call or the background interrupted is resumed afterwards, and must then run out.
+  silentPlayer.loop = false;
+  silentPlayer.pause();
 }

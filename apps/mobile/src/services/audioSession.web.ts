@@ -2,4 +2,5 @@
 export const prepareAudio = async () => navigator.userActivation.hasBeenActive;
 
 /** A page has no say over other programs' music. */
-export function duckOthers(_on: boolean) {}
+export async function duckOthers() {}
+export function stopDucking() {}

@@ -1,5 +1,5 @@
 import * as Speech from "expo-speech";
-import { duckOthers, prepareAudio } from "./audioSession";
+import { duckOthers, prepareAudio, stopDucking } from "./audioSession";
 import { reportFault } from "./faults";
 import type { SpeechService } from "./types";
 
@@ -9,7 +9,7 @@ let requests = 0;
 async function replaceSpeech(text: string | null) {
   const request = ++requests;
   function finish() {
-    if (request === requests) duckOthers(false);
+    if (request === requests) stopDucking();
   }
   function fail(error: Error) {
     // A browser reports a sentence that was cut off as an error.
@@ -20,7 +20,7 @@ async function replaceSpeech(text: string | null) {
   // Speech queues.
   await Speech.stop();
   if (text === null || !(await prepareAudio()) || request !== requests) return finish();
-  duckOthers(true);
+  duckOthers().catch(reportFault);
   // Android takes a bare language code.
   Speech.speak(text, { language: "en", onDone: finish, onStopped: finish, onError: fail });
 }

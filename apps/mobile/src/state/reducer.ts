@@ -13,6 +13,7 @@ import { position } from "./slices/position";
 import { session } from "./slices/session";
 import { takings } from "./slices/takings";
 import { trips } from "./slices/trips";
+import { wrongTurn } from "./slices/wrongTurn";
 
 const slices = combineSlices(
   api,
@@ -23,6 +24,7 @@ const slices = combineSlices(
   session,
   trips,
   guidance,
+  wrongTurn,
   takings,
   availability,
   openOrders,

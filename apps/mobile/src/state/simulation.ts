@@ -14,14 +14,14 @@ import { UNTRACKED } from "./api";
 import { providerApi } from "./providerApi";
 import type { RootState } from "./reducer";
 import { selectPreparedRoute, selectProgress, selectRegion } from "./selectors";
-import { wrongTurnTaken } from "./slices/guidance";
+import { wrongTurnTaken } from "./slices/wrongTurn";
 import { noticeRaised } from "./slices/notices";
 import { simulatedPointSet } from "./slices/phone";
 import type { AppThunk, AsyncThunk } from "./store";
 
 export const selectSimulating = (state: RootState) => state.phone.simulatedPoint !== null;
 
-const selectWrongTurn = createSelector([(state: RootState) => state.guidance.wrongTurn], (route) =>
+const selectWrongTurn = createSelector([(state: RootState) => state.wrongTurn], (route) =>
   route?.steps[0] ? prepareRoute(route, route.steps[0]) : null,
 );
 

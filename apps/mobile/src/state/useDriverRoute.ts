@@ -1,7 +1,8 @@
-import { decodePath, prepareRoute, TIMING, type Order, type TrackedRoute } from "@ride-cargo/core";
+import { decodePath, prepareRoute, type Order, type TrackedRoute } from "@ride-cargo/core";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useMemo, useState } from "react";
 import { api } from "./api";
+import { useRetryOptions } from "./useRetryOptions";
 
 const { useQueryState, useQuerySubscription } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,12 +15,8 @@ const { useQueryState, useQuerySubscription } = api.injectEndpoints({
 /** The road that the order's ETA follows. The last one stays until the driver's leg is over. */
 export function useDriverRoute({ id, status, providerId, tracking }: Order) {
   const call = tracking?.routeId ? { id, routeId: tracking.routeId } : skipToken;
-  const { currentData, isError } = useQueryState(call);
-  useQuerySubscription(call, {
-    refetchOnFocus: false,
-    pollingInterval: isError ? TIMING.pollMs : 0,
-    skipPollingIfUnfocused: true,
-  });
+  const { currentData, error } = useQueryState(call);
+  useQuerySubscription(call, { ...useRetryOptions(error), refetchOnFocus: false });
 
   const leg = `${providerId} ${status}`;
   const [held, hold] = useState({ leg, polyline: "" });

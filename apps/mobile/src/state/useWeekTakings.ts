@@ -1,8 +1,9 @@
-import { MINUTE_MS, TIMING } from "@ride-cargo/core";
+import { MINUTE_MS } from "@ride-cargo/core";
 import dayjs from "dayjs";
 import { useAppSelector, useNow } from "./hooks";
 import { providerApi } from "./providerApi";
 import { selectOffline } from "./selectors";
+import { useRetryOptions } from "./useRetryOptions";
 
 const { useQueryState, useQuerySubscription } = providerApi.endpoints.takingsByDay;
 
@@ -15,18 +16,14 @@ export function useWeekTakings(weeksAgo = 0) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const call = { query: { from: monday.format(DATE), days: 7, timeZone } };
 
-  const { isError } = useQueryState(call);
+  const { error } = useQueryState(call);
   const offline = useAppSelector(selectOffline);
-  useQuerySubscription(call, {
-    refetchOnMountOrArgChange: true,
-    pollingInterval: isError && !offline ? TIMING.pollMs : 0,
-    skipPollingIfUnfocused: true,
-  });
+  useQuerySubscription(call, { ...useRetryOptions(error), refetchOnMountOrArgChange: true });
 
   const { currency, days: held } = useAppSelector((state) => state.takings);
   const days = Array.from({ length: 7 }, (_, index) => {
     const date = monday.add(index, "day").format(DATE);
     return { date, takings: held.find((day) => day.date === date) };
   });
-  return { days, currency, today: now.format(DATE), outdated: isError || offline };
+  return { days, currency, today: now.format(DATE), outdated: error !== undefined || offline };
 }

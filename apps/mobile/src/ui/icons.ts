@@ -1,5 +1,6 @@
 // One by one: the package's barrel would add megabytes to the bundle.
 export type { LucideIcon } from "lucide-react-native";
+export { default as ArrowDownIcon } from "lucide-react-native/icons/arrow-down";
 export { default as ArrowDownLeftIcon } from "lucide-react-native/icons/arrow-down-left";
 export { default as ArrowDownRightIcon } from "lucide-react-native/icons/arrow-down-right";
 export { default as ArrowLeftIcon } from "lucide-react-native/icons/arrow-left";
@@ -15,6 +16,7 @@ export { default as ChartIcon } from "lucide-react-native/icons/chart-no-axes-co
 export { default as ChevronLeftIcon } from "lucide-react-native/icons/chevron-left";
 export { default as ChevronRightIcon } from "lucide-react-native/icons/chevron-right";
 export { default as CircleAlertIcon } from "lucide-react-native/icons/circle-alert";
+export { default as CircleDotIcon } from "lucide-react-native/icons/circle-dot";
 export { default as CornerUpLeftIcon } from "lucide-react-native/icons/corner-up-left";
 export { default as CornerUpRightIcon } from "lucide-react-native/icons/corner-up-right";
 export { default as EyeIcon } from "lucide-react-native/icons/eye";
@@ -37,7 +39,6 @@ export { default as PhoneIcon } from "lucide-react-native/icons/phone";
 export { default as PlusIcon } from "lucide-react-native/icons/plus";
 export { default as PowerIcon } from "lucide-react-native/icons/power";
 export { default as RadarIcon } from "lucide-react-native/icons/radar";
-export { default as RefreshCcwIcon } from "lucide-react-native/icons/refresh-ccw";
 export { default as RouteIcon } from "lucide-react-native/icons/route";
 export { default as SatelliteDishIcon } from "lucide-react-native/icons/satellite-dish";
 export { default as SearchIcon } from "lucide-react-native/icons/search";
@@ -46,7 +47,6 @@ export { default as SignpostIcon } from "lucide-react-native/icons/signpost";
 export { default as StarIcon } from "lucide-react-native/icons/star";
 export { default as TrashIcon } from "lucide-react-native/icons/trash";
 export { default as TruckIcon } from "lucide-react-native/icons/truck";
-export { default as Undo2Icon } from "lucide-react-native/icons/undo-2";
 export { default as UserIcon } from "lucide-react-native/icons/user";
 export { default as UsersIcon } from "lucide-react-native/icons/users";
 export { default as Volume2Icon } from "lucide-react-native/icons/volume-2";

@@ -12,7 +12,7 @@ export const GUIDANCE_NOTICES = {
     title: "Off the route",
     text: "No connection for a new one. Head back to the red line.",
   },
-  noRoute: { title: "No route from here", text: "Call the customer, or cancel the job." },
+  noRoute: { title: "No route for your vehicle", text: "It is looked for again as you drive on." },
   gpsLost: { title: "GPS lost", text: "Directions go on when it is back." },
 } as const;
 
@@ -27,9 +27,9 @@ export const distanceToTurn = (metres: number) =>
   distance((metres > 300 ? Math.round(metres / 50) * 50 : metres) / 1000);
 
 /** The turn card's line under the distance. The arrow beside it gives the direction. */
-export function stepName({ type, exit, street, text }: RouteStep, stopLabel: string) {
+export function stepName({ type, modifier, exit, street, text }: RouteStep, stopLabel: string) {
   if (type === "arrive") return stopLabel;
-  if (!street) return text;
+  if (!street || modifier === "uturn") return text;
   return exit ? `Exit ${exit} · ${street}` : street;
 }
 

@@ -8,7 +8,7 @@ interface News {
   body: string;
 }
 
-const CLOSED = "The service closed it.";
+const CLOSED = "It was closed without being completed.";
 
 export function customerNews(order: Order): News {
   const { scheduledAt } = order;

@@ -21,10 +21,10 @@ import {
   CornerUpLeftIcon,
   CornerUpRightIcon,
   FlagIcon,
-  RefreshCcwIcon,
+  CircleDotIcon,
   RouteIcon,
   SatelliteDishIcon,
-  Undo2Icon,
+  ArrowDownIcon,
   WifiOffIcon,
   type LucideIcon,
 } from "../../ui/icons";
@@ -38,7 +38,7 @@ import {
 } from "../../wording/guidance";
 
 const TURN_ICONS = {
-  uturn: Undo2Icon,
+  uturn: ArrowDownIcon,
   "sharp right": ArrowDownRightIcon,
   right: CornerUpRightIcon,
   "slight right": ArrowUpRightIcon,
@@ -57,9 +57,10 @@ const NOTICE_ICONS = {
   gpsLost: SatelliteDishIcon,
 };
 
+/** A roundabout and a U-turn are drawn without a sense of rotation, which differs by country. */
 function iconOf({ type, modifier }: RouteStep) {
   if (type === "arrive") return FlagIcon;
-  return type === "roundabout" ? RefreshCcwIcon : TURN_ICONS[modifier ?? "straight"];
+  return type === "roundabout" ? CircleDotIcon : TURN_ICONS[modifier ?? "straight"];
 }
 
 /** The next turn, or why there is none to show. */
@@ -75,13 +76,7 @@ export function TurnCard({ job }: { job: Job }) {
     return <Panel icon={FlagIcon} title={`At the ${STOP_NAMES[end]}`} text={label} />;
   if (status !== "onRoute") {
     const { title, text } = GUIDANCE_NOTICES[status];
-    return (
-      <Panel
-        icon={NOTICE_ICONS[status]}
-        title={title}
-        text={(status === "noRoute" && leg?.refusal) || text}
-      />
-    );
+    return <Panel icon={NOTICE_ICONS[status]} title={title} text={text} />;
   }
 
   const steps = leg?.route?.steps ?? [];

@@ -1,5 +1,4 @@
 /** The phone's map: Google's, or Apple's in Expo Go on an iPhone, through react-native-maps. */
-import type { Point } from "@ride-cargo/core";
 import { createContext, use, useEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
@@ -7,23 +6,20 @@ import { mapProvider } from "../../services/buildSettings";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useTimeout } from "../../hooks/useTimeout";
 import {
-  CAMERA_MOVE_MS,
   cameraPadding,
   FRAME_MARGIN,
   LINE_WIDTH,
+  type Camera,
   type CanvasProps,
   type LineProps,
   type MarkerProps,
 } from "./canvasProps";
+import { moveCamera, toCoordinate } from "./moveCamera";
 import { NoMap } from "./NoMap";
-
-const toCoordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
 /** Long enough for a new padding to reach the native map. */
 const PADDING_DELAY_MS = 100;
 const LEAST_FRAME_HEIGHT = 16;
-/** Apple's camera takes a height in metres. From here it shows about what zoom 0 does. */
-const ZOOM_0_ALTITUDE = 8e7;
 
 const MapContext = createContext({ timesReady: 0, isGoogle: true });
 const MapHeadingContext = createContext(0);
@@ -70,17 +66,11 @@ function NativeMap({
     map.current?.fitToCoordinates(corners, { edgePadding, animated: true });
   }, [frame, clearHeight, timesPadded]);
 
+  const shownCamera = useRef<Camera>(null);
   useEffect(() => {
-    if (!camera || timesPadded === 0) return;
-    const { centre, heading, zoom } = camera;
-    // Google's zoom 0 is half as wide.
-    const view = {
-      center: toCoordinate(centre),
-      heading,
-      zoom: zoom + 1,
-      altitude: ZOOM_0_ALTITUDE / 2 ** zoom,
-    };
-    map.current?.animateCamera(view, { duration: CAMERA_MOVE_MS });
+    if (camera && map.current && timesPadded > 0)
+      return moveCamera(map.current, shownCamera, camera);
+    shownCamera.current = null;
   }, [camera, clearHeight, timesPadded]);
 
   // A frame turns north up, and a pan leaves the map turned as it was.

@@ -59,7 +59,7 @@ function withSteps({ key, origin, route }: z.output<typeof leg>, job: NonNullabl
       durationSec: 0,
     },
   ];
-  const refusal = route ? null : "No route between these points";
+  const refusal = route ? null : { message: "No route between these points", point: origin };
   return { key, origin, route: route && { ...route, steps }, refusal, progress: null };
 }
 

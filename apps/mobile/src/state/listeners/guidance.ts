@@ -7,16 +7,17 @@ import { providerNews } from "../../wording/statusNews";
 import { orderChanged, orderReceived } from "../events";
 import type { RootState } from "../reducer";
 import {
+  ageOf,
   selectGuidanceStatus,
   selectLegKey,
   selectPreparedRoute,
   selectProgress,
 } from "../selectors";
-import { selectSimulating } from "../simulation";
 import { gpsLostSet, progressMade } from "../slices/guidance";
 import { voiceMutedSet } from "../slices/phone";
-import { fixTaken, locationSwitched } from "../slices/position";
+import { fixTaken } from "../slices/position";
 import { legRouted, progressSaved } from "../slices/trips";
+import { FRESH_FIX_MS } from "../thunks/position";
 import type { StartListening } from "./types";
 
 function speak(text: string | null | undefined, state: RootState, { speech }: Services) {
@@ -25,17 +26,12 @@ function speak(text: string | null | undefined, state: RootState, { speech }: Se
 
 export function addGuidanceListeners(startListening: StartListening) {
   startListening({
-    predicate: (_, state, before) => selectSimulating(state) !== selectSimulating(before),
-    effect: (_, { dispatch }) => void dispatch(locationSwitched()),
-  });
-
-  startListening({
     matcher: isAnyOf(fixTaken, legRouted),
-    effect(action, { dispatch, getState, extra }) {
+    effect(_, { dispatch, getState, extra }) {
       const state = getState();
       const { fix } = state.position;
       if (!fix) return;
-      if (state.guidance.gpsLost && fixTaken.match(action) && isPrecise(fix))
+      if (state.guidance.gpsLost && isPrecise(fix) && ageOf(state, fix) < FRESH_FIX_MS)
         dispatch(gpsLostSet(false));
 
       const [route, last] = [selectPreparedRoute(state), selectProgress(state)];
@@ -45,7 +41,8 @@ export function addGuidanceListeners(startListening: StartListening) {
       if (
         progress.speech ||
         progress.stepIndex !== last?.stepIndex ||
-        progress.arrived !== last.arrived
+        progress.arrived !== last.arrived ||
+        progress.offRoute !== last.offRoute
       )
         dispatch(progressSaved(progress));
       speak(progress.speech, state, extra);

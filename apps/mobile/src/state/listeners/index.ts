@@ -7,6 +7,7 @@ import { addCacheListeners } from "./cache";
 import { addDraftListeners } from "./drafts";
 import { addGuidanceListeners } from "./guidance";
 import { addNoticeListeners } from "./notices";
+import { addSimulationListeners } from "./simulation";
 import { addTripListeners } from "./trips";
 import type { ListenerDispatch } from "./types";
 
@@ -19,6 +20,7 @@ export function createListeners(extra: Services) {
   addTripListeners(startListening);
   addAvailabilityListeners(startListening);
   addGuidanceListeners(startListening);
+  addSimulationListeners(startListening);
   addNoticeListeners(startListening);
   addDraftListeners(startListening);
   addCacheListeners(startListening);

@@ -1,4 +1,4 @@
-import { prepareRoute, straightLineKm, TIMING } from "@ride-cargo/core";
+import { headingOf, prepareRoute, straightLineKm, TIMING } from "@ride-cargo/core";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../reducer";
 import { ageOf } from "./position";
@@ -25,6 +25,13 @@ export const selectPreparedRoute = createSelector(
 export function selectProgress(state: RootState) {
   const leg = selectLeg(state);
   return leg?.route ? (state.guidance.progress ?? leg.progress) : null;
+}
+
+/** The way that the vehicle faces. Once it has stopped, only guidance still knows. */
+export function selectHeading({ position: { fix }, guidance: { progress } }: RootState) {
+  if (!fix) return undefined;
+  const isRecent = progress && Math.abs(fix.at - progress.at) < TIMING.staleAfterMs;
+  return headingOf(isRecent ? progress.motion.heading : null, fix) ?? undefined;
 }
 
 /** Null without a position to trust. The road may end some way from the pin, so the nearer counts. */

@@ -6,6 +6,9 @@ import { keepUnchanged } from "../keepUnchanged";
 /** Enough that an order which slips off the end of the list and back isn't new again. */
 const REMEMBERED_IDS = 500;
 
+/** An order that is open again is new again. */
+export const seenIdOf = ({ id, reopenedAt }: OpenOrder) => `${id} ${reopenedAt}`;
+
 interface Listing {
   orders: OpenOrder[];
   /** The filter and sort that it answers. */
@@ -50,7 +53,7 @@ export const openOrders = createSlice({
       const unchanged =
         held?.length === orders.length && orders.every((order, i) => order === held[i]);
       state.listing = { ...payload, orders: unchanged ? held : orders };
-      state.seenIds = [...new Set([...orders.map(({ id }) => id), ...state.seenIds])].slice(
+      state.seenIds = [...new Set([...orders.map(seenIdOf), ...state.seenIds])].slice(
         0,
         REMEMBERED_IDS,
       );

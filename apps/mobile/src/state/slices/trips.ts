@@ -26,9 +26,9 @@ interface Leg {
   /** The job and the end of it that the route leads to. */
   key: string;
   origin: Point;
-  /** Null when no road leads there from `origin`, for the reason in `refusal`. */
   route: GuidedRoute | null;
-  refusal: string | null;
+  /** Why there is no route, or no new one for a driver who has left it, and from where. */
+  refusal: { message: string; point: Point } | null;
   /** As it was at the last turn or instruction, to go on from after a restart. */
   progress: RouteProgress | null;
 }
@@ -94,11 +94,23 @@ export const trips = createSlice({
       state.latest[role] = null;
       forget(state, role);
     },
-    legRouted(state, { payload }: PayloadAction<Omit<Leg, "progress">>) {
-      state.leg = { ...payload, progress: null };
+    legRouted(state, { payload }: PayloadAction<Pick<Leg, "key" | "origin" | "route">>) {
+      state.leg = { ...payload, refusal: null, progress: null };
+    },
+    /** An earlier route stays, to head back to. */
+    legRefused(
+      state,
+      {
+        payload: { key, ...refusal },
+      }: PayloadAction<{ key: string; message: string; point: Point }>,
+    ) {
+      if (state.leg?.key === key) state.leg.refusal = refusal;
+      else state.leg = { key, origin: refusal.point, route: null, refusal, progress: null };
     },
     progressSaved({ leg }, { payload }: PayloadAction<RouteProgress>) {
-      if (leg) leg.progress = payload;
+      if (!leg) return;
+      leg.progress = payload;
+      if (!payload.offRoute) leg.refusal = null;
     },
     unconfirmedAcceptSet(state, { payload: id }: PayloadAction<string | null>) {
       state.unconfirmedAcceptId = id;
@@ -141,6 +153,7 @@ export const {
   orderClosed,
   tripVanished,
   legRouted,
+  legRefused,
   progressSaved,
   unconfirmedAcceptSet,
 } = trips.actions;

@@ -1,11 +1,4 @@
-import {
-  headingOf,
-  isPrecise,
-  SECOND_MS,
-  straightLineKm,
-  TIMING,
-  toPointPair,
-} from "@ride-cargo/core";
+import { isPrecise, SECOND_MS, straightLineKm, TIMING, toPointPair } from "@ride-cargo/core";
 import { UNTRACKED } from "../api";
 import { isRetryable, toFailure } from "../failures";
 import { providerApi } from "../providerApi";
@@ -14,12 +7,13 @@ import {
   nextStopOf,
   selectActiveJob,
   selectGuidanceStatus,
+  selectHeading,
   selectLeg,
   selectLegKey,
   selectPoint,
 } from "../selectors";
 import { gpsLostSet } from "../slices/guidance";
-import { legRouted } from "../slices/trips";
+import { legRefused, legRouted } from "../slices/trips";
 import { FRESH_FIX_MS, freshFix } from "../thunks/position";
 import { after, canPoll, every, type Task } from "./task";
 
@@ -31,7 +25,8 @@ const GPS_LOST_MS = 2 * FRESH_FIX_MS + 2 * SECOND_MS;
 function needsRoute(state: RootState): boolean {
   const [leg, point, status] = [selectLeg(state), selectPoint(state), selectGuidanceStatus(state)];
   if (!point) return false;
-  if (leg && status === "noRoute") return straightLineKm(leg.origin, point) > RETRY_AFTER_KM;
+  if (leg?.refusal && status === "noRoute")
+    return straightLineKm(leg.refusal.point, point) > RETRY_AFTER_KM;
   return leg
     ? status === "rerouting" || status === "offRoute"
     : status !== null && status !== "atStop";
@@ -42,10 +37,9 @@ const routeLeg: Task = {
   start: every(TIMING.pollMs, async (dispatch, getState) => {
     const asked = getState();
     const [job, origin, key] = [selectActiveJob(asked), selectPoint(asked), selectLegKey(asked)];
-    const { fix } = asked.position;
-    if (!job || !fix || !origin || !key) return;
+    if (!job || !origin || !key) return;
     const stop = job[nextStopOf(job)];
-    const heading = headingOf(asked.guidance.progress?.motion.heading ?? null, fix) ?? undefined;
+    const heading = selectHeading(asked);
     const query = {
       from: toPointPair(origin),
       to: toPointPair(stop),
@@ -65,7 +59,11 @@ const routeLeg: Task = {
       !needsRoute(state)
     )
       return;
-    dispatch(legRouted({ key, origin, route, refusal: failure?.message ?? null }));
+    dispatch(
+      failure
+        ? legRefused({ key, point: origin, message: failure.message })
+        : legRouted({ key, origin, route }),
+    );
   }),
 };
 

@@ -5,7 +5,7 @@ import { api, UNTRACKED } from "../api";
 import { toFailure } from "../failures";
 import type { RootState } from "../reducer";
 import { selectLooking, serverTime } from "../selectors";
-import { openOrdersCleared, listed, refreshFailed } from "../slices/openOrders";
+import { openOrdersCleared, listed, refreshFailed, seenIdOf } from "../slices/openOrders";
 import { reportFailed } from "../slices/position";
 import { canPoll, every, type Task } from "./task";
 
@@ -67,8 +67,9 @@ const refreshOpenOrders: Task = {
     const since =
       listing.orders.length < LIMITS.openOrdersListed ? 0 : serverTime(getState()) - MINUTE_MS;
     const arrivals = orders.filter(
-      ({ id, createdAt, reopenedAt }) =>
-        !seenIds.includes(id) && Date.parse(reopenedAt ?? createdAt) > since,
+      (order) =>
+        !seenIds.includes(seenIdOf(order)) &&
+        Date.parse(order.reopenedAt ?? order.createdAt) > since,
     );
     if (arrivals[0]) push.deliver(newOrdersMessage(arrivals[0], arrivals.length));
   }),

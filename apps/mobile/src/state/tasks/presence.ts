@@ -1,4 +1,4 @@
-import { headingOf, TIMING, SECOND_MS } from "@ride-cargo/core";
+import { TIMING, SECOND_MS } from "@ride-cargo/core";
 import { api, UNTRACKED } from "../api";
 import { checkAccess, freshFix, locate, takeFix } from "../thunks/position";
 import { isRetryable, toFailure } from "../failures";
@@ -6,7 +6,7 @@ import type { RootState } from "../reducer";
 import {
   ageOf,
   selectActiveJob,
-  selectProgress,
+  selectHeading,
   selectSharing,
   selectSignedIn,
   serverTime,
@@ -59,7 +59,7 @@ const sendPosition: Task = {
     if (!fix || !selectSharing(state)) return;
     const point = { lat: fix.lat, lng: fix.lng };
     const at = serverTime(state) - ageOf(state, fix);
-    const heading = selectProgress(state)?.motion.heading ?? headingOf(null, fix) ?? undefined;
+    const heading = selectHeading(state);
     const body = {
       online: true as const,
       ...point,

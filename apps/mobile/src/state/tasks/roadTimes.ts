@@ -1,5 +1,5 @@
 /** Road minutes to the first pickups on the list. They cost the server much, so it is asked seldom. */
-import { SECOND_MS, straightLineKm, toPointPair } from "@ride-cargo/core";
+import { SECOND_MS, straightLineKm, toPointPair, toPointPairs } from "@ride-cargo/core";
 import { reportFault } from "../../services/faults";
 import { UNTRACKED } from "../api";
 import { toFailure } from "../failures";
@@ -26,14 +26,13 @@ function findUntimed({ openOrders: { listing, roadTimes }, position: { reported 
 }
 
 const askRoadTimes: Task = {
-  when: (state) =>
-    canPoll(state) &&
-    selectLooking(state) &&
-    state.openOrders.roadTimesPauseMs === null &&
-    findUntimed(state)
-      ?.untimed.map(({ id }) => id)
-      .sort()
-      .join(),
+  when(state) {
+    if (!canPoll(state) || !selectLooking(state) || state.openOrders.roadTimesPauseMs !== null)
+      return false;
+    const found = findUntimed(state);
+    if (!found?.untimed.length) return false;
+    return [toPointPair(found.held.from), ...found.untimed.map(({ id }) => id).sort()].join();
+  },
   start(dispatch, getState) {
     let stopped = false;
     async function ask() {
@@ -42,7 +41,7 @@ const askRoadTimes: Task = {
       const { point, held, untimed } = found;
       const query = {
         from: toPointPair(point),
-        to: untimed.map(({ pickup }) => toPointPair(pickup)).join(";"),
+        to: toPointPairs(untimed.map(({ pickup }) => pickup)),
       };
       const { data: times, error } = await dispatch(
         providerApi.endpoints.routeTimes.initiate({ query }, UNTRACKED),

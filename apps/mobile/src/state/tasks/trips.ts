@@ -1,4 +1,5 @@
 import { TIMING, roleSchema, type Role } from "@ride-cargo/core";
+import { reportFault } from "../../services/faults";
 import { acceptFailedNews } from "../../wording/statusNews";
 import { api, UNTRACKED } from "../api";
 import { fetchOrder } from "../thunks/trips";
@@ -86,12 +87,17 @@ const confirmAccept: Task = {
   }),
 };
 
+/** Asks first, as the booking may have been cancelled while the app was in the background. */
+const beginBooking: AppThunk<Promise<void>> = async (dispatch, getState) => {
+  if (!selectActiveJob(getState())?.scheduledAt) return;
+  if (canCall(getState())) await dispatch(poll("provider"));
+  const job = selectActiveJob(getState());
+  if (job) dispatch(bookingBegan(job));
+};
+
 const awaitBooking: Task = {
   when: (state) => selectBooking(state)?.id,
-  start: (dispatch, getState) => () => {
-    const job = selectActiveJob(getState());
-    if (job?.scheduledAt) dispatch(bookingBegan(job));
-  },
+  start: (dispatch) => () => void dispatch(beginBooking).catch(reportFault),
 };
 
 export const tripTasks = [

@@ -1,6 +1,6 @@
 import { isPrecise, SECOND_MS, TIMING, type Fix } from "@ride-cargo/core";
 import type { RootState } from "../reducer";
-import { ageOf } from "../selectors";
+import { ageOf, selectActiveJob } from "../selectors";
 import { onlineSet } from "../slices/availability";
 import { accessChecked, fixFailed, fixTaken, goingOnlineSet } from "../slices/position";
 import type { AppThunk, AsyncThunk } from "../store";
@@ -8,7 +8,12 @@ import type { AppThunk, AsyncThunk } from "../store";
 /** A watcher may fall silent when parked; past this age the phone is asked outright. */
 export const FRESH_FIX_MS = 5 * SECOND_MS;
 
-const isRecent = (state: RootState, fix: Fix) => ageOf(state, fix) <= TIMING.staleAfterMs;
+/** A mast's position, as in a tunnel, will do for finding orders but would mislead a customer. */
+const ROUGH_FIX_M = 150;
+
+const isUsable = (state: RootState, fix: Fix) =>
+  ageOf(state, fix) <= TIMING.staleAfterMs &&
+  ((fix.accuracyM ?? 0) < ROUGH_FIX_M || !selectActiveJob(state));
 
 /** A phone may hand over a cached fix after a newer one, or a rough one between two good ones. */
 function outranks(state: RootState, held: Fix, fix: Fix) {
@@ -21,7 +26,7 @@ export const takeFix =
   (dispatch, getState) => {
     const state = getState();
     const held = state.position.fix;
-    if (isRecent(state, fix)) dispatch(fixTaken(held && outranks(state, held, fix) ? held : fix));
+    if (isUsable(state, fix)) dispatch(fixTaken(held && outranks(state, held, fix) ? held : fix));
   };
 
 /** The best fix to be had, or null with the reason left in the state. It never prompts. */
@@ -30,7 +35,7 @@ export const locate =
   async (dispatch, getState, { location }) => {
     const before = getState().position.fix;
     const found = await location.locate();
-    if ("fix" in found && isRecent(getState(), found.fix)) {
+    if ("fix" in found && isUsable(getState(), found.fix)) {
       dispatch(takeFix(found.fix));
       return getState().position.fix;
     }
