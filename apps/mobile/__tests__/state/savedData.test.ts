@@ -6,7 +6,7 @@ import { takeStep } from "../../src/state/thunks/trips";
 import { selectJob, selectLiveProgress, selectSignedIn } from "../../src/state/selectors";
 import { hintDismissed } from "../../src/state/slices/phone";
 import { driverOnJob, newPhone } from "../support/phone";
-import { pass, PASSWORD, takeFaults } from "../support/world";
+import { makeCustomer, makeOrder, pass, PASSWORD, server, takeFaults } from "../support/world";
 
 const FORMAT_1 = readFileSync(join(__dirname, "../fixtures/savedFormat1.json"), "utf8");
 
@@ -23,6 +23,41 @@ test("data saved in format 1 opens whole", async () => {
   expect(phone.state()).toMatchObject({ ...unchanged, availability: { ...duty, filter: kind } });
   expect(selectLiveProgress(phone.state()).leftSec).toBeCloseTo(360);
   expect(selectJob(phone.state()).id).toBe(state.trips.pending.provider.orderId);
+});
+
+describe("a placed order's draft, which format 1 kept,", () => {
+  const comment = "Ring twice";
+
+  async function upgradedPhone(customer, order) {
+    const { state } = JSON.parse(FORMAT_1);
+    Object.assign(state.session, { token: customer.token, me: customer.user, mode: "customer" });
+    state.duty.online = false;
+    state.trips.latest = { customer: order, provider: null };
+    state.trips.pending.provider = null;
+    const phone = await newPhone();
+    phone.saved = JSON.stringify({ version: 1, state });
+    return phone.launch();
+  }
+
+  test("goes when that order ends", async () => {
+    const customer = await makeCustomer(server);
+    const phone = await upgradedPhone(customer, await makeOrder(customer, { comment }));
+    expect(phone.state().drafts.forms).toEqual({ order: { comment } });
+    await phone.run(takeStep("customer", "cancelled"));
+    const { forms, trip } = phone.state().drafts;
+    expect([forms, trip.dropoff]).toEqual([{}, null]);
+  });
+
+  test.each([
+    ["loses the comment of an order that has ended", comment, {}],
+    ["keeps a comment that was typed since", "Door code 1234", { comment }],
+  ])("%s", async (_, ordered, kept) => {
+    const customer = await makeCustomer(server);
+    const { id } = await makeOrder(customer, { comment: ordered });
+    await customer.step(id, "cancelled");
+    const phone = await upgradedPhone(customer, await customer.read(id));
+    expect(phone.state().drafts.forms.order).toEqual(kept);
+  });
 });
 
 test("a field that saved data lacks starts at its initial value", async () => {

@@ -4,6 +4,7 @@ import { z } from "zod";
 const point = z.looseObject({ lat: z.number(), lng: z.number() });
 const order = z.looseObject({
   id: z.string(),
+  status: z.string(),
   pickup: point,
   dropoff: point,
   tracking: z.looseObject({}).nullable(),
@@ -21,7 +22,7 @@ const format1 = z.looseObject({
     leg: leg.nullable(),
   }),
   duty: z.looseObject({ kind: z.string() }),
-  drafts: z.looseObject({ forms: z.looseObject({}) }),
+  drafts: z.looseObject({ forms: z.record(z.string(), z.looseObject({})) }),
 });
 
 type Order = z.output<typeof order> | null;
@@ -63,11 +64,22 @@ function withSteps({ key, origin, route }: z.output<typeof leg>, job: NonNullabl
   return { key, origin, route: route && { ...route, steps }, refusal, progress: null };
 }
 
+/** A draft outlived the order that it was placed as, unless that one was completed. */
+function draftsBeside(held: Order, drafts: z.output<typeof format1>["drafts"]) {
+  const { rating, ...forms } = drafts.forms;
+  if (rating && held) forms[`rating:${held.id}`] = rating;
+  if (!held || held.status === "completed") return { ...drafts, forms };
+  if (held.status !== "cancelled" && held.status !== "expired")
+    return { ...drafts, forms, placedOrderId: held.id };
+  // It may have been edited since, so only the texts that the order itself holds are left out.
+  for (const text of ["comment", "cargoDescription"])
+    if (String(forms.order?.[text]).trim() === held[text]) delete forms.order?.[text];
+  return { ...drafts, forms };
+}
+
 export const toFormat2 = format1.transform(
   ({ phone, session, trips, duty: { kind, ...duty }, ...state }) => {
     const { customer, provider } = trips.latest;
-    const { rating, ...forms } = state.drafts.forms;
-    if (rating && customer) forms[`rating:${customer.id}`] = rating;
     return {
       ...state,
       phone: {
@@ -81,7 +93,7 @@ export const toFormat2 = format1.transform(
         leg: trips.leg && provider && withSteps(trips.leg, provider),
       },
       availability: { ...duty, filter: kind },
-      drafts: { ...state.drafts, forms },
+      drafts: draftsBeside(customer, state.drafts),
     };
   },
 );
