@@ -69,13 +69,20 @@ export const possiblePhoneField = z
 
 const isAssigned = (number: string) => readPhone(number)?.isValid() ?? false;
 
+const MOST_DIGITS_MISSING = 8;
+
+/** The first missing digit can decide whether a range is assigned. The rest only add length. */
+const ENDINGS = Array.from({ length: MOST_DIGITS_MISSING }, (_, zeros) =>
+  Array.from("0123456789", (digit) => digit + "0".repeat(zeros)),
+).flat();
+
 /**
- * Finds a number that is a digit short of a real one, or a digit over. Any other passes, since the
+ * Finds a number that is the start of a real one, or a digit over. Any other passes, since the
  * library's tables of assigned ranges age, and would refuse new numbers.
  */
 export function phoneProblem(number: string): string | null {
   if (isAssigned(number)) return null;
-  const meant = [number.slice(0, -1), ...Array.from("0123456789", (digit) => number + digit)];
+  const meant = [number.slice(0, -1), ...ENDINGS.map((ending) => number + ending)];
   return meant.some(isAssigned) ? NOT_WHOLE : null;
 }
 
