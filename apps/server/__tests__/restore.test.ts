@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { readdir, readFile, rm, stat, truncate, writeFile } from "node:fs/promises";
+import { mkdir, readdir, readFile, rm, stat, truncate, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { DAY_MS } from "@ride-cargo/core";
 import Sqlite from "better-sqlite3";
@@ -111,6 +111,46 @@ describe.skipIf(POSTGRES)("restoring to SQLite", () => {
     await restore(backup);
     expect((await signIn(blocked.user.email)).status).toBe(403);
     expect((await signIn(changing.user.email)).status).toBe(401);
+  });
+
+  test("revives no password when an older backup, which lacks the account, was restored first", async () => {
+    await make.makeCustomer(server);
+    const older = await backUp();
+    const changing = await make.makeCustomer(server);
+    const newer = await backUp();
+    await change(changing, { password: "another 2" });
+
+    await restore(older);
+    await restore(newer);
+    expect((await signIn(changing.user.email)).status).toBe(401);
+    expect((await signIn(changing.user.email, "another 2")).status).toBe(200);
+  });
+
+  test("keeps the later change of access when a backup of a lost database turns up", async () => {
+    const [blocked, changing] = [await make.makeCustomer(server), await make.makeCustomer(server)];
+    const older = await backUp();
+    for (const name of ["First Name", "Second Name"]) await change(blocked, { name });
+    await change(changing, { password: "another 2" });
+    const newer = await backUp();
+    await server.close();
+    await truncate(database, 5000);
+
+    const damaged = keptFile(await restore(older));
+    await operate(env, "block", blocked.user.email);
+    const session = (await signIn(changing.user.email)).result;
+    await change(make.actAs(server, session), { name: "Renamed Later" });
+
+    expect(await restore(newer)).toContain(`${damaged} can't be read, and is left out`);
+    expect((await signIn(blocked.user.email)).status).toBe(403);
+    expect((await signIn(changing.user.email, "another 2")).status).toBe(200);
+  });
+
+  test("leaves a backup alone that lies in a folder of the data folder", async () => {
+    await mkdir(join(env.DATA_DIR, "restoring"));
+    const backup = join(env.DATA_DIR, "restoring", "backup.sqlite");
+    await operate(env, "backup", backup);
+    await restore(backup);
+    expect(existsSync(backup)).toBe(true);
   });
 
   test("gives a job that has gone back a step a time that phones take as newer", async () => {

@@ -1,12 +1,12 @@
 import { existsSync } from "node:fs";
-import { mkdir, rm } from "node:fs/promises";
+import { mkdir, readdir, rm } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { reapplyBlocksAndDeletions } from "../actions/accounts/reapplyBlocksAndDeletions";
 import { systemClock, toTimestamp } from "../services/clock";
 import { tryLock } from "../services/fileLock";
 import { createLog } from "../services/log";
 import type { Settings } from "../settings";
-import { carryOver, revokeAllTokens } from "../storage/carryOver";
+import { carryOver, carryOverFromKept, revokeAllTokens } from "../storage/carryOver";
 import { causeOf, tryDatabaseLock } from "../storage/database";
 import { fillPostgres, type CopyProgress } from "../storage/fillPostgres";
 import { openPostgresWithoutTimeLimits } from "../storage/postgres";
@@ -32,27 +32,44 @@ async function checkAndCopy(backup: string, copy: string, print: Print) {
   }
 }
 
+const keptName = (now: number) => `replaced-${toTimestamp(now).replace(/[:.]/g, "-")}.sqlite`;
+
+/** Oldest first. */
+async function keptFiles(dataDir: string) {
+  const names = (await readdir(dataDir)).filter((name) => /^replaced-.+\.sqlite$/.test(name));
+  return names.sort().map((name) => join(dataDir, name));
+}
+
+/** A full disk says nothing about the file, and ends the restore. */
+function whyUnreadable(error: unknown) {
+  if (isDiskFull(causeOf(error))) throw error;
+  return String(causeOf(error));
+}
+
 /** Gives what to tell the operator. */
-async function limitAccess(settings: Settings, restored: Db, replacedFile: string) {
-  let endedSessions: number;
+async function limitAccess(settings: Settings, restored: Db, replacedFile: string, backup: string) {
+  const notes: string[] = [];
+  for (const kept of await keptFiles(settings.dataDir)) {
+    if (kept === backup) continue;
+    await carryOverFromKept(restored, kept).catch((error: unknown) =>
+      notes.push(`${kept} can't be read, and is left out. ${whyUnreadable(error)}`),
+    );
+  }
   try {
-    if (!existsSync(replacedFile)) throw new Error("There is no such file");
-    // Opening migrates it.
-    await (await openSqlite(replacedFile)).destroy();
-    endedSessions = await carryOver(restored, replacedFile);
+    const endedSessions = await carryOver(restored, replacedFile);
+    notes.push(
+      "Deletions, blocks, passwords and e-mail addresses are carried over.",
+      `Sessions ended, as the previous database didn't hold them: ${endedSessions}`,
+    );
   } catch (error) {
-    if (isDiskFull(causeOf(error))) throw error;
-    await revokeAllTokens(restored);
-    return [
-      `${replacedFile} can't be read, so everyone is signed out. ${String(causeOf(error))}`,
+    notes.push(
+      `${replacedFile} can't be read, so everyone is signed out. ${whyUnreadable(error)}`,
       "Deletions, blocks and new passwords since the backup are not known, and must be made again.",
-    ];
+    );
+    await revokeAllTokens(restored);
   }
   await reapplyBlocksAndDeletions({ db: restored, settings, clock: systemClock });
-  return [
-    "Deletions, blocks, passwords and e-mail addresses are carried over.",
-    `Sessions ended, as the previous database didn't hold them: ${endedSessions}`,
-  ];
+  return notes;
 }
 
 async function replaceSqlite(settings: Settings, backup: string, copy: string, print: Print) {
@@ -63,10 +80,9 @@ async function replaceSqlite(settings: Settings, backup: string, copy: string, p
       throw new Error(`${file} is in use by a running server or another program. Stop it first.`);
     }
     await checkAndCopy(backup, copy, print);
-    const notes = await withOpen(openSqlite(copy), (db) => limitAccess(settings, db, file));
+    const notes = await withOpen(openSqlite(copy), (db) => limitAccess(settings, db, file, backup));
 
-    const time = toTimestamp(systemClock.now()).replace(/[:.]/g, "-");
-    const kept = join(settings.dataDir, `replaced-${time}.sqlite`);
+    const kept = join(settings.dataDir, keptName(systemClock.now()));
     await keepAs(file, kept);
     await moveIntoPlace(copy, file);
     for (const note of notes) print(note);
@@ -102,7 +118,7 @@ export const restore: Command = async (settings, file, print) => {
   const lock = tryLock(join(dataDir, "restore.lock"), "exclusive");
   if (!lock) throw new Error("Another restore is under way.");
 
-  const temporary = join(dataDir, "restoring");
+  const temporary = join(dataDir, ".ride-cargo-restore");
   const removeTemporary = () => rm(temporary, { recursive: true, force: true });
   try {
     // A restore that was killed has left its copy.

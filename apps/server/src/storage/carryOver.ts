@@ -1,12 +1,14 @@
 /** Brings what the replaced SQLite database knew about access into a restored one. */
+import { existsSync } from "node:fs";
 import { sql } from "kysely";
+import { openSqlite } from "./sqlite";
 import type { Db } from "./tables";
 
 /** The backup can be the newer of the two, as on a standby machine. No deletion is ever undone. */
 const replacedKnowsBetter = sql`known.id = users.id and users."deletionRequestedAt" is null
-  and (known.revision >= users.revision or known."deletionRequestedAt" is not null)`;
+  and (known."accessChangedAt" >= users."accessChangedAt" or known."deletionRequestedAt" is not null)`;
 
-const STATEMENTS = [
+const ACCESS_STATEMENTS = [
   // Changed addresses are freed first, since one account may have taken over another's.
   sql`update main.users set email = null from replaced.users as known
     where ${replacedKnowsBetter} and known.email is not users.email and not exists (
@@ -19,8 +21,12 @@ const STATEMENTS = [
       "pushToken" = known."pushToken",
       "blockedAt" = known."blockedAt",
       "deletionRequestedAt" = known."deletionRequestedAt",
-      revision = known.revision
+      "accessChangedAt" = known."accessChangedAt"
     from replaced.users as known where ${replacedKnowsBetter}`,
+];
+
+const STATEMENTS = [
+  ...ACCESS_STATEMENTS,
 
   // Accounts that the backup lacks: a block must hold, and so must a deletion at the next restore.
   sql`create temporary table added as select id from replaced.users
@@ -48,20 +54,33 @@ const STATEMENTS = [
 const END_OTHER_SESSIONS = sql`delete from main.sessions
   where "tokenHash" not in (select "tokenHash" from replaced.sessions)`;
 
-/** All or nothing. Both must be migrated. Gives the number of the backup's sessions that it ended. */
-export async function carryOver(restored: Db, replacedFile: string) {
+/** All or nothing. */
+async function withReplaced<T>(restored: Db, replacedFile: string, work: (trx: Db) => Promise<T>) {
+  if (!existsSync(replacedFile)) throw new Error("There is no such file");
+  // Opening migrates it.
+  await (await openSqlite(replacedFile)).destroy();
   await sql`attach ${replacedFile} as replaced`.execute(restored);
   try {
-    return await restored.transaction().execute(async (trx) => {
-      const accounts = await sql`select 1 from replaced.users limit 1`.execute(trx);
-      if (accounts.rows.length === 0) throw new Error("It holds no accounts");
-      for (const statement of STATEMENTS) await statement.execute(trx);
-      return Number((await END_OTHER_SESSIONS.execute(trx)).numAffectedRows);
-    });
+    return await restored.transaction().execute(work);
   } finally {
     await sql`detach replaced`.execute(restored);
   }
 }
+
+/** Gives the number of the backup's sessions that it ended. */
+export const carryOver = (restored: Db, replacedFile: string) =>
+  withReplaced(restored, replacedFile, async (trx) => {
+    const accounts = await sql`select 1 from replaced.users limit 1`.execute(trx);
+    if (accounts.rows.length === 0) throw new Error("It holds no accounts");
+    for (const statement of STATEMENTS) await statement.execute(trx);
+    return Number((await END_OTHER_SESSIONS.execute(trx)).numAffectedRows);
+  });
+
+/** A file that an earlier restore kept is the only record of the accounts which that one dropped. */
+export const carryOverFromKept = (restored: Db, keptFile: string) =>
+  withReplaced(restored, keptFile, async (trx) => {
+    for (const statement of ACCESS_STATEMENTS) await statement.execute(trx);
+  });
 
 /** For when nothing says which of the backup's tokens and codes were revoked. */
 export async function revokeAllTokens(restored: Db) {

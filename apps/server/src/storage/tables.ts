@@ -23,8 +23,8 @@ interface UserAccess {
   blockedAt: number | null;
   /** Of the Idempotency-Key that came with the last new password. */
   passwordRequestHash: string | null;
-  /** Counts the account's changes, so a restore can tell which of two copies is newer. */
-  revision: Generated<number>;
+  /** Tells a restore which of two copies is newer. It rises even if the clock is set back. */
+  accessChangedAt: Generated<number>;
 }
 
 export interface SessionRow {

@@ -1,4 +1,4 @@
-import type { NotNull, Selectable } from "kysely";
+import { sql, type NotNull, type Selectable } from "kysely";
 import { emailTaken, Refusal } from "../refusal";
 import { preparedLookup } from "./prepared";
 import type { Db, Tables, UserRow } from "./tables";
@@ -56,10 +56,20 @@ function explainClash(error: unknown): never {
 export const insertUser = (db: Db, user: UserRow) =>
   db.insertInto("users").values(user).execute().catch(explainClash);
 
-export const updateUser = (db: Db, id: string, change: Partial<StoredUser>) =>
+type Profile = Pick<UserRow, "name" | "phone" | "photoUrl" | "mode" | "pushToken">;
+
+export const updateProfile = (db: Db, id: string, change: Partial<Profile>) =>
+  db.updateTable("users").set(change).where("id", "=", id).execute();
+
+/** For what a restore must not undo: a new address or password, a block or a deletion. */
+export const updateAccess = (db: Db, id: string, change: Partial<StoredUser>, now: number) =>
   db
     .updateTable("users")
-    .set((eb) => ({ ...change, revision: eb("revision", "+", 1) }))
+    .set({
+      ...change,
+      accessChangedAt: sql`case when "accessChangedAt" < ${now}
+        then ${now} else "accessChangedAt" + 1 end`,
+    })
     .where("id", "=", id)
     .execute()
     .catch(explainClash);

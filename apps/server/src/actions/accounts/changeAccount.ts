@@ -4,7 +4,7 @@ import { toAsciiEmail } from "../../services/emailAddress";
 import { markForReview } from "../../storage/photos";
 import { deleteResetCodesOf } from "../../storage/resetCodes";
 import { deleteSessionsOf } from "../../storage/sessions";
-import { getAccount, lockAccount, updateUser } from "../../storage/users";
+import { getAccount, lockAccount, updateAccess, updateProfile } from "../../storage/users";
 import { checkPassword, isPasswordRetry, toStoredPassword, type Sender } from "./checkPassword";
 import type { Context } from "../context";
 import { attachPhoto } from "../photos";
@@ -31,11 +31,11 @@ async function confirmPassword(
 export async function changeAccount(
   context: Context,
   caller: Caller,
-  { password, currentPassword, ...change }: ProfileChange,
+  { email: typedEmail, password, currentPassword, ...change }: ProfileChange,
   sender: Sender,
 ): Promise<Me> {
   if (change.mode === "provider" && !caller.vehicle) throw noVehicle();
-  const email = change.email && toAsciiEmail(change.email);
+  const email = typedEmail && toAsciiEmail(typedEmail);
   const confirmed = await confirmPassword(context, caller, { password, currentPassword }, sender);
   const newPassword =
     password && !confirmed?.isRetry ? await toStoredPassword(password, sender) : null;
@@ -45,12 +45,15 @@ export async function changeAccount(
     if (confirmed && confirmed.hash !== before.passwordHash) throw wrongPassword();
     const badPhone = change.phone && change.phone !== before.phone && phoneProblem(change.phone);
     if (badPhone) throw invalidField("phone", badPhone);
-    await updateUser(trx, caller.id, { ...change, email, ...newPassword });
+    if (email || newPassword) {
+      await updateAccess(trx, caller.id, { email, ...newPassword }, context.clock.now());
+      await deleteResetCodesOf(trx, caller.id);
+    }
+    if (Object.keys(change).length > 0) await updateProfile(trx, caller.id, change);
     if (change.photoUrl && change.photoUrl !== before.photoUrl) {
       await attachPhoto(trx, caller.id, change.photoUrl);
       await markForReview(trx, before.photoUrl, context.clock.now());
     }
-    if (email || newPassword) await deleteResetCodesOf(trx, caller.id);
     if (newPassword) await deleteSessionsOf(trx, caller.id, caller.tokenHash);
   });
   return readAccount(context, caller.id);

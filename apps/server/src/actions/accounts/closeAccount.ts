@@ -3,21 +3,22 @@ import { Refusal } from "../../refusal";
 import { toTimestamp } from "../../services/clock";
 import { rememberDeletedTokens } from "../../storage/sessions";
 import type { Db } from "../../storage/tables";
-import { updateUser } from "../../storage/users";
+import { updateAccess } from "../../storage/users";
 import type { DataContext } from "../context";
 import { withActiveOrders } from "../orders/withActiveOrders";
 import { signOutEverywhere } from "./sessions";
 
+const NO_ACCESS = {
+  email: null,
+  passwordHash: null,
+  passwordRequestHash: null,
+  pushToken: null,
+  blockedAt: null,
+};
+
 /** Ends all access and frees the e-mail address at once. The sweep erases the rest. */
 async function close(trx: Db, userId: string, now: number) {
-  await updateUser(trx, userId, {
-    deletionRequestedAt: now,
-    email: null,
-    passwordHash: null,
-    passwordRequestHash: null,
-    pushToken: null,
-    blockedAt: null,
-  });
+  await updateAccess(trx, userId, { ...NO_ACCESS, deletionRequestedAt: now }, now);
   await rememberDeletedTokens(trx, userId);
   await signOutEverywhere(trx, userId, now);
   return { deletionRequestedAt: toTimestamp(now) };

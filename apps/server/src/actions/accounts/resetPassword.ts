@@ -7,7 +7,7 @@ import { hashPassword, passwordMatches } from "../../services/passwords";
 import { digest, newResetCode } from "../../services/secrets";
 import { addAttempt, deleteAttemptsFor } from "../../storage/attempts";
 import { deleteResetCode, saveResetCode, spendTry } from "../../storage/resetCodes";
-import { findAccountByEmail, lockAccount, updateUser, type Account } from "../../storage/users";
+import { findAccountByEmail, lockAccount, updateAccess, type Account } from "../../storage/users";
 import type { Context } from "../context";
 import { isPasswordRetry, toStoredPassword, type Sender } from "./checkPassword";
 import { signOutEverywhere } from "./sessions";
@@ -71,7 +71,7 @@ async function redeemCode(
     await lockAccount(trx, account.id);
     const unused = await deleteResetCode(trx, account.id, codeHash);
     if (!unused) return false;
-    await updateUser(trx, account.id, newPassword);
+    await updateAccess(trx, account.id, newPassword, clock.now());
     await deleteAttemptsFor(trx, digest(account.email));
     await signOutEverywhere(trx, account.id, clock.now());
     return true;

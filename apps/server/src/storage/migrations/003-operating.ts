@@ -34,7 +34,7 @@ export async function addOperating(db: Kysely<unknown>, types: ColumnTypes) {
   const columns = [
     add("users", "blockedAt", "bigint"),
     add("users", "passwordRequestHash", "text"),
-    addNumber("users", "revision"),
+    addNumber("users", "accessChangedAt"),
     // Idle days count from the upgrade, which therefore signs nobody out.
     addNumber("sessions", "usedAt", Date.now()),
     schema.createTable("deletedAccountTokens").addColumn("tokenHash", "text", key),
