@@ -58,7 +58,7 @@ export const insertUser = (db: Db, user: UserRow) =>
 
 type Profile = Pick<UserRow, "name" | "phone" | "photoUrl" | "mode" | "pushToken">;
 
-export const updateProfile = (db: Db, id: string, change: Partial<Profile>) =>
+export const updateUser = (db: Db, id: string, change: Partial<Profile>) =>
   db.updateTable("users").set(change).where("id", "=", id).execute();
 
 /** For what a restore must not undo: a new address or password, a block or a deletion. */

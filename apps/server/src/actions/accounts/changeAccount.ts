@@ -4,7 +4,7 @@ import { toAsciiEmail } from "../../services/emailAddress";
 import { markForReview } from "../../storage/photos";
 import { deleteResetCodesOf } from "../../storage/resetCodes";
 import { deleteSessionsOf } from "../../storage/sessions";
-import { getAccount, lockAccount, updateAccess, updateProfile } from "../../storage/users";
+import { getAccount, lockAccount, updateAccess, updateUser } from "../../storage/users";
 import { checkPassword, isPasswordRetry, toStoredPassword, type Sender } from "./checkPassword";
 import type { Context } from "../context";
 import { attachPhoto } from "../photos";
@@ -49,7 +49,7 @@ export async function changeAccount(
       await updateAccess(trx, caller.id, { email, ...newPassword }, context.clock.now());
       await deleteResetCodesOf(trx, caller.id);
     }
-    if (Object.keys(change).length > 0) await updateProfile(trx, caller.id, change);
+    if (Object.keys(change).length > 0) await updateUser(trx, caller.id, change);
     if (change.photoUrl && change.photoUrl !== before.photoUrl) {
       await attachPhoto(trx, caller.id, change.photoUrl);
       await markForReview(trx, before.photoUrl, context.clock.now());
