@@ -14,8 +14,8 @@ export const encodePath = (path: Point[]): string =>
   codec.encode(path.map(({ lat, lng }) => [lat, lng]));
 
 /** The point `km` along a path, or its end. */
-export const pointAlong = (path: [Point, ...Point[]], km: number): Point =>
-  toPoint(new CheapRuler(path[0].lat).along(path.map(toLngLat), km));
+export const pointAlong = (path: Point[], km: number): Point =>
+  toPoint(new CheapRuler(path[0]?.lat ?? 0).along(path.map(toLngLat), km));
 
 export const metresBetween = (a: Point, b: Point) => straightLineKm(a, b) * 1000;
 

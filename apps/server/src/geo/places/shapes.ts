@@ -1,4 +1,4 @@
-import type { Point } from "@ride-cargo/core";
+import { pointAlong, type Point } from "@ride-cargo/core";
 import CheapRuler from "cheap-ruler";
 
 /** The ways around an area, in any order and direction. */
@@ -17,11 +17,8 @@ export const nearestOnLine = (line: Point[], point: Point) =>
   toPoint(new CheapRuler(point.lat).pointOnLine(line.map(toPair), toPair(point)).point);
 
 /** The point at a share of the line's length, from 0 to 1. */
-export function pointAlong(line: Point[], share: number) {
-  const ruler = new CheapRuler(line[0]?.lat ?? 0);
-  const pairs = line.map(toPair);
-  return toPoint(ruler.along(pairs, ruler.lineDistance(pairs) * share));
-}
+export const pointAtShare = (line: Point[], share: number) =>
+  pointAlong(line, new CheapRuler(line[0]?.lat ?? 0).lineDistance(line.map(toPair)) * share);
 
 /** Counts the edges due east of the point, so the ways needn't be joined into rings first. */
 export function encloses(outline: Outline, { lat, lng }: Point) {

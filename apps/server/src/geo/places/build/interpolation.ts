@@ -1,7 +1,7 @@
 // An addr:interpolation line stands for the houses between its numbered nodes. They are kept as a
 // range, since some countries' maps would otherwise hold millions of houses that were never built.
 import { UNNAMED } from "../roads";
-import { pointAlong } from "../shapes";
+import { pointAtShare } from "../shapes";
 import type { Address } from "./features";
 import type { TaggedPoint } from "./readFeatures";
 import { postcodeOf, streetOf, type Tags } from "./tags";
@@ -27,7 +27,7 @@ export function interpolatedAddresses(tags: Tags, line: TaggedPoint[]): Address[
     if (!to || !street || from.number === to.number) return [];
     const part = line.slice(from.at, to.at + 1).map(({ lat, lng }) => ({ lat, lng }));
     return {
-      ...pointAlong(part, 0.5),
+      ...pointAtShare(part, 0.5),
       street,
       number: undefined,
       city: shared["addr:city"],

@@ -1,7 +1,7 @@
 // Finds the typed house number on a street that matched.
 import type { Point, SearchResult } from "@ride-cargo/core";
 import { partsOfLabel, streetAndNumber, toLabel } from "../label";
-import { pointAlong } from "../shapes";
+import { pointAtShare } from "../shapes";
 import type { Store } from "../store";
 import { houseKey } from "../text/houseNumbers";
 import { weightOf, type QueryWord } from "./query";
@@ -43,7 +43,7 @@ function interpolated(entryId: number, number: number, store: Store): Point | un
   const range = store.rangeWith(entryId, number);
   if (!range) return undefined;
   const { first, last, addressId } = range;
-  return pointAlong(store.addresses.pointsOf(addressId), (number - first) / (last - first));
+  return pointAtShare(store.addresses.pointsOf(addressId), (number - first) / (last - first));
 }
 
 /** A number without a house of its own stays in the label, for the driver. */
