@@ -1,6 +1,14 @@
 import { searchTextOf } from "../src/rules/mapLinks";
 import { placeOfResult, placeSchema } from "../src/schemas/place";
 
+it.each([
+  ["\u202a３／１２ Main\u00a0St\u202c", "3/12 Main St"],
+  [" “3–12  Main St” ", "3-12 Main St"],
+  ["Rua 1º de Maio 12,\n3ª", "Rua 1º de Maio 12, 3ª"],
+])("pasted text is searched for in plain characters: %s", (pasted, text) => {
+  expect(searchTextOf(pasted)).toBe(text);
+});
+
 describe("a map link", () => {
   it.each([
     "geo:41.14961,-8.61099",
@@ -29,6 +37,14 @@ describe("a map link", () => {
     "https://osmand.net/map?pin=41.14961,-8.61099#9/41.2/-8.7",
     "https://mapy.com/zakladni?x=-8.61099&y=41.14961&z=17",
     "https://yandex.ru/maps/?ll=-8.7%2C41.2&pt=-8.61099,41.14961",
+    "https://yandex.ru/maps/?ll=-8.7%2C41.2&mode=routes&rtext=41.2%2C-8.7~41.14961%2C-8.61099",
+    "https://www.bing.com/maps/directions?cp=41.2~-8.7&rtp=adr.~pos.41.14961_-8.61099_Hall",
+    "https://mapy.com/en/zakladni?source=coor&id=-8.61099%2C41.14961&x=-8.7&y=41.2&z=12",
+    "https://mapy.com/fnc/v1/showmap?center=-8.61099,41.14961&zoom=17&marker=true",
+    "https://mapy.com/fnc/v1/route?start=-8.7,41.2&end=-8.61099,41.14961",
+    "https://www.google.com/maps/dir/A/41.14961,-8.61099/@41.17,-8.65,13z/data=!2m2!1d-8.7!2d41.2!1m0",
+    "I'm at geo:41.14961,-8.61099 by the door",
+    "See https://waze.com/ul?ll=41.14961,-8.61099.",
   ])("gives its point: %s", (link) => {
     expect(searchTextOf(link)).toBe("41.149610, -8.610990");
   });
@@ -38,18 +54,19 @@ describe("a map link", () => {
     ["https://maps.google.com/?q=3,+12+Main+St", "3, 12 Main St"],
     ["https://maps.apple.com/?q=Home&address=12%20Main%20St", "12 Main St"],
     ["https://www.google.com/maps/place/Rua+de+S%C3%A3o+Jo%C3%A3o", "Rua de São João"],
+    ["https://www.google.com/maps/search/12+Main+St/@41.2,-8.7,12z", "12 Main St"],
+    ["https://www.google.com/maps/dir/41.2,-8.7/41.3,-8.7/12+Main+St/@41.2,-8.7,12z", "12 Main St"],
+    ["https://www.openstreetmap.org/search?query=12%20Main%20St#map=12/41.2/-8.7", "12 Main St"],
+    ["https://yandex.com/maps/?ll=-8.7%2C41.2&text=12%20Main%20St", "12 Main St"],
     ["Café Majestic\nhttps://maps.app.goo.gl/Ab12", "Café Majestic"],
     ["https://maps.app.goo.gl/Ab12", ""],
-  ])("without a point gives its words: %s", (link, words) => {
+  ])("without a marker gives its words: %s", (link, words) => {
     expect(searchTextOf(link)).toBe(words);
   });
 
-  it.each(["Av.Brasil/Rua do Farol", "3/12 Main St ", "Geo Museum"])(
-    "is not seen in %s",
-    (text) => {
-      expect(searchTextOf(text)).toBe(text);
-    },
-  );
+  it.each(["Av.Brasil/Rua do Farol", "3/12 Main St", "Geo Museum"])("is not seen in %s", (text) => {
+    expect(searchTextOf(text)).toBe(text);
+  });
 });
 
 describe("a search result as a stop", () => {

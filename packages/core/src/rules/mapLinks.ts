@@ -1,32 +1,45 @@
 // Reads the place out of a map app's link. Nothing is fetched. It is in core because links are
 // often longer than search text may be, so the app reads them before it asks.
+import { plainAddress } from "../fields/address";
 
 const LINK = /\bgeo:.*|\b(?:[a-z]+:\/\/|[a-z\d.-]+\.(?:com|org|net|gl)\/)\S*/i;
-const LONGITUDE_FIRST = /^(?:\w+:\/\/)?[^/]*\b(?:yandex|2gis)\./i;
+const LONGITUDE_FIRST = /^(?:\w+:\/\/)?[^/]*\b(?:yandex\.|2gis\.|mapy\.\w+\/fnc\/)/i;
 
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
-const PAIR = String.raw`${DEGREES} *[,~_] *${DEGREES}(?![\d.]| +[^\s(])`;
+const PAIR = String.raw`${DEGREES} *[,~_] *${DEGREES}(?!\.?\d| +[^\s(])`;
+/** Google lists a route's stops in its path, before the view and the data. */
+const lastStop = (stop: string) => `/dir/[^@?=]*/${stop}/?(?:@|data=|\\?|$)`;
 
-/** Where links hold a point. A link's marker comes before the middle of its view. */
-const POINTS = [
+/** Where links hold their marker or destination. */
+const MARKERS = [
+  lastStop(`'?${PAIR}'?`),
+  `/dir/(?=.*!2d${DEGREES}).*!1d${DEGREES}`, // The last named stop of Google's route
   `^.*!3d${DEGREES}!4d${DEGREES}`, // Google's place
-  `/dir/(?=.*!2d${DEGREES}).*!1d${DEGREES}`, // The end of Google's route
   `^(?=.*[?&]mlat=${DEGREES}).*[?&]mlon=${DEGREES}`, // OpenStreetMap
-  `[?&](?:destination=|daddr=|to=(?:ll\\.)?|route=[^&]*;)${PAIR}`,
+  `[?&]source=coor&id=(?=[^,]*,${DEGREES})${DEGREES}`, // Mapy, longitude first
+  `[?&]rtext=[^&]*~(?=[^,]*,${DEGREES})${DEGREES}`, // Yandex's route, its one pair with latitude first
+  `[?&](?:destination=|daddr=|end=|rtp=[^&]*~pos\\.|to=(?:ll\\.)?|route=[^&]*;)${PAIR}`,
   `[?&](?:q|query|coordinate|pin|pt|sp|whatshere\\[point\\])=(?:loc: ?|point\\.)?${PAIR}`,
-  `/(?:place|search|l|dir/[^@]*)/${PAIR}`,
-  `^geo: *(?!0(?:\\.0+)?,0(?:\\.0+)?\\?)${PAIR}`,
-  `^(?=.*[?&](?:lat|y)=${DEGREES}).*[?&](?:lon|lng|x)=${DEGREES}`,
-  `(?:[?&](?:ll|center|cp|map|m)=|/@)${PAIR}`,
-  `#(?:map=)?[\\d.]+/${DEGREES}/${DEGREES}`,
+  `/(?:place|search|l)/${PAIR}`,
+  `^geo: *(?!0(?:\\.0+)?,0(?:\\.0+)?\\?)${DEGREES} *, *${DEGREES}`,
+  `^(?=.*[?&]lat=${DEGREES}).*[?&](?:lon|lng)=${DEGREES}`,
+  `^(?!.*[?&](?:daddr|text)=).*[?&]ll=${PAIR}`, // Apple's and Waze's pin, which `q` only names
 ].map((source) => new RegExp(source, "i"));
 
-/** Where a link without a point holds an address or a name. */
+/** Where a link without a marker holds an address or a name. */
 const WORDS = [
   /[?&](?:destination|daddr|address)=([^&#]+)/i,
   /[?&](?:q|query|text|where1)=([^&#]+)/i,
-  /\/(?:place|search)\/([^/?#]+)/i,
+  /\/(?:place|search)\/([^/?#@=]+)(?![^/?#])/i,
+  new RegExp(lastStop("([^/@?=]+)"), "i"),
 ];
+
+/** The middle of a link's view, which may be far from what the link names. */
+const VIEWS = [
+  `^(?=.*[?&]y=${DEGREES}).*[?&]x=${DEGREES}`,
+  `(?:[?&](?:center|cp|map|m)=|/@)${PAIR}`,
+  `#(?:map=)?[\\d.]+/${DEGREES}/${DEGREES}`,
+].map((source) => new RegExp(source, "i"));
 
 function unescaped(link: string) {
   const spaced = link.replaceAll("+", " ");
@@ -41,16 +54,17 @@ function unescaped(link: string) {
 const firstMatch = (patterns: RegExp[], text: string) =>
   patterns.map((pattern) => pattern.exec(text)).find(Boolean);
 
-/**
- * What to search for. A link becomes its coordinates, or else its words, or else the text around
- * it, which for a bare short link is empty. Any other text stays as it is.
- */
-export function searchTextOf(typed: string): string {
-  const [found] = LINK.exec(typed) ?? [];
-  if (!found) return typed;
-  const link = unescaped(found);
-  const pair = firstMatch(POINTS, link)?.slice(1);
-  if (!pair) return (firstMatch(WORDS, link)?.[1] ?? typed.replace(found, "")).trim();
+/** The first that a link has of its marker, its words and its view. A short link has none. */
+function placeIn(link: string) {
+  const words = firstMatch(WORDS, link)?.[1];
+  const pair = firstMatch(words ? MARKERS : [...MARKERS, ...VIEWS], link)?.slice(1);
+  if (!pair) return words;
   if (LONGITUDE_FIRST.test(link)) pair.reverse();
   return pair.map((degrees) => Number(degrees).toFixed(6)).join(", ");
+}
+
+/** What to search for, in plain characters: the place in a link, or else the text around it. */
+export function searchTextOf(typed: string): string {
+  const [link = ""] = LINK.exec(typed) ?? [];
+  return plainAddress(placeIn(unescaped(link)) ?? typed.replace(link, ""));
 }

@@ -1,7 +1,7 @@
 import { searchTextOf, type Point, type SearchResult } from "@ride-cargo/core";
 import { namePoint } from "../reverse";
 import type { Store } from "../store";
-import { readCoordinates } from "../text/coordinates";
+import { looksLikeCoordinates, readCoordinates } from "../text/coordinates";
 import { findJunctions } from "./findJunctions";
 import { findKind } from "./findKind";
 import { findNames } from "./findNames";
@@ -24,6 +24,7 @@ export function createSearch(store: Store) {
     const text = searchTextOf(typed);
     const point = readCoordinates(text, near);
     if (point) return [namePoint(point, store)];
+    if (looksLikeCoordinates(text)) return [];
 
     const results = [findNames, findJunctions, findPostcodes, findKind]
       .flatMap((find) => find(text, { store, readQuery, rank, near }))

@@ -9,7 +9,7 @@ import type { Scored } from "./scores";
 const OPENING =
   /^\s*(?:(?:the )?(?:corner|cnr|junction|intersection)\.?(?: of)?|(?:esquina|cruzamento|cruce|angle)(?: d[aeo])?|ecke|kreuzung|hörnet(?: av)?|угол) /iu;
 const SEPARATOR =
-  /[&/\\+@×]| (?:and|at|x|e|y|et|und|och|og|en|и|com|con|ecke|corner|angolo|esq(?:uina|\.)?(?: co[mn])?)(?= )/giu;
+  /[&/+@×]| (?:and|at|x|e|y|et|und|och|og|en|и|com|con|ecke|corner|angolo|esq(?:uina|\.)?(?: co[mn])?)(?= )/giu;
 /** A name may hold such a word itself, but each one tried costs two more searches. */
 const MOST_SEPARATORS = 2;
 const MOST_WORDS = 16;

@@ -1,6 +1,7 @@
 import { pointSchema, type Point } from "@ride-cargo/core";
 import anyAscii from "any-ascii";
 import plusCodes from "pluscodes";
+import { cheapest } from "../collections";
 
 const raw = String.raw;
 const NUMBER = raw`\d+(?:\.\d+)?`;
@@ -11,51 +12,62 @@ const ANGLES = [
   raw`${NUMBER}(?: ?°)?`,
 ];
 const ANGLE = `(?:${ANGLES.join("|")})`;
-const pairOf = (half: string, gap: string) => new RegExp(`^(${half})${gap}(${half})$`, "i");
-const PAIRS = [
-  pairOf(`[NSEW] ?${ANGLE}`, "[ ,;/]*"),
-  pairOf(`${ANGLE} ?[NSEW]`, "[ ,;/]*"),
-  ...ANGLES.map((angle) => pairOf(`[+-]?${angle}`, "[ ,;/]+")),
-];
+/** "O" is west in Romance languages and east in Germanic ones. */
+const COMPASS = "[NSEWO]";
+const LETTERED = [`${COMPASS} ?${ANGLE}`, `-?${ANGLE} ?${COMPASS}`];
 /** So many decimals mean coordinates whatever stands around them. */
-const PAIR_IN_TEXT = /(?<![\d.])(-?\d{1,2}\.\d{4,})[ ,;]+(-?\d{1,3}\.\d{4,})/;
+const LONG_DECIMAL = raw`(?:${COMPASS} ?)?[+-]?\d{1,3}\.\d{4,}(?: ?°)?(?: ?${COMPASS})?`;
+
+const alone = (half: string, gap: string) => new RegExp(`^(${half})${gap}(${half})$`, "i");
+/** Among words, only a capital is a compass letter. */
+const inText = (half: string, gap: string) =>
+  new RegExp(raw`(?<![\p{L}\d]|\d\.)(${half})${gap}(${half})(?![\p{L}\d]|\.\d)`, "u");
+const PAIRS = [
+  ...LETTERED.map((half) => alone(half, "[ ,;/]*")),
+  ...ANGLES.map((angle) => alone(`[+-]?${angle}`, "[ ,;/]+")),
+  alone(LONG_DECIMAL, "[ ,;/]+"),
+  ...LETTERED.map((half) => inText(half, "[ ,;/]*")),
+  inText(LONG_DECIMAL, "[ ,;/]+"),
+];
 /** Without these it may be an address, such as Utah's "50 N 100 W". */
-const PRECISE = /\.\d\d|°.*'|\d[ :]\d+[ :]\d.*[NSEW]/i;
+const PRECISE = /\.\d(?:\d|.*\.\d)|°.*'|\d[ :]\d+[ :]\d.*[NSEW]/i;
+const TWO_ANGLES = /(?:(?:\d\.\d{4}|° ?[\d.]+ ?').*){2}/;
+const LONGITUDE_FIRST = /\b(?:lng|lon|long|longitude)\W*\d.*\blat(?:itude)?\W*\d/i;
 const PLUS_CODE = /(?<!\w)((?:[2-9CFGHJMPQRVWX]{2}){2,4}\+[2-9CFGHJMPQRVWX]{2})/i;
 
 function normalised(text: string) {
   const plain = text
     .replace(/[º˚]/g, "°")
-    .replace(/[’‘′´`]/g, "'")
-    .replace(/[”“″]|''/g, '"')
-    .replace(/[−–]/g, "-")
-    .normalize("NFKC")
     .replace(/\p{Nd}/gu, (digit) => anyAscii(digit))
-    .replace(/\b(?:lat|lon|lng)[a-z]*[.:=]?|[()[\]]/gi, " ")
-    .replace(/\b(?:north|south|east|west)\b/gi, (side) => side.charAt(0))
-    .replace(/\s+/g, " ")
-    .trim();
-  return plain.includes(".") ? plain : plain.replace(/(\d+),(\d+)/g, "$1.$2");
+    .replace(/"?\b(?:lat|lon|lng)[a-z]*"? ?[.:=]?|[()[\]{}]|\.$/gi, " ")
+    .replace(/\b(?:north|south|east|west)\b/gi, (side) => side.charAt(0).toUpperCase())
+    .replace(/ +/g, " ")
+    .trim()
+    .replace(/(?<=[,;] ?)- (?=\d)/g, "-");
+  return /\d\.\d/.test(plain) ? plain : plain.replace(/(\d+),(\d+)/g, "$1.$2");
 }
 
-function degreesOf(angle: string) {
+function degreesOf(angle: string, negative: RegExp) {
   const [degrees = 0, minutes = 0, seconds = 0] = angle.match(/[\d.]+/g)?.map(Number) ?? [];
   if (minutes >= 60 || seconds > 60) return NaN;
-  return (degrees + minutes / 60 + seconds / 3600) * (/[-SW]/i.test(angle) ? -1 : 1);
+  return (degrees + minutes / 60 + seconds / 3600) * (negative.test(angle) ? -1 : 1);
 }
 
-function readDegrees(typed: string) {
+function readDegrees(typed: string, near: Point | null) {
   const text = normalised(typed);
-  if (!PRECISE.test(text)) return undefined;
-  const halves =
-    [...PAIRS, PAIR_IN_TEXT]
-      .map((pair) => pair.exec(text))
-      .find(Boolean)
-      ?.slice(1) ?? [];
-  const [lat = "", lng = ""] = /[EW]/i.test(halves[0] ?? "") ? halves.reverse() : halves;
-  if (!lat || /[EW]/i.test(lat) || /[NS]/i.test(lng)) return undefined;
-  return pointSchema.safeParse({ lat: degreesOf(lat), lng: degreesOf(lng) }).data;
+  const pairs = PAIRS.map((pair) => pair.exec(text))
+    .filter((pair) => pair !== null)
+    .filter(([whole]) => PRECISE.test(whole));
+  const [, ...halves] = cheapest(pairs, ({ index }) => index) ?? [];
+  if (/[EWO]/i.test(halves[0] ?? "") || LONGITUDE_FIRST.test(typed)) halves.reverse();
+  const [lat = "", lng = ""] = halves;
+  if (!lat || /[EWO]/i.test(lat) || /[NS]/i.test(lng)) return undefined;
+  const west = near && near.lng < 0 ? /[-WO]/i : /[-W]/i;
+  return pointSchema.safeParse({ lat: degreesOf(lat, /[-S]/i), lng: degreesOf(lng, west) }).data;
 }
+
+/** Also when they can't be read. Their digits then mustn't be looked for among names. */
+export const looksLikeCoordinates = (text: string) => TWO_ANGLES.test(normalised(text));
 
 /** A short code repeats about every 100 km, and means the place nearest to the user. */
 function readPlusCode(text: string, near: Point | null) {
@@ -65,6 +77,6 @@ function readPlusCode(text: string, near: Point | null) {
   return area ? pointSchema.safeParse({ lat: area.latitude, lng: area.longitude }).data : undefined;
 }
 
-/** The point that a text gives in decimal degrees, in minutes and seconds, or as a plus code. */
+/** The point that plain text gives in decimal degrees, in minutes and seconds, or as a plus code. */
 export const readCoordinates = (text: string, near: Point | null): Point | undefined =>
-  readDegrees(text) ?? readPlusCode(text, near);
+  readDegrees(text, near) ?? readPlusCode(text, near);
