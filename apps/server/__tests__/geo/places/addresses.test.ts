@@ -66,6 +66,7 @@ describe("a flat or floor", () => {
   // What stands in brackets is the flat.
   it.each(
     `[1/220] %|[B/220] %|[3-220] %|[Flat B], 220 %|[Unit 3]/220 %|[2/1], 220 %|[3rd floor] 220 %
+      [Shop 1], % 220|220 %, [office 3]|[#04-01] 220 %|[1/F], % 220|[3º Esq], % 220|% 220 [hab. 3.2]
       220 % [#3]|220 %, [Apt. 1B], Porto|220 %, [3º Dto]|[Ground floor flat], 220 %|% [220/3/1]
       % 220 [3º andar direito]|%, n.º 220, [3.º Esq]., 4000-200 Porto|% 220 [r/c dto]|% 220 - [3 esq]
       % 220, [3 B], Porto|% 220, [3ºB]|% 220, [3º 1ª]|% 220 [piso 3 puerta 1]|% 220, [Bloco A apto 1]|% 220, [loja 3]
@@ -129,6 +130,34 @@ describe("a house number", () => {
 
   it("outweighs a stray word that a shop in its street is named by", () => {
     expect(first(`${CATARINA} 220 boutique`).label).toBe(`${CATARINA} 220, Porto`);
+  });
+
+  it.each([
+    [`Kiosk 1, ${CATARINA} 220`, `${CATARINA} 220`],
+    [`#1 ${CATARINA} 220`, `${CATARINA} 220`],
+    [`“１–220 ${CATARINA}”`, `${CATARINA} 220`],
+    ["99 Main St, gate 3", "99 Main Street"],
+    ["Coffee Shop 12 Main St", "12 Main Street"],
+    [`${CATARINA}, 1º Dto`, CATARINA],
+  ])("is not another thing's number in %s", (typed, address) => {
+    expect(first(typed).label).toBe(`${address}, Porto`);
+  });
+
+  it.each([
+    [`John Smith, ${CATARINA}, 220, Porto`, `${CATARINA} 220`],
+    [`Spencer Melo, 1/220 ${CATARINA}`, `${CATARINA} 220`],
+    ["Spencer Bakery, 99 Main St", "99 Main Street"],
+    ["Marks & Spencer Outlet, 99 Marks Road", "Marks & Spencer, Marks Road"],
+  ])("may follow a person or a firm: %s", (typed, address) => {
+    expect(first(typed).label).toBe(`${address}, Porto`);
+  });
+
+  it("of an unknown street isn't given to a street named like its district", () => {
+    expect(labels("Travessa Desconhecida, 220, Catarina")).toEqual([]);
+  });
+
+  it("is not read out of faulty coordinates", () => {
+    expect(search(`1°61'12"N 4°12'03"W`)).toEqual([]);
   });
 
   it("is kept together with its flat", () => {

@@ -1,3 +1,5 @@
+import { partsOfLabel } from "../label";
+import { looseKeysOf } from "../text/abbreviations";
 import { splitJoinedUnit, splitWordedUnit } from "../text/units";
 import { toWords } from "../text/words";
 import type { Finder, Search } from "./finder";
@@ -9,6 +11,8 @@ type Found = Scored & { house: House | undefined; leftOver: QueryWord[] };
 
 /** Keeps a stray word from putting some shop in the same street before the typed house. */
 const IGNORED_NUMBER_PENALTY = 0.15;
+/** "Ana Silva, 12 Main St": a person or firm that the map needn't know, then an address. */
+const AFTER_ADDRESSEE = /^[^,\d]+,(.*\d.*)$/;
 
 /** Best first. House numbers are not in the word index: the street is found, then its number. */
 function lookUp(text: string, { store, readQuery, rank, near }: Search): Found[] {
@@ -48,8 +52,7 @@ function accountsFor({ place, leftOver }: Found, unit: string) {
   return leftOver.every(({ text, role }) => role !== "number" && !isInUnit(text));
 }
 
-/** Streets, addresses, towns and named places. */
-export const findNames: Finder = (typed, search) => {
+function lookUpWithUnit(typed: string, search: Search): Found[] {
   let text = typed;
   let found = lookUp(text, search);
   const units: string[] = [];
@@ -62,5 +65,35 @@ export const findNames: Finder = (typed, search) => {
     units.push(unit);
   }
   const unit = units.join(" ");
-  return unit ? found.map(({ place, score }) => ({ place: { ...place, unit }, score })) : found;
+  return unit ? found.map((each) => ({ ...each, place: { ...each.place, unit } })) : found;
+}
+
+const wordsLeftBy = ({ leftOver }: Found) =>
+  leftOver.filter(({ role, weight }) => role === "word" && weight > 0);
+
+function isAddressInFull({ house, place }: Found, typed: string) {
+  const keysOf = (text: string) => looseKeysOf(text.replace(/[^ ,]*\d[^ ,]*/g, ""));
+  const [street = ""] = keysOf(partsOfLabel(place.label)[0]);
+  return house && keysOf(typed).some((key) => key.includes(street));
+}
+
+/** Whether what the whole text found is as good as the house that its address alone gives. */
+function isAsGood(found: Found, house: Found) {
+  // A shop whose name nearly fits says more than a number that the map lacks.
+  const nameMayDiffer = !found.house && house.place.unmappedNumber;
+  const left = wordsLeftBy(found).filter(({ afterComma }) => afterComma || !nameMayDiffer);
+  return left.length <= wordsLeftBy(house).length;
+}
+
+/** Streets, addresses, towns and named places. */
+export const findNames: Finder = (typed, search) => {
+  const found = lookUpWithUnit(typed, search);
+  const [best] = found;
+  const address = AFTER_ADDRESSEE.exec(typed)?.[1];
+  if (!address || (best && wordsLeftBy(best).length === 0)) return found;
+
+  const houses = lookUpWithUnit(address, search);
+  const [house] = houses;
+  if (!house || !isAddressInFull(house, address)) return found;
+  return best && isAsGood(best, house) ? found : houses;
 };

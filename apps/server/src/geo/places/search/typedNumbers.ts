@@ -32,7 +32,16 @@ export function typedNumbers(
     return { start, number: [digits, ...(end < 0 ? rest : rest.slice(0, end))], mayBePostcode };
   }
 
-  return (name - before <= after - nameEnd ? [before, after] : [after, before])
+  /** The "1" of "kiosk 1" or "#1" numbers something else, if another number can be the house. */
+  function isLabelled(at: number) {
+    const [previous, gap = ""] = [words[at - 1], words[at]?.gap];
+    const followsStrayWord = previous?.role === "word" && !(previous.mask & explained);
+    return gap.includes("#") || (followsStrayWord && !gap.includes(","));
+  }
+
+  const numbers = (name - before <= after - nameEnd ? [before, after] : [after, before])
     .flatMap(readAt)
     .sort((a, b) => Number(a.mayBePostcode) - Number(b.mayBePostcode));
+  const unlabelled = numbers.filter(({ start }) => !isLabelled(start));
+  return unlabelled.some(({ mayBePostcode }) => !mayBePostcode) ? unlabelled : numbers;
 }

@@ -7,10 +7,12 @@ const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join("|")})`;
 const FLOOR = anyOf(`floor fl level lvl andar piso planta piano [eé]tage etasje stock stockwerk og
   obergeschoss v[aå]n v[aå]ning tr trappor sal verdieping pi[eę]tro kat этаж эт`);
 const FLAT = anyOf(`flat apartment apt unit suite ste room rm building bldg block door staircase
-  entrance apartamento apto ap casa sala loja bloco fra[cç]{1,2}[aã]o porta puerta pta escalera esc
+  entrance hab habita[cç][aã]o apartamento apto ap casa sala loja bloco fra[cç]{1,2}[aã]o porta puerta pta escalera esc
   departamento de?pto appartement appt app b[aâ]timent b[aâ]t escalier porte appartamento interno
   int scala wohnung whg top t[uü]r stiege aufgang zimmer l[aä]genhet lgh uppg[aå]ng leilighet
   lejlighed bus mieszkanie lokal lok daire квартира кв офис оф подъезд под`);
+/** These also end names, as in "Coffee Shop 12 Main St". */
+const PREMISES = anyOf(`shop office studio buzzer oficina escrit[oó]rio bureau b[uü]ro`);
 const SIDE = anyOf(`direit[oa] dto? dta drt dir esquerd[oa] esqo? frente frt tr[aá]s traseiras
   derecha dcha izquierda izq izda gauche droite links rechts left right th tv mf`);
 /** Floors and wings that have a name in place of a number. */
@@ -41,6 +43,9 @@ const NOT_THE_STREET = raw`(?<!(?:^| )(?:d[aeou]|del|della|la) )`;
 const PART = raw`(?:${[
   raw`${NOT_THE_HOUSE}${ORDINAL} ?${FLOOR}(?: flat(?! ${ID}\b,))?`,
   raw`${NOT_THE_STREET}(?:${FLAT}|${FLOOR})[.:]? ?(?:#|n[or]?\.?[º°]? ?(?=\d))?${ID}`,
+  raw`(?<=^|, ?|\d )${PREMISES} ${ID}`,
+  raw`${MARKED} ?(?!tv)${SIDE}`,
+  raw`^(?:# ?${ID}(?=,? \d)|(?:\d{1,2}|g)/f(?=,))`,
   AFTER_NUMBER,
 ].join("|")})`;
 /** After a floor may come a side or a door's letter. "Tv. da" starts a street, though. */
@@ -54,11 +59,7 @@ const FLAT_LAST = /(?<=\p{L}[., ]+)(\d+\p{L}?)(?: ?\/ ?\d+\p{L}?)+/u;
 /** The text without its flat or floor, and that as it was typed. Undefined if it has none. */
 type UnitSplit = (text: string) => { rest: string; unit: string } | undefined;
 
-const tidy = (text: string) =>
-  text
-    .normalize("NFC")
-    .replace(/\s+/g, " ")
-    .replace(/^[ ,]+| $/g, "");
+const tidy = (text: string) => text.replace(/ +/g, " ").replace(/^[ ,]+| $/g, "");
 
 export const splitWordedUnit: UnitSplit = (typed) => {
   const text = tidy(typed);
