@@ -2,16 +2,10 @@
 import { vi } from "vitest";
 import { bundled } from "./bundled";
 
-// A thread runs its worker's bundle, as in a release.
-vi.mock(import("piscina"), async (importOriginal) => {
-  const library = await importOriginal();
-  class Piscina extends library.Piscina {
-    constructor({ filename, ...options }) {
-      super({ ...options, filename: bundled(filename) });
-    }
-  }
-  return { ...library, Piscina };
-});
+// A thread or a process runs its worker's bundle, as in a release.
+vi.mock(import("../../src/services/workerFile"), () => ({
+  workerFile: (worker) => bundled(worker.pathname + ".ts"),
+}));
 
 // Real Argon2 at its lowest cost, since nearly every test registers several accounts.
 vi.mock(import("@node-rs/argon2"), async (importOriginal) => {

@@ -1,15 +1,13 @@
 import { Piscina } from "piscina";
+import { workerFile } from "./workerFile";
 
 type Options = ConstructorParameters<typeof Piscina>[0];
-
-// A bundle has each worker as an entry point of its own; the sources need a TypeScript loader.
-const ENDING = import.meta.url.endsWith(".ts") ? ".source.mjs" : ".js";
 
 /** Runs the exports of `worker`, a module named without its ending, off the main thread. */
 export function startThread<Input, Result>(worker: URL, options: Options, threads = 1) {
   const pool = new Piscina<Input, Result>({
     ...options,
-    filename: worker.href + ENDING,
+    filename: workerFile(worker),
     minThreads: threads,
     maxThreads: threads,
     recordTiming: false,

@@ -2,10 +2,9 @@ import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Point } from "@ride-cargo/core";
 import { VALHALLA_VERSION } from "@valhallajs/valhallajs";
-import { buildGraph } from "../routing/buildGraph";
 import { findTrip } from "../routing/engine";
 import type { ProgressListener } from "../types";
-import { startImportThread } from "./importThread";
+import { runImport } from "./importProcess";
 import { NO_DRIVABLE_ROADS, RegionFileProblem } from "./problem";
 import { contentHash, type RegionSource } from "./source";
 import { newBuildDir, removeBuild, sealBuild, type Build } from "./store";
@@ -44,33 +43,15 @@ export async function buildRegion(
   }
 }
 
-const counted = (count: number) => count.toLocaleString("en");
-
 async function buildParts(source: RegionSource, dir: string, onProgress: ProgressListener) {
   const parts = partsOf(dir);
   const scratch = join(dir, "scratch");
   await Promise.all([mkdir(scratch), mkdir(parts.places)]);
-  onProgress("Reading the region's roads…");
   const osmFile = await source.asOsmFile(scratch);
   const paths = { ...parts, osmFile, graphInput: join(scratch, "roads.osm.pbf") };
-
-  const thread = startImportThread(onProgress);
-  const builder = new AbortController();
-  try {
-    const { bounds, center, trips, roadCount } = await thread.roads(paths);
-
-    onProgress(`Building routes over ${counted(roadCount)} roads…`);
-    const [{ mainTown, names, addresses }] = await Promise.all([
-      thread.places(paths).finally(thread.stop),
-      buildGraph(paths.graphInput, parts.graph, onProgress, builder.signal),
-    ]);
-    onProgress(`Indexed ${counted(names)} streets and places and ${counted(addresses)} addresses.`);
-    await rm(scratch, { recursive: true });
-    return { mainTown, bounds, center, probe: await findProbe(parts.graph, trips) };
-  } finally {
-    builder.abort();
-    await thread.stop();
-  }
+  const { trips, ...facts } = await runImport(paths, onProgress);
+  await rm(scratch, { recursive: true });
+  return { ...facts, probe: await findProbe(parts.graph, trips) };
 }
 
 /** The router has the last word on what is drivable: it must find a way along some central road. */

@@ -1,13 +1,13 @@
 import { startThread } from "../../services/threads";
 import type { ProgressListener } from "../types";
-import type * as tasks from "./importWorker";
+import type * as tasks from "./importThreadWorker";
 import { HOW_TO_CUT, RegionFileProblem } from "./problem";
 
 type Tasks = typeof tasks;
 
-/** The import has a thread of its own, so that its heap is given back afterwards. */
+/** With the work in a thread, the import's process can report a full heap, and stop at any moment. */
 export function startImportThread(onProgress: ProgressListener) {
-  const pool = startThread(new URL("importWorker", import.meta.url), {
+  const pool = startThread(new URL("importThreadWorker", import.meta.url), {
     name: "roads" satisfies keyof Tasks,
   });
   pool.on("message", onProgress);
@@ -25,7 +25,7 @@ export function startImportThread(onProgress: ProgressListener) {
     /** Draws the map, and writes the file that the graph is built from. */
     async roads(paths: tasks.ImportPaths) {
       const result = await run("roads", paths);
-      if ("problem" in result) throw new RegionFileProblem(result.problem, { cause: result.cause });
+      if ("problem" in result) throw new RegionFileProblem(result.problem);
       return result;
     },
     places: (paths: tasks.ImportPaths) => run("places", paths),

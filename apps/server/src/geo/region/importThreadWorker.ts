@@ -58,7 +58,7 @@ async function importRoads(paths: ImportPaths) {
 /** An error loses its class on leaving a thread, so a fault in the file is returned. */
 export const roads = (paths: ImportPaths) =>
   importRoads(paths).catch((error: unknown) => {
-    if (error instanceof RegionFileProblem) return { problem: error.message, cause: error.cause };
+    if (error instanceof RegionFileProblem) return { problem: error.message };
     throw error;
   });
 

@@ -3,4 +3,4 @@ import { register } from "tsx/esm/api";
 
 register();
 
-export const { roads, places } = await import("./importWorker.ts");
+export const { roads, places } = await import("./importThreadWorker.ts");

@@ -1,0 +1,4 @@
+// Starts the import's process from its TypeScript source.
+import "tsx/esm";
+
+await import("./importProcessWorker.ts");
