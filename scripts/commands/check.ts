@@ -1,6 +1,6 @@
 /** The quick part of ./test.ts. */
 import { runSteps } from "../checks/runSteps";
-import { format, lint, types } from "../checks/source";
+import { lint, types } from "../checks/source";
 import { jest, vitest } from "../checks/suites";
 import { ensureCompiled } from "../support/nativeModules";
 import { extraArguments } from "../support/processes";
@@ -14,7 +14,6 @@ process.exitCode = await runSteps(
     server: () => ensureCompiled().then(() => vitest("apps/server", SERVER_UNITS)),
     types,
     core: () => jest("packages/core"),
-    format,
   },
   extraArguments,
 );
