@@ -23,6 +23,7 @@ function roundabout(side, tags = {}) {
 const BRIDGES = [
   { name: "2.2 m", north: 0, limits: { maxheight: "2.2" } },
   { name: "3.4 m", north: 200, limits: { maxheight: "3.4" } },
+  { name: "1.8 m", north: 400, limits: { maxheight: "1.8" } },
   { name: "5 t", north: 600, limits: { maxweight: "5" } },
   { name: "10 t", north: 1000, limits: { maxweight: "10", maxlength: "12" } },
   { name: "no limit", north: 1400, limits: {} },
@@ -160,6 +161,11 @@ describe("vehicles", () => {
       { distanceKm: 0.2 },
     ]);
     expect(metresBetween(endOf(await geo.guidedRoute(inTown, stop, VAN)), stop)).toBeLessThan(2);
+  });
+
+  test("a car is too high for 1.8 m", async () => {
+    const route = await geo.guidedRoute(heading(90, at(1300, 400)), at(1700, 400), CAR);
+    expect(["3.4 m", "5 t"]).toContain(bridgeOn(route));
   });
 
   test("a truck waits at the corner for a stop a few steps into such a street", async () => {

@@ -9,7 +9,8 @@ const HEAVIEST_AXLE_TONNES = 10;
 export function costingOf({ type, capacityKg }: RoutedVehicle) {
   switch (type) {
     case "car":
-      return { costing: "auto" };
+      // Valhalla's own car is 1.6 m high, lower than a people carrier.
+      return { costing: "auto", costing_options: { auto: { height: 1.9, weight: 1.5 } } };
     case "van":
       return { costing: "auto", costing_options: { auto: { height: 3, weight: 3.5 } } };
     case "truck": {
