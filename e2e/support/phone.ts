@@ -54,7 +54,9 @@ export class Phone {
   async pickFile(buffer: Buffer, format = "jpeg") {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap("Gallery");
-    await (await chooser).setFiles({ name: `photo.${format}`, mimeType: `image/${format}`, buffer });
+    await (
+      await chooser
+    ).setFiles({ name: `photo.${format}`, mimeType: `image/${format}`, buffer });
   }
 
   async addPhoto() {

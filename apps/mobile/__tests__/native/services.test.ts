@@ -126,7 +126,7 @@ test("speech and sounds play through the ring switch, and lower the music only w
   last.onDone();
   expect([silence.loop, silence.pause.mock.calls.length]).toEqual([false, 1]);
 
-  for (const _ of [1, 2]) {
+  for (let time = 0; time < 2; time++) {
     sound.play("newOrder");
     await turn();
   }
