@@ -1,6 +1,6 @@
 // Where a region is, judged by its roads: a file's own bounding box is often missing or far too big.
 import { straightLineKm, type Bounds, type Point } from "@ride-cargo/core";
-import { addTo } from "../places/collections";
+import { addTo, cheapest } from "../places/collections";
 import type { Network } from "./network";
 
 /** Roads with an empty square of this size between them and the rest are a group of their own. */
@@ -16,9 +16,9 @@ const NEIGHBOURHOOD = [-ROW, 0, ROW].flatMap((row) => [row - 1, row, row + 1]);
 const cellOf = ({ lat, lng }: Point, degrees: number) =>
   Math.floor(lat / degrees) * ROW + Math.floor(lng / degrees);
 
-const lowestBy = <Item>(items: Item[], score: (item: Item) => number) =>
-  items.map((item) => ({ item, score: score(item) })).reduce((a, b) => (b.score < a.score ? b : a))
-    .item;
+/** A network is never empty, so each list here has a lowest item. */
+const lowestBy = <Item>(items: Iterable<Item>, score: (item: Item) => number) =>
+  cheapest(items, score) as Item;
 
 export function boundsAround(points: Iterable<Point>): Bounds {
   const bounds = { south: 90, west: 180, north: -90, east: -180 };
@@ -76,7 +76,7 @@ export function centerOf({ roads, pointOf }: Network): Point {
   }
   const around = (cell: number) => NEIGHBOURHOOD.map((step) => grid.get(cell + step) ?? []);
   const sizeAround = (cell: number) => around(cell).reduce((sum, { length }) => sum + length, 0);
-  const patch = around(lowestBy([...grid.keys()], (cell) => -sizeAround(cell))).flat();
+  const patch = around(lowestBy(grid.keys(), (cell) => -sizeAround(cell))).flat();
   const mean = (axis: keyof Point) =>
     patch.reduce((sum, point) => sum + point[axis], 0) / patch.length;
   const middle = { lat: mean("lat"), lng: mean("lng") };

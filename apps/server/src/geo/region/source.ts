@@ -8,7 +8,7 @@ import { checkOsmFile } from "./osmReader";
 import { HOW_TO_CUT, RegionFileProblem } from "./problem";
 
 /** docs/regions.md gives the time and memory that a file near this size takes. */
-export const MAX_REGION_MB = 400;
+const MAX_REGION_MB = 400;
 
 /** Where a region comes from: the operator's file, or the demo's data. */
 export interface RegionSource {
