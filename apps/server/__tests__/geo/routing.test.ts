@@ -2,6 +2,7 @@ import { decodePath, straightLineKm } from "@ride-cargo/core";
 import { Actor } from "@valhallajs/valhallajs";
 import { afterEach, beforeAll, expect, test, vi } from "vitest";
 import { buildGraph } from "../../src/geo/routing/buildGraph";
+import { isSearchWaiting } from "../../src/geo/routing/queue";
 import { at, grid, mapFile, road } from "./support/maps";
 import { CAR, endOf, heading } from "./support/routes";
 import { newSite } from "./support/site";
@@ -170,7 +171,8 @@ const askTimes = () => geo.routeTimes(at(0, 0), [at(600, 0)], CAR);
 test("a customer's route passes the ETAs that wait, and road times are refused", async () => {
   const { held, release } = holdGuidedSearches();
   const etas = guideTen({ background: true });
-  await vi.waitFor(() => expect(held).toHaveBeenCalled());
+  await vi.waitFor(() => expect(isSearchWaiting()).toBe(true));
+  expect(held).toHaveBeenCalledTimes(2);
 
   expect(await geo.route(at(0, 1200), at(700, 1200))).toMatchObject({ distanceKm: 0.7 });
   expect(await askTimes()).toBe("busy");
@@ -181,7 +183,8 @@ test("a customer's route passes the ETAs that wait, and road times are refused",
 test("road times are refused while guidance waits, and answered after", async () => {
   const { held, release } = holdGuidedSearches();
   const guidance = guideTen();
-  await vi.waitFor(() => expect(held).toHaveBeenCalledTimes(2));
+  await vi.waitFor(() => expect(isSearchWaiting()).toBe(true));
+  expect(held).toHaveBeenCalledTimes(2);
 
   expect(await askTimes()).toBe("busy");
   release();

@@ -1,9 +1,10 @@
-import { SECOND_MS, type RouteTimesQuery } from "@ride-cargo/core";
+import { MINUTE_MS, type RouteTimesQuery } from "@ride-cargo/core";
 import { noVehicle, Refusal } from "../../refusal";
 import { findVehicle } from "../../storage/vehicles";
 import type { Context } from "../context";
 
-const RETRY_AFTER_MS = 10 * SECOND_MS;
+/** Long, or a busy city's refusals would be a load of their own. */
+const RETRY_AFTER_MS = MINUTE_MS;
 
 export async function findRouteTimes(
   { db, geo, clock }: Context,

@@ -21,8 +21,8 @@ import { digest } from "../../services/secrets";
 const MAX_LEGS = 10_000;
 /** A leg that nobody has polled for this long is over. */
 const UNPOLLED_MS = 2 * MINUTE_MS;
-/** After a restart every job needs its route. A customer's own waits behind only this many. */
-const ASKED_AT_ONCE = 4;
+/** After a restart every job needs its route. This many keep the router's background queue full. */
+const ASKED_AT_ONCE = 8;
 /** A search that finds no route is the router's slowest, so GPS drift must not repeat it. */
 const RETRY_AFTER_M = 100;
 

@@ -2,6 +2,7 @@ import type { DriverPosition } from "../types";
 import { SNAP_METRES } from "./config";
 import { findRoads } from "./findRoads";
 import { CAN_STOP, exactly, FITS, isJoined, type Search } from "./locations";
+import { roadLookups } from "./queue";
 import type { Location } from "./valhalla";
 
 /** From the middle of the road, GPS error included. */
@@ -13,7 +14,7 @@ const FACING = { radius: 25, heading_tolerance: 45 };
 export async function locateDriver(
   graphDir: string,
   { lat, lng, heading }: DriverPosition,
-  { vehicle, queue }: Search,
+  { vehicle }: Search,
   reach: number,
 ): Promise<Location | null> {
   const here = { lat, lng, minimum_reachability: reach };
@@ -23,7 +24,7 @@ export async function locateDriver(
 
   async function nearest(filter: Location["search_filter"], metres: number) {
     const around = { ...here, search_filter: filter, search_cutoff: metres };
-    const roads = await queue(() => findRoads(graphDir, around, vehicle));
+    const roads = await roadLookups(() => findRoads(graphDir, around, vehicle));
     return {
       any: roads[0],
       withWayOut: roads.find((road) => road.reachOut >= reach || isJoined(road, reach)),

@@ -8,6 +8,7 @@ import { openClosures } from "./closures";
 import { SNAP_METRES, WIDEST_RADIUS_METRES } from "./config";
 import { findRoads, type Road } from "./findRoads";
 import { CAN_STOP, exactly, isJoined, searchKey, type Search } from "./locations";
+import { roadLookups } from "./queue";
 import type { Location } from "./valhalla";
 import { CAR } from "./vehicles";
 
@@ -33,10 +34,12 @@ export function createLocateStop(graphDir: string, places: Pick<PlaceIndex, "acc
 
   async function nearestOpen(
     around: Location & { search_cutoff: number },
-    { vehicle, day, queue, reach }: KerbSearch,
+    { vehicle, day, reach }: KerbSearch,
   ) {
     const roadsWithin = (radius: number) =>
-      queue(() => findRoads(graphDir, { ...around, radius, minimum_reachability: reach }, vehicle));
+      roadLookups(() =>
+        findRoads(graphDir, { ...around, radius, minimum_reachability: reach }, vehicle),
+      );
     const isOpen = ({ wayId }: Road) => !closures.isClosed(wayId, vehicle.type, day);
     const isUsable = (road: Road) => isOpen(road) && isJoined(road, reach);
 

@@ -7,13 +7,7 @@ import { REACH } from "./config";
 import type { TripTime } from "./engine";
 import { createLocateStop } from "./locateStop";
 import { searchKey, type Search } from "./locations";
-import {
-  background,
-  foreground,
-  isForegroundWaiting,
-  waitingInBackground,
-  type Queue,
-} from "./queue";
+import { background, foreground, isSearchWaiting, type Queue } from "./queue";
 import { toSteps } from "./steps";
 import { createTrips, type TripRequest } from "./trips";
 import { CAR } from "./vehicles";
@@ -87,8 +81,7 @@ export function createRouter(
     },
 
     async routeTimes(from, stops, options) {
-      const ahead = Math.max(timesUnderWay, waitingInBackground());
-      if (ahead >= TIMES_AT_ONCE || isForegroundWaiting()) return "busy";
+      if (timesUnderWay >= TIMES_AT_ONCE || isSearchWaiting()) return "busy";
       timesUnderWay++;
       try {
         const search = searchFrom(from, options, background);
