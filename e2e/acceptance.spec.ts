@@ -86,7 +86,7 @@ test("6. Matching and acceptance", async ({ server, scene, openPhone, time }) =>
   const waiting = await openPhone(server, { as: customer });
   await expect(waiting.id("order-status")).toHaveText("Open");
   const { phone: driving } = await scene.driverOnline();
-  await expect(driving.id("open-order")).toContainText("3.0 km away");
+  await expect(driving.id("open-order")).toContainText("6 min · 3.0 km");
   await driving.press(driving.id("open-order"));
   await driving.tap("Accept");
   await driving.sees("active-job");

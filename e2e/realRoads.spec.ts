@@ -42,6 +42,12 @@ async function createAccount(phone: Phone, details: Partial<typeof NEW_ACCOUNT>)
 
 const poll = ({ page }: Phone) => page.clock.fastForward(TIMING.pollMs);
 
+/** The marker takes until the next position, and a poll more, to drive to the last one. */
+async function markerOnArrival(customer: Phone) {
+  await customer.page.clock.fastForward(TIMING.presenceMs + TIMING.pollMs);
+  return restingPoint(customer.id("marker-moving"));
+}
+
 test("a 120 kg delivery is ordered, accepted and tracked live", async ({
   realServer,
   openPhone,
@@ -74,7 +80,7 @@ test("a 120 kg delivery is ordered, accepted and tracked live", async ({
   /** The customer sees the marker move, with the stop in view and an ETA throughout. */
   async function driveTowards(stop: string, point: typeof HAGA) {
     await expect(customer.id("eta")).toContainText(/\d+ min/);
-    const before = await restingPoint(customer.id("marker-moving"));
+    const before = await markerOnArrival(customer);
     await driver.moveTo(point);
     await expect(async () => {
       const reported = nextReply(driver, /^\/presence$/);
@@ -82,7 +88,7 @@ test("a 120 kg delivery is ordered, accepted and tracked live", async ({
       expect((await reported).request().postDataJSON()).toMatchObject(point);
     }).toPass();
     await poll(customer);
-    await expect.poll(() => restingPoint(customer.id("marker-moving"))).not.toEqual(before);
+    await expect.poll(() => markerOnArrival(customer)).not.toEqual(before);
     await expect(customer.id(`marker-${stop}`)).toBeInViewport();
     await expect(customer.id("eta")).toContainText(/\d+ min/);
   }

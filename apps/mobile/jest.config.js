@@ -61,11 +61,11 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
-  // The flows touch nothing that differs by platform.
+  // The two longest files run on one platform each. What differs by platform is tested apart, on both.
   projects: [
     state,
     { ...onPhone("ios"), testPathIgnorePatterns: ["native/flows"] },
-    onPhone("android"),
+    { ...onPhone("android"), testPathIgnorePatterns: ["native/driving"] },
   ],
   globalSetup: "<rootDir>/__tests__/support/startStandIns.js",
   globalTeardown: "<rootDir>/__tests__/support/stopStandIns.js",
