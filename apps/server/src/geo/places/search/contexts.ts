@@ -19,6 +19,7 @@ export function createContextMatcher(index: WordIndex) {
     sureness.fill(0, 0, words.length * rowLength);
     rareWords.fill(0);
     let commonWords = 0;
+    let anyWords = 0;
     const whole = terms.filter(({ part }) => part === undefined);
     for (const { from, to, mask, quality } of whole.sort((a, b) => a.quality - b.quality)) {
       words.forEach((word, position) => {
@@ -29,18 +30,17 @@ export function createContextMatcher(index: WordIndex) {
         commonWords |= mask;
         continue;
       }
-      for (const entryId of inContexts.items.subarray(
-        inContexts.starts[from],
-        inContexts.starts[to],
-      )) {
-        rareWords[entryId] = (rareWords[entryId] ?? 0) | mask;
-      }
+      const entries = inContexts.items.subarray(inContexts.starts[from], inContexts.starts[to]);
+      if (entries.length > 0) anyWords |= mask;
+      for (const entryId of entries) rareWords[entryId] = (rareWords[entryId] ?? 0) | mask;
     }
 
     return {
       rareWords,
       /** The typed words that any entry's context may hold. */
       commonWords,
+      /** The typed words that at least one context holds. */
+      anyWords: anyWords | commonWords,
 
       /** The most that the words in `mask` can gain, beside those that are `explained`. */
       mostGain(mask: number, explained: number) {

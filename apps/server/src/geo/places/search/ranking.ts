@@ -36,6 +36,17 @@ export function createRanking(index: WordIndex) {
   const slotsTaken = new Int32Array(weights.length);
   const gains = new Float32Array(weights.length);
   const covered = new Float32Array(weights.length);
+  // Those that hold a typed word, so that a search costs nothing for the rest of a large map.
+  const matched = new Int32Array(weights.length);
+  let matchCount = 0;
+
+  function forgetMatches() {
+    for (let at = 0; at < matchCount; at++) {
+      const spelling = matched[at] ?? 0;
+      inName[spelling] = slotsTaken[spelling] = gains[spelling] = covered[spelling] = 0;
+    }
+    matchCount = 0;
+  }
 
   function matchNames({ from, to, mask, quality, gain, part }: Term) {
     for (let word = from; word < to; word++) {
@@ -48,6 +59,7 @@ export function createRanking(index: WordIndex) {
         const named = inName[spelling] ?? 0;
         if (taken & slot || named & mask) continue;
         if (part && !(taken & (slot >>> 1) && named & (mask >>> 1))) continue;
+        if (!named) matched[matchCount++] = spelling;
         slotsTaken[spelling] = taken | slot;
         inName[spelling] = named | mask;
         covered[spelling] = (covered[spelling] ?? 0) + cover;
@@ -58,10 +70,10 @@ export function createRanking(index: WordIndex) {
 
   function byName(query: Query, near: Point | null, isWanted?: (entryId: number) => boolean) {
     const { words, terms } = query;
-    for (const tally of [inName, slotsTaken, gains, covered]) tally.fill(0);
+    forgetMatches();
     terms.forEach(matchNames);
     const contexts = matchContexts(query);
-    const { commonWords, rareWords } = contexts;
+    const { anyWords, commonWords, rareWords } = contexts;
 
     const total = weightOf(words);
     const proper = words.filter(({ role }) => role === "word");
@@ -71,6 +83,14 @@ export function createRanking(index: WordIndex) {
     const remoteness = remotenessFrom(near);
     const best = createShortlist<Match>(CANDIDATES);
     let contextsRead = 0;
+    const boundsFor = (named: number) => ({
+      named,
+      anyGain: contexts.mostGain(anyWords, named),
+      commonGain: contexts.mostGain(commonWords, named),
+    });
+    let bounds = boundsFor(0);
+    const mayWin = (gain: number, score: number, contextGain: number) =>
+      gain + contextGain >= leastGain && best.wouldTake(score + contextGain / total);
 
     /** Most entries are ruled out by the best that they could score, before their context is read. */
     function offerBearers(spelling: number) {
@@ -79,11 +99,11 @@ export function createRanking(index: WordIndex) {
       const gain = gains[spelling] ?? 0;
       const completeness = (covered[spelling] ?? 0) / (weights[spelling] ?? 1);
       const ofName = gain / total + COMPLETENESS * completeness;
-      const mayWin = (score: number, contextGain: number) =>
-        gain + contextGain >= leastGain && best.wouldTake(score + contextGain / total);
-      if (!mayWin(ofName + PROMINENCE.town, contexts.mostGain(~0, named))) return;
-      const commonGain = contexts.mostGain(commonWords, named);
-      const needsRareWord = !mayWin(ofName + PROMINENCE.town, commonGain);
+      // Names that follow each other mostly hold the same typed words.
+      if (bounds.named !== named) bounds = boundsFor(named);
+      const { anyGain, commonGain } = bounds;
+      if (!mayWin(gain, ofName + PROMINENCE.town, anyGain)) return;
+      const needsRareWord = !mayWin(gain, ofName + PROMINENCE.town, commonGain);
 
       for (let at = bearers.starts[spelling] ?? 0; at < (bearers.starts[spelling + 1] ?? 0); at++) {
         const bearer = bearers.items[at] ?? 0;
@@ -92,13 +112,13 @@ export function createRanking(index: WordIndex) {
         if ((needsRareWord && !rare) || (isWanted && !isWanted(entryId))) continue;
         const mostGain = rare ? contexts.mostGain(commonWords | rare, named) : commonGain;
         let score = ofName + (prominence[entryId] ?? 0) - (bearer & 1) * OTHER_NAME_PENALTY;
-        if (!mayWin(score, mostGain)) continue;
+        if (!mayWin(gain, score, mostGain)) continue;
         score -= remoteness(lats[entryId] ?? 0, lngs[entryId] ?? 0);
-        if (!mayWin(score, mostGain)) continue;
+        if (!mayWin(gain, score, mostGain)) continue;
 
         contextsRead++;
         const context = contexts.match(entryId, named);
-        if (!mayWin(score, context.gain)) continue;
+        if (!mayWin(gain, score, context.gain)) continue;
         score += context.gain / total;
         if (words.some(({ mask }) => named & mask && ~named & mask)) score -= FRAGMENT_PENALTY;
         best.add({ entryId, score, inName: named, explained: named | context.mask });
@@ -107,13 +127,15 @@ export function createRanking(index: WordIndex) {
 
     // Names that hold most of the text go first: they set a score that few of the others can reach.
     const isStrong = (spelling: number) => (gains[spelling] ?? 0) > total / 2;
-    for (let spelling = 0; spelling < gains.length; spelling++) {
+    for (let at = 0; at < matchCount; at++) {
+      const spelling = matched[at] ?? 0;
       if (isStrong(spelling)) offerBearers(spelling);
     }
     contextsRead = 0;
-    for (let spelling = 0; spelling < gains.length; spelling++) {
+    for (let at = 0; at < matchCount; at++) {
+      const spelling = matched[at] ?? 0;
       if (contextsRead > MOST_WEAK_MATCHES) break;
-      if (inName[spelling] && !isStrong(spelling)) offerBearers(spelling);
+      if (!isStrong(spelling)) offerBearers(spelling);
     }
     return best.items;
   }
@@ -121,6 +143,7 @@ export function createRanking(index: WordIndex) {
   /** The nearest places of a kind whose context holds all of `where`. Scores are 0 or less. */
   function byKind(kind: Kind, where: Query, near: Point | null, count: number) {
     const contexts = matchContexts(where);
+    if (!explainsAll(where, contexts.anyWords)) return [];
     const remoteness = remotenessFrom(near);
     const nearest = createShortlist<{ entryId: number; score: number }>(count);
     for (const entryId of listAt(index.ofKind, kind.id)) {
