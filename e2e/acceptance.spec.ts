@@ -81,7 +81,7 @@ test("5. Price bound", async ({ scene }) => {
   await expect(phone.button("Place order")).toBeDisabled();
 });
 
-test("6. Matching and acceptance", async ({ server, scene, openPhone, time }) => {
+test("6. Matching and acceptance", { tag: "@map" }, async ({ server, scene, openPhone, time }) => {
   const { customer } = await scene.openOrder();
   const waiting = await openPhone(server, { as: customer });
   await expect(waiting.id("order-status")).toHaveText("Open");
@@ -151,7 +151,7 @@ test("9. Completion and rating", async ({ server, scene, openPhone }) => {
   await expect(driving.id("rating-average")).toHaveText("4.0 (1)");
 });
 
-test("10. Offline", async ({ scene }) => {
+test("10. Offline", { tag: "@map" }, async ({ scene }) => {
   const { phone, provider, id } = await scene.job("customer");
   await expect(phone.id("marker-moving")).toBeVisible();
   expectRefusal(phone, ANY_CALL);

@@ -48,75 +48,87 @@ test("the sheet rises with the first order, and drags between its rests", async 
   expect((await restingPoint(title)).y).toBeGreaterThan(half.y + 150);
 });
 
-test("a panned map stays put for three polls, until it is recentred", async ({ scene, time }) => {
-  await scene.openOrder();
-  const { phone } = await scene.driverOnline();
-  await expect(phone.id("order-pin")).toBeVisible();
-  const framed = await restingPoint(phone.id("marker-moving"));
-  await phone.drag({ x: 150, y: 150 }, { x: 60, y: 40 });
-  const panned = await restingPoint(phone.id("marker-moving"));
-  expect(panned).not.toEqual(framed);
+test(
+  "a panned map stays put for three polls, until it is recentred",
+  { tag: "@map" },
+  async ({ scene, time }) => {
+    await scene.openOrder();
+    const { phone } = await scene.driverOnline();
+    await expect(phone.id("order-pin")).toBeVisible();
+    const framed = await restingPoint(phone.id("marker-moving"));
+    await phone.drag({ x: 150, y: 150 }, { x: 60, y: 40 });
+    const panned = await restingPoint(phone.id("marker-moving"));
+    expect(panned).not.toEqual(framed);
 
-  // Each poll brings an order that would otherwise widen the view.
-  for (const count of [2, 3, 4]) {
-    await scene.openOrder({ pickup: { label: "Depot", lat: 57.7 - count / 100, lng: 12 } });
-    await time.poll();
-    await expect(phone.id("order-pin")).toHaveCount(count);
-  }
-  expect(await restingPoint(phone.id("marker-moving"))).toEqual(panned);
+    // Each poll brings an order that would otherwise widen the view.
+    for (const count of [2, 3, 4]) {
+      await scene.openOrder({ pickup: { label: "Depot", lat: 57.7 - count / 100, lng: 12 } });
+      await time.poll();
+      await expect(phone.id("order-pin")).toHaveCount(count);
+    }
+    expect(await restingPoint(phone.id("marker-moving"))).toEqual(panned);
 
-  await phone.tap("Recentre the map");
-  await expect.poll(() => restingPoint(phone.id("marker-moving"))).not.toEqual(panned);
-});
+    await phone.tap("Recentre the map");
+    await expect.poll(() => restingPoint(phone.id("marker-moving"))).not.toEqual(panned);
+  },
+);
 
-test("a pin opens its offer, whose cargo photo opens full size", async ({ server, scene }) => {
-  await scene.openOrder();
-  await scene.openOrder({
-    ...SOFA,
-    cargoDescription: "Two-seat sofa",
-    comment: "<i>Third</i> floor",
-    cargoPhotoUrl: await uploadPhoto(server),
-  });
-  const { phone } = await scene.driverOnline();
-  await phone.tap("Cargo · 120 kg, €50.00");
+test(
+  "a pin opens its offer, whose cargo photo opens full size",
+  { tag: "@map" },
+  async ({ server, scene }) => {
+    await scene.openOrder();
+    await scene.openOrder({
+      ...SOFA,
+      cargoDescription: "Two-seat sofa",
+      comment: "<i>Third</i> floor",
+      cargoPhotoUrl: await uploadPhoto(server),
+    });
+    const { phone } = await scene.driverOnline();
+    await phone.tap("Cargo · 120 kg, €50.00");
 
-  await expect(phone.id("order-facts")).toContainText(
-    /Market Square.*Two-seat sofa.*<i>Third<\/i>/,
-  );
-  await expect(phone.id("to-pickup")).toHaveText("3.2 km · 6 min");
-  await expect(phone.id("time-left")).toHaveText(/^\d+:\d\d$/);
-  await expect(phone.screen("order-offer")).not.toContainText("Test Customer");
+    await expect(phone.id("order-facts")).toContainText(
+      /Market Square.*Two-seat sofa.*<i>Third<\/i>/,
+    );
+    await expect(phone.id("to-pickup")).toHaveText("3.2 km · 6 min");
+    await expect(phone.id("time-left")).toHaveText(/^\d+:\d\d$/);
+    await expect(phone.screen("order-offer")).not.toContainText("Test Customer");
 
-  await phone.tap("Cargo photo, show full size");
-  expect(await phone.id("photo-viewer").boundingBox()).toMatchObject({ width: 390, height: 844 });
-  await phone.tap("Close the photo");
-  await expect(phone.button("Accept")).toBeEnabled();
-});
+    await phone.tap("Cargo photo, show full size");
+    expect(await phone.id("photo-viewer").boundingBox()).toMatchObject({ width: 390, height: 844 });
+    await phone.tap("Close the photo");
+    await expect(phone.button("Accept")).toBeEnabled();
+  },
+);
 
-test("the list filters by kind and sorts by distance or pay", async ({ scene }) => {
-  await scene.openOrder();
-  await scene.openOrder(SOFA);
-  const { phone } = await scene.driverOnline();
-  await phone.tap("Raise the panel");
-  // The list reuses its rows, so their order in the page says nothing.
-  const pricesDownwards = () =>
-    phone
-      .id("open-order")
-      .evaluateAll((rows) =>
-        rows
-          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-          .map((row) => /€\d+/.exec(row.textContent)?.[0]),
-      );
+test(
+  "the list filters by kind and sorts by distance or pay",
+  { tag: "@map" },
+  async ({ scene }) => {
+    await scene.openOrder();
+    await scene.openOrder(SOFA);
+    const { phone } = await scene.driverOnline();
+    await phone.tap("Raise the panel");
+    // The list reuses its rows, so their order in the page says nothing.
+    const pricesDownwards = () =>
+      phone
+        .id("open-order")
+        .evaluateAll((rows) =>
+          rows
+            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+            .map((row) => /€\d+/.exec(row.textContent)?.[0]),
+        );
 
-  await expect.poll(pricesDownwards).toEqual(["€20", "€50"]);
-  await phone.press(phone.id("sort-orders"));
-  await expect.poll(pricesDownwards).toEqual(["€50", "€20"]);
-  await phone.choose("Passenger");
-  await expect.poll(pricesDownwards).toEqual(["€20"]);
-  await expect(phone.id("order-pin")).toHaveText(["€20.00"]);
-  await phone.choose("Cargo");
-  await expect.poll(pricesDownwards).toEqual(["€50"]);
-});
+    await expect.poll(pricesDownwards).toEqual(["€20", "€50"]);
+    await phone.press(phone.id("sort-orders"));
+    await expect.poll(pricesDownwards).toEqual(["€50", "€20"]);
+    await phone.choose("Passenger");
+    await expect.poll(pricesDownwards).toEqual(["€20"]);
+    await expect(phone.id("order-pin")).toHaveText(["€20.00"]);
+    await phone.choose("Cargo");
+    await expect.poll(pricesDownwards).toEqual(["€50"]);
+  },
+);
 
 test("a new sort starts from the top of the list", async ({ scene }) => {
   await Promise.all([1, 2, 3, 4, 5].map(() => scene.openOrder()));
@@ -157,41 +169,51 @@ test("no row moves under the finger", async ({ scene, time }) => {
   await expect(phone.heading("2 orders nearby")).toBeVisible();
 });
 
-test("a failed refresh keeps the list, and going offline clears it", async ({ scene, time }) => {
-  await scene.openOrder();
-  const { driver, phone } = await scene.driverOnline();
-  await failCalls(phone, LIST_CALL);
-  await time.poll();
-  await expect(phone.text("Couldn't refresh")).toBeVisible();
-  await expect(phone.id("open-order")).toBeVisible();
+test(
+  "a failed refresh keeps the list, and going offline clears it",
+  { tag: "@map" },
+  async ({ scene, time }) => {
+    await scene.openOrder();
+    const { driver, phone } = await scene.driverOnline();
+    await failCalls(phone, LIST_CALL);
+    await time.poll();
+    await expect(phone.text("Couldn't refresh")).toBeVisible();
+    await expect(phone.id("open-order")).toBeVisible();
 
-  await phone.press(phone.onlineSwitch);
-  await expect(phone.heading("You're offline")).toBeVisible();
-  await expect(phone.id("order-pin")).toBeHidden();
-  const query = PLACES.harbour;
-  await expect.poll(async () => (await driver.send("openOrders", { query })).code).toBe("offline");
-});
+    await phone.press(phone.onlineSwitch);
+    await expect(phone.heading("You're offline")).toBeVisible();
+    await expect(phone.id("order-pin")).toBeHidden();
+    const query = PLACES.harbour;
+    await expect
+      .poll(async () => (await driver.send("openOrders", { query })).code)
+      .toBe("offline");
+  },
+);
 
-test("with no connection Accept waits, and the map fills in afterwards", async ({ scene }) => {
-  await scene.openOrder();
-  const { phone } = await scene.driverOnline();
-  await expect(phone.id("order-pin")).toBeVisible();
-  expectRefusal(phone, ANY_CALL);
-  await phone.setAirplaneMode(true);
-  await expect(phone.text("New orders can't reach you")).toBeVisible();
-  const missedTiles = new Set<string>();
-  phone.page.on("requestfailed", (call) => {
-    if (call.url().includes("/tiles/")) missedTiles.add(call.url());
-  });
-  await phone.press(phone.id("open-order"));
-  await expect(phone.button("Accept")).toBeDisabled();
-  await expect.poll(() => missedTiles.size).toBeGreaterThan(0);
+test(
+  "with no connection Accept waits, and the map fills in afterwards",
+  { tag: "@map" },
+  async ({ scene }) => {
+    await scene.openOrder();
+    const { phone } = await scene.driverOnline();
+    await expect(phone.id("order-pin")).toBeVisible();
+    expectRefusal(phone, ANY_CALL);
+    await phone.setAirplaneMode(true);
+    await expect(phone.text("New orders can't reach you")).toBeVisible();
+    const missedTiles = new Set<string>();
+    phone.page.on("requestfailed", (call) => {
+      if (call.url().includes("/tiles/")) missedTiles.add(call.url());
+    });
+    await phone.press(phone.id("open-order"));
+    await expect(phone.button("Accept")).toBeDisabled();
+    await expect.poll(() => missedTiles.size).toBeGreaterThan(0);
 
-  const refilled = phone.page.waitForResponse((reply) => missedTiles.has(reply.url()));
-  await phone.setAirplaneMode(false);
-  await expect(phone.button("Accept")).toBeEnabled();
-  expect((await refilled).ok()).toBe(true);
-});
+    const refilled = phone.page.waitForResponse((reply) => missedTiles.has(reply.url()));
+    await phone.setAirplaneMode(false);
+    await expect(phone.button("Accept")).toBeEnabled();
+    expect((await refilled).ok()).toBe(true);
+  },
+);
 
 test("an offer says why it went, and Accept goes with it", async ({ server, scene, time }) => {
   const rival = await makeProvider(server);

@@ -11,43 +11,51 @@ import {
   test,
 } from "./support";
 
-test("either end can be pinned, and is named by its address", async ({ scene }) => {
-  const { phone } = await scene.customerAtHome();
-  await phone.choosePlace("dropoff", "market");
-  for (const [end, name] of [
-    ["pickup", PLACES.station.label],
-    ["dropoff", PLACES.market.label],
-  ] as const) {
-    await phone.press(phone.id(`${end}-field`));
+test(
+  "either end can be pinned, and is named by its address",
+  { tag: "@map" },
+  async ({ scene }) => {
+    const { phone } = await scene.customerAtHome();
+    await phone.choosePlace("dropoff", "market");
+    for (const [end, name] of [
+      ["pickup", PLACES.station.label],
+      ["dropoff", PLACES.market.label],
+    ] as const) {
+      await phone.press(phone.id(`${end}-field`));
+      await phone.tap("Pin on the map");
+      const map = phone.screen("pin-place").locator("canvas");
+      await phone.drag(await restingPoint(map), { x: 40, y: 30 });
+      await expect(phone.button("Recentre the map")).toBeVisible();
+      await expect(phone.id("pin-label")).toHaveText(name);
+      await phone.tap("Use this spot");
+      await expect(phone.id(`${end}-field`)).toContainText(name);
+    }
+    await phone.tap("Continue");
+    await expect(phone.id("trip-length")).toContainText("2 min");
+  },
+);
+
+test(
+  "a point can be pinned and ordered to while search is down",
+  { tag: "@map" },
+  async ({ scene }) => {
+    const { customer, phone } = await scene.customerAtHome();
+    await failCalls(phone, /^\/places/);
+    await phone.search("dropoff", "market");
+    await expect(phone.id("failure")).toContainText(SERVER_FAULT);
     await phone.tap("Pin on the map");
     const map = phone.screen("pin-place").locator("canvas");
-    await phone.drag(await restingPoint(map), { x: 40, y: 30 });
-    await expect(phone.button("Recentre the map")).toBeVisible();
-    await expect(phone.id("pin-label")).toHaveText(name);
+    await phone.drag(await restingPoint(map), { x: 0, y: 200 });
+    await expect(phone.id("pin-label")).toHaveText(/^57\.71\d+, 11\.97\d+$/);
     await phone.tap("Use this spot");
-    await expect(phone.id(`${end}-field`)).toContainText(name);
-  }
-  await phone.tap("Continue");
-  await expect(phone.id("trip-length")).toContainText("2 min");
-});
+    await phone.tap("Continue");
+    await phone.tap("Place order");
 
-test("a point can be pinned and ordered to while search is down", async ({ scene }) => {
-  const { customer, phone } = await scene.customerAtHome();
-  await failCalls(phone, /^\/places/);
-  await phone.search("dropoff", "market");
-  await expect(phone.id("failure")).toContainText(SERVER_FAULT);
-  await phone.tap("Pin on the map");
-  const map = phone.screen("pin-place").locator("canvas");
-  await phone.drag(await restingPoint(map), { x: 0, y: 200 });
-  await expect(phone.id("pin-label")).toHaveText(/^57\.71\d+, 11\.97\d+$/);
-  await phone.tap("Use this spot");
-  await phone.tap("Continue");
-  await phone.tap("Place order");
-
-  await phone.sees("order-tracking");
-  const { items } = await customer.call("history", { query: {} });
-  expect(items[0]?.dropoff?.lat).toBeGreaterThan(PLACES.station.lat);
-});
+    await phone.sees("order-tracking");
+    const { items } = await customer.call("history", { query: {} });
+    expect(items[0]?.dropoff?.lat).toBeGreaterThan(PLACES.station.lat);
+  },
+);
 
 test("a trip with no route, or to its own start, is refused by name", async ({ scene }) => {
   const { phone } = await scene.customerAtHome();

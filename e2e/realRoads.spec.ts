@@ -48,70 +48,71 @@ async function markerOnArrival(customer: Phone) {
   return restingPoint(customer.id("marker-moving"));
 }
 
-test("a 120 kg delivery is ordered, accepted and tracked live", async ({
-  realServer,
-  openPhone,
-}) => {
-  const customer = await openPhone(realServer, { at: LINNEGATAN });
-  await customer.startRegistration("Order only");
-  await createAccount(customer, { "E-mail": "sofa.owner@example.com", Name: "Sofa Owner" });
-  await expect(customer.id("pickup-field")).toContainText("Linnégatan");
-  await customer.startOrder("stampg", "Cargo");
-  await customer.fill({ "Weight (kg)": "120", "What is it? (optional)": "Two-seat sofa" });
-  await customer.tap("Place order");
-  await expect(customer.id("order-status")).toHaveText("Open");
+test(
+  "a 120 kg delivery is ordered, accepted and tracked live",
+  { tag: "@map" },
+  async ({ realServer, openPhone }) => {
+    const customer = await openPhone(realServer, { at: LINNEGATAN });
+    await customer.startRegistration("Order only");
+    await createAccount(customer, { "E-mail": "sofa.owner@example.com", Name: "Sofa Owner" });
+    await expect(customer.id("pickup-field")).toContainText("Linnégatan");
+    await customer.startOrder("stampg", "Cargo");
+    await customer.fill({ "Weight (kg)": "120", "What is it? (optional)": "Two-seat sofa" });
+    await customer.tap("Place order");
+    await expect(customer.id("order-status")).toHaveText("Open");
 
-  const driver = await openPhone(realServer, { at: VASAGATAN });
-  await driver.startRegistration("Order and provide");
-  await createAccount(driver, { "E-mail": "van.driver@example.com", Name: "Van Driver" });
-  await driver.choose("Van");
-  await driver.fill({ Make: "Ford", Model: "Transit", "Plate (optional)": "ABC 123" });
-  await driver.addPhoto();
-  await driver.tap("Save vehicle");
-  await driver.startShift();
-  await expect(driver.id("open-order")).toContainText(/120 kg.*Linnégatan.*Stampgatan/);
-  await driver.press(driver.id("open-order"));
-  await driver.tap("Accept");
-  await expect(driver.id("job-eta")).toHaveText(/\d+ min/);
+    const driver = await openPhone(realServer, { at: VASAGATAN });
+    await driver.startRegistration("Order and provide");
+    await createAccount(driver, { "E-mail": "van.driver@example.com", Name: "Van Driver" });
+    await driver.choose("Van");
+    await driver.fill({ Make: "Ford", Model: "Transit", "Plate (optional)": "ABC 123" });
+    await driver.addPhoto();
+    await driver.tap("Save vehicle");
+    await driver.startShift();
+    await expect(driver.id("open-order")).toContainText(/120 kg.*Linnégatan.*Stampgatan/);
+    await driver.press(driver.id("open-order"));
+    await driver.tap("Accept");
+    await expect(driver.id("job-eta")).toHaveText(/\d+ min/);
 
-  await poll(customer);
-  await expect(customer.id("driver-card")).toContainText(/Van Driver.*Ford Transit.*ABC 123/);
-
-  /** The customer sees the marker move, with the stop in view and an ETA throughout. */
-  async function driveTowards(stop: string, point: typeof HAGA) {
-    await expect(customer.id("eta")).toContainText(/\d+ min/);
-    const before = await markerOnArrival(customer);
-    await driver.moveTo(point);
-    await expect(async () => {
-      const reported = nextReply(driver, /^\/presence$/);
-      await driver.page.clock.fastForward(TIMING.presenceMs);
-      expect((await reported).request().postDataJSON()).toMatchObject(point);
-    }).toPass();
     await poll(customer);
-    await expect.poll(() => markerOnArrival(customer)).not.toEqual(before);
-    await expect(customer.id(`marker-${stop}`)).toBeInViewport();
-    await expect(customer.id("eta")).toContainText(/\d+ min/);
-  }
+    await expect(customer.id("driver-card")).toContainText(/Van Driver.*Ford Transit.*ABC 123/);
 
-  async function step(button: string, next: string, news: string) {
-    await driver.tap(button);
-    await expect(driver.id("job-step")).toHaveText(next);
+    /** The customer sees the marker move, with the stop in view and an ETA throughout. */
+    async function driveTowards(stop: string, point: typeof HAGA) {
+      await expect(customer.id("eta")).toContainText(/\d+ min/);
+      const before = await markerOnArrival(customer);
+      await driver.moveTo(point);
+      await expect(async () => {
+        const reported = nextReply(driver, /^\/presence$/);
+        await driver.page.clock.fastForward(TIMING.presenceMs);
+        expect((await reported).request().postDataJSON()).toMatchObject(point);
+      }).toPass();
+      await poll(customer);
+      await expect.poll(() => markerOnArrival(customer)).not.toEqual(before);
+      await expect(customer.id(`marker-${stop}`)).toBeInViewport();
+      await expect(customer.id("eta")).toContainText(/\d+ min/);
+    }
+
+    async function step(button: string, next: string, news: string) {
+      await driver.tap(button);
+      await expect(driver.id("job-step")).toHaveText(next);
+      await poll(customer);
+      await expect(customer.heading(news)).toBeVisible();
+      await expect(customer.id("marker-moving")).toBeInViewport();
+    }
+
+    await driveTowards("pickup", LINNEGATAN);
+    await step("Arrived", "Start", "Your driver has arrived");
+    await step("Start", "Complete", "On the way to the drop-off");
+    await driveTowards("dropoff", HAGA);
+
+    await driver.tap("Complete");
+    await driver.tap("Complete job");
+    await expect(driver.id("status-capsule")).toContainText(/Online.*1 job today/);
     await poll(customer);
-    await expect(customer.heading(news)).toBeVisible();
-    await expect(customer.id("marker-moving")).toBeInViewport();
-  }
-
-  await driveTowards("pickup", LINNEGATAN);
-  await step("Arrived", "Start", "Your driver has arrived");
-  await step("Start", "Complete", "On the way to the drop-off");
-  await driveTowards("dropoff", HAGA);
-
-  await driver.tap("Complete");
-  await driver.tap("Complete job");
-  await expect(driver.id("status-capsule")).toContainText(/Online.*1 job today/);
-  await poll(customer);
-  await expect(customer.screen("rate-trip")).toContainText("Cargo delivered");
-});
+    await expect(customer.screen("rate-trip")).toContainText("Cargo delivered");
+  },
+);
 
 test.describe("over TLS", () => {
   test.use({ tls: true });

@@ -171,7 +171,7 @@ test("the screens for following an order", async ({ server, openPhone, time }) =
   await inspect(phone, "track-record");
 });
 
-test("the screens for finding an order", async ({ server, openPhone, time }) => {
+test("the screens for finding an order", { tag: "@map" }, async ({ server, openPhone, time }) => {
   const driver = await longDriver(server, null);
   const inTwoDays = new Date(Date.now() + 50 * HOUR_MS).toISOString();
   const phone = await openPhone(server, { as: driver, at: PLACES.harbour });

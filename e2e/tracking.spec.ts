@@ -13,16 +13,20 @@ import {
   test,
 } from "./support";
 
-test("a withdrawal says that a new driver is being sought", async ({ scene, time }) => {
-  const { phone, provider, id } = await scene.job("customer");
-  await provider.step(id, "cancelled", "Vehicle problem");
-  await time.poll();
+test(
+  "a withdrawal says that a new driver is being sought",
+  { tag: "@map" },
+  async ({ scene, time }) => {
+    const { phone, provider, id } = await scene.job("customer");
+    await provider.step(id, "cancelled", "Vehicle problem");
+    await time.poll();
 
-  await expect(phone.heading("Finding a new driver")).toBeVisible();
-  await expect(phone.screen("order-tracking")).toContainText("Your driver had to cancel");
-  await expect(phone.id("driver-card")).toBeHidden();
-  await expect(phone.id("marker-moving")).toBeHidden();
-});
+    await expect(phone.heading("Finding a new driver")).toBeVisible();
+    await expect(phone.screen("order-tracking")).toContainText("Your driver had to cancel");
+    await expect(phone.id("driver-card")).toBeHidden();
+    await expect(phone.id("marker-moving")).toBeHidden();
+  },
+);
 
 test("the customer can cancel while the driver waits", async ({ scene }) => {
   const { phone, status } = await scene.job("customer", "arrived");

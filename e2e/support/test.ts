@@ -83,7 +83,7 @@ export const test = base.extend<
     }
   },
 
-  async openPhone({ browser, phones, freshSave }, use) {
+  async openPhone({ browser, phones, freshSave }, use, { tags }) {
     const faults: string[] = [];
     await use(async ({ url }, { as, at, ...options } = {}) => {
       const context = await browser.newContext({
@@ -91,6 +91,9 @@ export const test = base.extend<
         ...options,
       });
       await context.clock.install();
+      // Software WebGL costs more than the rest of a test, so the map loads only where it is looked at.
+      if (!tags.includes("@map") && !process.env.E2E_SHOTS)
+        await context.route(/maplibre-gl-\w+\.js$/, () => {});
       const phone = new Phone(await context.newPage());
       phones.push(phone);
       watchForFaults(phone.page, url, faults);

@@ -21,13 +21,15 @@ test("a certificate renewed by swapping a link is served within 10 s, and connec
     const [response] = await once(get(`${url}/health`, { agent }), "response");
     return response.resume().statusCode;
   }
-  const [connected, newcomer] = [await trusting(first), await trusting(renewed)];
+  const [connected, connectingLater] = [await trusting(first), await trusting(renewed)];
   expect(await health(connected)).toBe(200);
-  await expect(health(newcomer)).rejects.toThrow(/self.signed/);
+  await expect(health(connectingLater)).rejects.toThrow(/self.signed/);
 
   await symlink(dirname(renewed.TLS_CERT), `${live}.new`);
   await rename(`${live}.new`, live);
-  expect(await vi.waitFor(() => health(newcomer), { timeout: 10_000, interval: 200 })).toBe(200);
+  expect(await vi.waitFor(() => health(connectingLater), { timeout: 10_000, interval: 200 })).toBe(
+    200,
+  );
   expect(await health(connected)).toBe(200);
 });
 
