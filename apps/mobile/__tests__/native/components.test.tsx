@@ -103,6 +103,7 @@ describe("MapCanvas", () => {
 
   test("follows a camera, with its centre in the lower third of what isn't covered", () => {
     showReady({ frame: null, camera: { centre: { lat: 57.7, lng: 11.9 }, heading: 90, zoom: 16 } });
+    pause();
     expect(onCamera.mock.lastCall[0]).toMatchObject({
       center: { latitude: 57.7, longitude: 11.9 },
       heading: 90,
