@@ -6,7 +6,7 @@ import { createInterface } from "node:readline";
 
 const ROOT = resolve(import.meta.dirname, "../..");
 /** Holds the browser build in `web` and the server's bundle in `server`. */
-const DIST = resolve(ROOT, process.env.E2E_DIST ?? "dist");
+export const DIST = resolve(ROOT, process.env.E2E_DIST ?? "dist");
 /** How the server's log begins a line of mere information. */
 const ROUTINE_LOG = '{"level":30';
 

@@ -1,4 +1,5 @@
 /** The tests' fixtures: an empty stand-in, phones, and the clock that they share. */
+import { join } from "node:path";
 import {
   test as base,
   expect,
@@ -8,7 +9,7 @@ import {
 import { TIMING, type Point } from "@ride-cargo/core";
 import type { Person } from "../../apps/server/__tests__/support/makers";
 import { Phone, toGeolocation } from "./phone";
-import { startStandIn, type StandIn } from "./servers";
+import { DIST, startStandIn, type StandIn } from "./servers";
 import { watchForFaults } from "./watch";
 
 export * from "../../apps/server/__tests__/support/makers";
@@ -94,6 +95,10 @@ export const test = base.extend<
       // Software WebGL costs more than the rest of a test, so the map loads only where it is looked at.
       if (!tags.includes("@map") && !process.env.E2E_SHOTS)
         await context.route(/maplibre-gl-\w+\.js$/, () => {});
+      // A phone's sounds are installed with the app, so airplane mode doesn't cut them off.
+      await context.route(/\.wav$/, (route) =>
+        route.fulfill({ path: join(DIST, "web", new URL(route.request().url()).pathname) }),
+      );
       const phone = new Phone(await context.newPage());
       phones.push(phone);
       watchForFaults(phone.page, url, faults);
