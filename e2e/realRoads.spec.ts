@@ -88,7 +88,10 @@ test(
         expect((await reported).request().postDataJSON()).toMatchObject(point);
       }).toPass();
       await poll(customer);
-      await expect.poll(() => markerOnArrival(customer)).not.toEqual(before);
+      // A poll answered after the clock's jump leaves the marker to drive there in real time.
+      await expect(async () =>
+        expect(await markerOnArrival(customer)).not.toEqual(before),
+      ).toPass();
       await expect(customer.id(`marker-${stop}`)).toBeInViewport();
       await expect(customer.id("eta")).toContainText(/\d+ min/);
     }

@@ -16,6 +16,8 @@ export function watchForFaults(page: Page, origin: string, faults: string[]) {
   page.on("console", (message) => {
     if (message.type() !== "error") return;
     const { url } = message.location();
+    // The driver's leg can end between a poll and the call for its route.
+    if (/\/orders\/[^/]+\/route$/.test(url) && message.text().includes("status of 404")) return;
     const foreseen =
       message.text().startsWith("Failed to load resource") &&
       expected.some((path) => path.test(new URL(url).pathname));
