@@ -26,6 +26,11 @@ test("the demo region is Gothenburg, centred on its inner city", async () => {
   expect(isInside(place, geo.area.bounds)).toBe(true);
 });
 
+test("a pin is named by a street, never by a bare number", async () => {
+  const { label } = await geo.reverse({ lat: 57.7035, lng: 11.945 });
+  expect(label).toBe("Lindholmspiren, Göteborg");
+});
+
 test("random pairs of named streets all have a route", async () => {
   const street = fc.nat(streets.length - 1).map((i) => streets[i].points[0]);
   const pairs = fc.sample(fc.tuple(street, street), { seed: 1, numRuns: 200, unbiased: true });
