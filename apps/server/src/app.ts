@@ -1,11 +1,10 @@
 import compress from "@fastify/compress";
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import type { Context } from "./actions/context";
-import { JSON_BODY_KB, RECEIVE_REQUEST_MS } from "./limits";
+import { GZIP_FROM_BYTES, JSON_BODY_KB, RECEIVE_REQUEST_MS } from "./limits";
 import { Refusal } from "./refusal";
 import { serveApi } from "./routes/api";
 import { serveDocs } from "./routes/docs";
-import { GZIP_FROM_BYTES } from "./routes/http/answers";
 import { acceptJson } from "./routes/http/bodies";
 import { refuseConnection, sendRefusal } from "./routes/http/errors";
 import { addCommonHeaders, stampReply } from "./routes/http/headers";

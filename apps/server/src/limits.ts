@@ -10,6 +10,8 @@ export const LARGE_PHOTO_RETRY_MS = 5 * SECOND_MS;
 /** Guests may upload, so the oldest unused photos make way. A real one is attached within seconds. */
 export const UNATTACHED_PHOTOS = 5000;
 export const HISTORY_PAGE = 20;
+/** About one packet, which holds a tracked order: compressing that would cost more than it saves. */
+export const GZIP_FROM_BYTES = 1400;
 
 /** For one e-mail address, narrowest first. Counted in the database, to hold across processes. */
 export const WRONG_PASSWORDS = [

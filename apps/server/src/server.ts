@@ -3,6 +3,7 @@ import { isIPv6, type AddressInfo } from "node:net";
 import { Server as TlsServer } from "node:tls";
 import type { FastifyInstance } from "fastify";
 import { createContext } from "./actions/context";
+import { startListThreads } from "./actions/matching/openList";
 import { sweep } from "./actions/sweep";
 import { buildApp } from "./app";
 import type { Geo, ProgressListener } from "./geo/types";
@@ -17,7 +18,6 @@ import { systemClock } from "./services/clock";
 import { createLog, type Log } from "./services/log";
 import { createMailer } from "./services/mail";
 import { deleteExpiredMail } from "./services/outbox";
-import { startGzipThread } from "./services/gzip";
 import type { Settings } from "./settings";
 import { openDatabase } from "./storage/database";
 
@@ -101,7 +101,7 @@ export async function startServer(
         deleteExpiredMail(settings.dataDir, systemClock.now()),
       ),
     );
-    await startGzipThread();
+    await startListThreads();
     const app = await buildApp(context, { webDir, tls });
     toUndo.push(() => drain(app));
     if (settings.tls && tls && app.server instanceof TlsServer) {

@@ -26,8 +26,8 @@ export const createContext = (parts: Parts) => ({
   ...parts,
   background: createBackground(parts.log),
   etas: createEtas(parts.geo, parts.log),
-  openListAt: createOpenList(parts.db),
   overwriteErasedData: createErasedDataOverwriter(parts.db),
+  pollOpenList: createOpenList(parts.db),
   writePresence: createPresenceWriter(parts.db, () => parts.clock.now()),
 });
 

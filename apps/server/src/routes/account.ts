@@ -7,7 +7,7 @@ import type { Handlers } from "./handlers";
 export const accountHandlers = {
   me: (context, { caller }) => readAccount(context, caller.id),
   changeMe: (context, { caller, body, address, headers }) =>
-    changeAccount(context, caller, body, { address, key: headers["idempotency-key"] }),
+    changeAccount(context, caller, body, { address: address(), key: headers["idempotency-key"] }),
   requestDeletion: (context, { caller }) => closeAccount(context, caller.id),
   submitVehicle: (context, { caller, body }) => submitVehicle(context, caller.id, body),
 } satisfies Partial<Handlers>;

@@ -60,9 +60,7 @@ function addRoute(app: FastifyInstance, context: Context, name: EndpointName) {
       const answer = await handle(context, {
         caller: request.caller,
         // Few calls need it, and an IPv6 address is slow to read.
-        get address() {
-          return addressOf(request);
-        },
+        address: () => addressOf(request),
         params: validate(endpoint.params, request.params),
         query: validateQuery(request.query),
         headers: validate(endpoint.headers, request.headers),

@@ -2,6 +2,7 @@
 import type { CallResult, EndpointName, ENDPOINTS, ParsedCall } from "@ride-cargo/core";
 import type { Context } from "../actions/context";
 import type { Caller } from "../actions/accounts/sessions";
+import { encodeJson, type Accepted, type EncodedJson } from "../services/encodeJson";
 
 /** The result of a write that had already been made. It is sent with 200 in place of 201. */
 export class Repeated<T> {
@@ -13,20 +14,17 @@ export class VersionedJson<T> {
   /** Ties the text to the type that it holds. */
   declare readonly holds: T;
 
-  /** `version` changes whenever the JSON does. Bytes from `json` share their memory with nothing. */
-  constructor(
-    readonly content: { version: string | Float64Array; json(): string | Buffer<ArrayBuffer> },
-  ) {}
+  constructor(readonly encode: (accepted: Accepted) => EncodedJson | Promise<EncodedJson>) {}
 
   static of<T>(result: T) {
     const json = JSON.stringify(result);
-    return new VersionedJson<T>({ version: json, json: () => json });
+    return new VersionedJson<T>((accepted) => encodeJson(json, () => json, accepted));
   }
 }
 
 type Entry<N extends EndpointName> = (typeof ENDPOINTS)[N];
 
-type Call<N extends EndpointName> = ParsedCall<N> & { address: string } & (Entry<N> extends {
+type Call<N extends EndpointName> = ParsedCall<N> & { address(): string } & (Entry<N> extends {
     guest: true;
   }
     ? unknown

@@ -21,7 +21,7 @@ export const orderHandlers = {
   history: (context, { caller, query }) => readHistory(context, caller.id, query),
 
   openOrders: async (context, { caller, query }) =>
-    new VersionedJson<OpenOrder[]>(await listOpenOrders(context, caller, query)),
+    new VersionedJson<OpenOrder[]>((accepted) => listOpenOrders(context, caller, query, accepted)),
 
   order: (context, { caller, params }) => readOrder(context, caller, params.id),
 

@@ -4,12 +4,24 @@ const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS = Math.PI / 180;
 const SAME_SPOT_KM = 0.01;
 
+/** More than two ways of working out one distance can differ by. */
+export const ROUNDING_KM = 0.001;
+
 /** Great-circle distance. */
 export function straightLineKm(a: Point, b: Point): number {
   const northSouth = Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2;
   const eastWest = Math.sin(((b.lng - a.lng) * RADIANS) / 2) ** 2;
   const haversine = northSouth + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastWest;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** In km from the earth's centre. Chords between these rank as distances do, and are never longer. */
+export type Cartesian = [x: number, y: number, z: number];
+
+export function toCartesian({ lat, lng }: Point): Cartesian {
+  const fromAxis = EARTH_RADIUS_KM * Math.cos(lat * RADIANS);
+  const aboveEquator = EARTH_RADIUS_KM * Math.sin(lat * RADIANS);
+  return [fromAxis * Math.cos(lng * RADIANS), fromAxis * Math.sin(lng * RADIANS), aboveEquator];
 }
 
 export const roundKm = (km: number) => Math.round(km * 100) / 100;

@@ -2,7 +2,7 @@ import { LIMITS, TIMING } from "../limits";
 import type { OrderKind, OrderStatus } from "../schemas/order";
 import type { OpenOrderSort, OpenOrdersQuery, When } from "../schemas/orderRequests";
 import type { Point } from "../schemas/place";
-import { straightLineKm } from "./geometry";
+import { ROUNDING_KM, straightLineKm } from "./geometry";
 import { isInFuture } from "./timing";
 
 export interface Capacity {
@@ -95,11 +95,14 @@ export function matchOrders<T extends Candidate>(
   position: Point,
   query: OpenOrdersQuery,
 ): Match<T>[] {
+  // Most pickups are so near the point that they need no second measuring.
+  const surelyReachedKm = LIMITS.matchRadiusKm - straightLineKm(query, position) - ROUNDING_KM;
   const matches: Match<T>[] = [];
   for (const order of orders) {
     if (!isAskedFor(order, query) || !suits(order, vehicle, query)) continue;
     const pickupDistanceKm = straightLineKm(query, order.pickup);
-    if (pickupDistanceKm <= query.radiusKm && isWithinReach(position, order.pickup)) {
+    if (pickupDistanceKm > query.radiusKm) continue;
+    if (pickupDistanceKm < surelyReachedKm || isWithinReach(position, order.pickup)) {
       matches.push({ order, pickupDistanceKm });
     }
   }

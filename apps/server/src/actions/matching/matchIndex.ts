@@ -3,54 +3,62 @@ import {
   isAskedFor,
   LIMITS,
   matchOrders,
-  openOrderSortSchema,
+  ROUNDING_KM,
   straightLineKm,
   suits,
+  toCartesian,
   type Candidate,
   type Capacity,
+  type Cartesian,
   type Match,
   type OpenOrderSort,
   type OpenOrdersQuery,
   type Point,
   type Rank,
 } from "@ride-cargo/core";
-import { around } from "geokdbush";
-import KDBush from "kdbush";
+import FlatQueue from "flatqueue";
 
-const POINTS_IN_A_LEAF = 16;
-/** Covers the difference between the tree's arithmetic and the rule's. */
-const SLACK_KM = 0.001;
-/** The tree wraps a longer distance round the globe. */
-const HALF_THE_GLOBE_KM = 20_000;
 /** Looked at beyond the cut, so that a few orders at one address seldom need a second search. */
 const SPARE = 4;
 
-/** Orders that only their distance ranks. The tree is built when it is next searched. */
+/** Orders that only their distance ranks. Up to many thousands, a scan is quicker than a tree. */
 class Tier<T extends Candidate> {
   readonly orders: T[] = [];
-  private tree: KDBush | null = null;
+  /** Each pickup's x, y and z, side by side so that a scan touches few of the orders. */
+  private readonly pickups: number[] = [];
 
   constructor(readonly rank: Rank) {}
 
   add(order: T) {
     this.orders.push(order);
-    this.tree = null;
+    this.pickups.push(...toCartesian(order.pickup));
   }
 
   remove(order: T) {
-    this.orders.splice(this.orders.indexOf(order), 1);
-    this.tree = null;
+    const place = this.orders.indexOf(order);
+    this.orders.splice(place, 1);
+    this.pickups.splice(3 * place, 3);
   }
 
-  nearest({ lat, lng }: Point, count: number, km: number, isWanted: (order: T) => boolean) {
-    const { orders } = this;
-    if (!this.tree) {
-      this.tree = new KDBush(orders.length, POINTS_IN_A_LEAF);
-      for (const { pickup } of orders) this.tree.add(pickup.lng, pickup.lat);
-      this.tree.finish();
+  /** Nearest first. Some may lie a little beyond `km`. */
+  nearest(from: Cartesian, count: number, km: number, isWanted: (order: T) => boolean) {
+    const { orders, pickups } = this;
+    const [x, y, z] = from;
+    const farthestFirst = new FlatQueue<T>();
+    let limit = km ** 2;
+    for (let place = 0; place < orders.length; place++) {
+      const squared =
+        (x - (pickups[3 * place] as number)) ** 2 +
+        (y - (pickups[3 * place + 1] as number)) ** 2 +
+        (z - (pickups[3 * place + 2] as number)) ** 2;
+      if (squared >= limit || !isWanted(orders[place] as T)) continue;
+      if (farthestFirst.length === count) farthestFirst.pop();
+      farthestFirst.push(orders[place] as T, -squared);
+      if (farthestFirst.length === count) limit = -(farthestFirst.peekValue() as number);
     }
-    const orderAt = (place: number) => orders[place] as T;
-    return around(this.tree, lng, lat, count, km, (place) => isWanted(orderAt(place))).map(orderAt);
+    const found: T[] = [];
+    while (farthestFirst.length > 0) found.push(farthestFirst.pop() as T);
+    return found.reverse();
   }
 }
 
@@ -59,6 +67,7 @@ export class MatchIndex<T extends Candidate> {
   private readonly byId = new Map<string, T>();
   /** Best first. */
   private readonly tiers: Record<OpenOrderSort, Tier<T>[]> = { nearest: [], price: [] };
+  private readonly sorts = Object.keys(this.tiers) as OpenOrderSort[];
 
   get(id: string) {
     return this.byId.get(id);
@@ -72,14 +81,14 @@ export class MatchIndex<T extends Candidate> {
   set(order: T) {
     this.delete(order.id);
     this.byId.set(order.id, order);
-    for (const sort of openOrderSortSchema.options) this.tierOf(order, sort).add(order);
+    for (const sort of this.sorts) this.tierOf(order, sort).add(order);
   }
 
   delete(id: string) {
     const order = this.byId.get(id);
     if (!order) return;
     this.byId.delete(id);
-    for (const sort of openOrderSortSchema.options) {
+    for (const sort of this.sorts) {
       const tier = this.tierOf(order, sort);
       tier.remove(order);
       if (tier.orders.length === 0) this.tiers[sort].splice(this.tiers[sort].indexOf(tier), 1);
@@ -94,18 +103,18 @@ export class MatchIndex<T extends Candidate> {
   ) {
     const isWanted = (order: T) => suits(order, vehicle, query);
     const reachKm = straightLineKm(query, position) + LIMITS.matchRadiusKm;
-    const farthestKm = Math.min(query.radiusKm, reachKm) + SLACK_KM;
-    const searchKm = farthestKm < HALF_THE_GLOBE_KM ? farthestKm : Infinity;
+    const searchKm = Math.min(query.radiusKm, reachKm) + ROUNDING_KM;
+    const from = toCartesian(query);
 
     /** Widens the search until nothing unseen could make the cut. */
     function bestOf(tier: Tier<T>, room: number) {
       for (let count = room + SPARE; ; count *= 4) {
-        const seen = tier.nearest(query, count, searchKm, isWanted);
+        const seen = tier.nearest(from, count, searchKm, isWanted);
         // Nearly all are on offer, so that is asked only of the few that the search has found.
         const best = matchOrders(seen.filter(isOffered), vehicle, position, query).slice(0, room);
         const [cut, farthest] = [best[room - 1], seen[count - 1]];
         if (!farthest) return best;
-        if (cut && cut.pickupDistanceKm + SLACK_KM < straightLineKm(query, farthest.pickup)) {
+        if (cut && cut.pickupDistanceKm + ROUNDING_KM < straightLineKm(query, farthest.pickup)) {
           return best;
         }
       }

@@ -1,87 +1,83 @@
-import { bookingStart, isRouted, whenDue, type Candidate } from "@ride-cargo/core";
-import { digest } from "../../services/secrets";
-import { allOpenOrders, listChangesSince } from "../../storage/openOrders";
-import type { Db, OrderRow } from "../../storage/tables";
-import { MatchIndex } from "./matchIndex";
-import { anonymousView } from "../orders/orderViews";
-
-export interface Listing extends Candidate {
-  scheduledAt: number | null;
-  dueAt: number;
-  /** Its customer, and the providers who withdrew. */
-  hiddenFrom: string[];
-  /** The order as JSON, up to where the reader's own distance goes. */
-  jsonHead: Uint8Array;
-  /** Changes whenever `jsonHead` does. */
-  version: number;
-}
-
-// Unlike Buffer.from, it gives bytes that don't keep a whole pooled block alive.
-const utf8 = new TextEncoder();
-
-function toListing(order: OrderRow, now: number): Listing | null {
-  const view = anonymousView(order);
-  if (order.status !== "open" || order.dueAt === null || !isRouted(view)) return null;
-  const { id, kind, passengers, cargoWeightKg, pickup, offeredPrice } = view;
-  const jsonHead = `${JSON.stringify(view).slice(0, -1)},"pickupDistanceKm":`;
-  return {
-    id,
-    kind,
-    passengers,
-    cargoWeightKg,
-    pickup,
-    offeredPrice,
-    when: whenDue(order.scheduledAt, now),
-    scheduledAt: order.scheduledAt,
-    dueAt: order.dueAt,
-    hiddenFrom: [order.customerId],
-    jsonHead: utf8.encode(jsonHead),
-    version: Buffer.from(digest(jsonHead), "base64url").readUIntBE(0, 6),
-  };
-}
-
 /**
- * The open orders, in memory. A reader brings the revision it has just read from the database, and
- * the list first catches up with it, so it is right whichever process made the change.
+ * The open list is a busy server's largest cost, so threads match, write and gzip it, each from a
+ * copy in its memory. A poll brings the revision that it has just read from the database, and the
+ * copy first catches up with it, so it is right whichever process made the change.
  */
-export function createOpenList(db: Db) {
-  const listings = new MatchIndex<Listing>();
-  let known = -1;
-  let catchingUp: Promise<void> | null = null;
-  /** No booking passes between "later" and "now" in this time. */
-  let ranked = { from: 0, until: 0 };
+import DataLoader from "dataloader";
+import pLimit from "p-limit";
+import type { EncodedJson } from "../../services/encodeJson";
+import { newId } from "../../services/secrets";
+import { startThread } from "../../services/threads";
+import { allOpenOrders, listChangesSince } from "../../storage/openOrders";
+import type { Db } from "../../storage/tables";
+import { toChanges } from "./listing";
+import type { Poll } from "./listings";
+import type { Task } from "./openListWorker";
 
-  function rankBookings(now: number) {
-    ranked = { from: 0, until: Infinity };
-    for (const listing of listings.values()) {
-      if (listing.scheduledAt === null) continue;
-      const [when, start] = [whenDue(listing.scheduledAt, now), bookingStart(listing.scheduledAt)];
-      if (when !== listing.when) listings.set({ ...listing, when });
-      if (when === "now") ranked.from = Math.max(ranked.from, start);
-      else ranked.until = Math.min(ranked.until, start);
-    }
+/** A list costs its thread about twice what its call costs the event loop. */
+const THREADS = 2;
+/** Handing a thread a task is a fair part of a call's cost, so polls share one. */
+const POLLS_A_TASK = 8;
+
+const THREAD_OPTIONS = {
+  name: "answerPolls",
+  // Handed over at once, or a thread would get one task in each turn of a busy event loop.
+  concurrentTasksPerWorker: 1000,
+  resourceLimits: { maxYoungGenerationSizeMb: 4 },
+};
+
+const start = () =>
+  startThread<Task, EncodedJson[] | null>(
+    new URL("openListWorker", import.meta.url),
+    THREAD_OPTIONS,
+  );
+
+/** A pool each, as a task must reach the copy that its changes are for. */
+const threads: ReturnType<typeof start>[] = [];
+const thread = (number: number) => (threads[number] ??= start());
+
+/** Starts them ahead of the first poll, when the process may have no files left to open. */
+export const startListThreads = () =>
+  Promise.all(
+    Array.from({ length: THREADS }, (_, number) =>
+      thread(number).run({ before: null, changes: new Map(), after: "", polls: [] }),
+    ),
+  );
+
+type Polls = readonly (Poll & { revision: number })[];
+
+/** Answers from the copy on one thread, and keeps that up to date. */
+function createCopy(db: Db, threadNumber: number) {
+  const listId = newId();
+  const oneAtATime = pLimit(1);
+  let sent: number | null = null;
+
+  /** The reply is wrapped, so that the next task needn't wait for it. */
+  async function send(polls: Polls, afresh: boolean) {
+    const since = afresh ? null : sent;
+    const revision = Math.max(since ?? 0, ...polls.map((poll) => poll.revision));
+    const read = () => (since === null ? allOpenOrders(db) : listChangesSince(db, since));
+    const changes = toChanges(revision === since ? [] : await read());
+    const [before, after] = [since === null ? null : `${listId} ${since}`, `${listId} ${revision}`];
+    sent = revision;
+    return { reply: thread(threadNumber).run({ before, changes, after, polls }) };
   }
 
-  async function catchUp(revision: number, now: number) {
-    const rows = await (known < 0 ? allOpenOrders(db) : listChangesSince(db, known));
-    for (const order of rows) {
-      const listing = toListing(order, now);
-      if (listing) listings.set(listing);
-      else listings.delete(order.id);
-    }
-    for (const { id, withdrawnBy } of rows) {
-      if (withdrawnBy) listings.get(id)?.hiddenFrom.push(withdrawnBy);
-    }
-    if (rows.some(({ scheduledAt }) => scheduledAt !== null)) rankBookings(now);
-    known = revision;
-  }
-
-  return async (revision: number, now: number): Promise<Pick<MatchIndex<Listing>, "match">> => {
-    while (known < revision) {
-      catchingUp ??= catchUp(revision, now).finally(() => (catchingUp = null));
-      await catchingUp;
-    }
-    if (now < ranked.from || now >= ranked.until) rankBookings(now);
-    return listings;
+  return async function answer(polls: Polls, afresh = false): Promise<EncodedJson[]> {
+    const { reply } = await oneAtATime(send, polls, afresh);
+    return (await reply) ?? answer(polls, true);
   };
+}
+
+export function createOpenList(db: Db) {
+  const copies: ReturnType<typeof createCopy>[] = [];
+  let turn = 0;
+
+  function answerInTurns(polls: Polls) {
+    turn = (turn + 1) % THREADS;
+    return (copies[turn] ??= createCopy(db, turn))(polls);
+  }
+
+  const batches = new DataLoader(answerInTurns, { cache: false, maxBatchSize: POLLS_A_TASK });
+  return (poll: Polls[number]) => batches.load(poll);
 }

@@ -29,7 +29,8 @@ export async function addCommonHeaders(app: FastifyInstance, clock: Clock) {
   });
   // For Expo's development server. The browser build is served from the API's own origin.
   await app.register(cors, {
-    origin: LOOPBACK_ORIGIN,
+    // A phone names no origin, and is spared the headers.
+    origin: (origin, done) => done(null, origin !== undefined && LOOPBACK_ORIGIN),
     methods: ["GET", "POST", "PUT", "PATCH"],
     exposedHeaders: ["Date", "ETag"],
     maxAge: 600,

@@ -3,4 +3,4 @@ import { register } from "tsx/esm/api";
 
 register();
 
-export const { compress } = await import("./gzipWorker.ts");
+export const { answerPolls } = await import("./openListWorker.ts");
