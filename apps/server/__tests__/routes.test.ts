@@ -91,10 +91,16 @@ describe("road times", () => {
     expect((await askFor(0)).fields.to).toContain("lat,lng");
   });
 
-  test("are refused by a busy router, with when to try again", async () => {
+  test("are refused by a busy router, with different times to try again", async () => {
     vi.spyOn(server.geo, "routeTimes").mockResolvedValue("busy");
-    const reply = await ask(await makeProvider(server), [PLACES.market]);
-    expect(reply).toMatchObject({ status: 429, code: "rate_limited" });
-    expect(reply.headers.get("retry-after")).toBe("60");
+    const driver = await makeProvider(server);
+    const waits = new Set<number>();
+    for (let call = 0; call < 10; call++) {
+      const reply = await ask(driver, [PLACES.market]);
+      expect(reply).toMatchObject({ status: 429, code: "rate_limited" });
+      waits.add(Number(reply.headers.get("retry-after")));
+    }
+    expect(waits.size).toBeGreaterThan(1);
+    expect([...waits].filter((seconds) => seconds < 30 || seconds > 90)).toEqual([]);
   });
 });

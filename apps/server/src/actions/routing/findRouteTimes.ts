@@ -1,10 +1,11 @@
-import { MINUTE_MS, type RouteTimesQuery } from "@ride-cargo/core";
+import { randomInt } from "node:crypto";
+import { SECOND_MS, type RouteTimesQuery } from "@ride-cargo/core";
 import { noVehicle, Refusal } from "../../refusal";
 import { findVehicle } from "../../storage/vehicles";
 import type { Context } from "../context";
 
-/** Long, or a busy city's refusals would be a load of their own. */
-const RETRY_AFTER_MS = MINUTE_MS;
+/** Long, or refusals would be a load of their own, and spread, or all would come back at once. */
+const retryAfterMs = () => randomInt(30, 91) * SECOND_MS;
 
 export async function findRouteTimes(
   { db, geo, clock }: Context,
@@ -17,6 +18,6 @@ export async function findRouteTimes(
   if (times !== "busy") return times;
   throw new Refusal("rate_limited", {
     message: "The server is too busy for road times. Try again shortly",
-    retryAfterMs: RETRY_AFTER_MS,
+    retryAfterMs: retryAfterMs(),
   });
 }
