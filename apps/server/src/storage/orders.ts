@@ -7,7 +7,7 @@ import {
 } from "@ride-cargo/core";
 import { sql } from "kysely";
 import { findOrderIdByReference, newIdAndReference } from "./orderReferences";
-import { preparedLookup, preparedQuery } from "./prepared";
+import { preparedQuery } from "./prepared";
 import type { Db, OrderRow, Tables } from "./tables";
 
 export interface Stops {
@@ -80,8 +80,8 @@ export const findOrderByKey = (db: Db, customerId: string, key: string) =>
     .executeTakeFirst();
 
 /** Written into the statement, where the planner can match them with a partial index. */
-export const statusIn = (statuses: readonly OrderStatus[]) =>
-  sql<boolean>`status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
+export const statusIn = (statuses: readonly OrderStatus[], table = "orders") =>
+  sql<boolean>`${sql.id(table)}.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 
 const activeOrdersOf = preparedQuery((db, userId: string) => {
   const orders = db
@@ -111,12 +111,12 @@ export const outOfDateOrders = (db: Db, now: number) =>
     .where((eb) => eb("dueAt", "<=", now).or("statusAt", ">", now + TIMING.clockSkewMs))
     .execute();
 
-export const findNewestOrder = preparedLookup((db, customerId) =>
+export const newestOrderOf = (db: Db, customerId: string) =>
   db
     .selectFrom("orders")
-    .leftJoin("ratings", "ratings.orderId", "orders.id")
-    .select(["orders.id", "orders.createdAt", "status", "stars"])
     .where("customerId", "=", customerId)
-    .orderBy("orders.createdAt", "desc")
-    .limit(sql.lit(1)),
-);
+    .orderBy("createdAt", "desc")
+    .limit(sql.lit(1));
+
+export const findNewestOrder = (db: Db, customerId: string) =>
+  newestOrderOf(db, customerId).select("createdAt").executeTakeFirst();

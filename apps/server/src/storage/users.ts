@@ -10,10 +10,10 @@ type StoredUser = Selectable<Tables["users"]>;
 /** A user whose account is not closed. */
 export type Account = StoredUser & Record<Filled, string>;
 
-const openAccounts = (db: Db) =>
+export const openAccounts = (db: Db) =>
   db
     .selectFrom("users")
-    .selectAll()
+    .selectAll("users")
     .where("deletionRequestedAt", "is", null)
     .$narrowType<Record<Filled, NotNull>>();
 

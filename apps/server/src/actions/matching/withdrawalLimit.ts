@@ -13,8 +13,15 @@ async function recentWithdrawals(db: Db, providerId: string, now: number) {
   return times.map((time) => Math.min(time, now));
 }
 
-export const countRecentWithdrawals = async ({ db, clock }: DataContext, providerId: string) =>
-  (await recentWithdrawals(db, providerId, clock.now())).length;
+/** `lastAt`, the time of their last, saves most providers the query. */
+export async function countRecentWithdrawals(
+  { db, clock }: DataContext,
+  providerId: string,
+  lastAt: number | null,
+) {
+  if (lastAt === null || lastAt <= clock.now() - HOUR_MS) return 0;
+  return (await recentWithdrawals(db, providerId, clock.now())).length;
+}
 
 /** The refusal for a provider who has withdrawn too often, or null. */
 export async function withdrawalLimitRefusal(context: DataContext, trx: Db, providerId: string) {

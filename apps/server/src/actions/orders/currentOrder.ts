@@ -7,7 +7,7 @@ import type { Db, OrderRow } from "../../storage/tables";
 import type { DataContext } from "../context";
 import { moveOrder, restartTimers } from "./moveOrder";
 
-const isOutOfDate = ({ clock }: DataContext, order: Pick<OrderRow, "dueAt" | "statusAt">) =>
+export const isOutOfDate = ({ clock }: DataContext, order: Pick<OrderRow, "dueAt" | "statusAt">) =>
   order.dueAt !== null && (order.dueAt <= clock.now() || isInFuture(order.statusAt, clock.now()));
 
 /** Text that can't be an id is kept from the database, which may be unable to hold it. */
