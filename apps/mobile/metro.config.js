@@ -16,6 +16,12 @@ if (target) {
   };
 }
 
+// The checks bundle for one phone after the other, and name a folder for what the two can share.
+if (process.env.SHARE_TRANSFORMS_IN) {
+  config.transformer.usualTransformerPath = config.transformerPath;
+  config.transformerPath = require.resolve("./metro.transformer");
+}
+
 module.exports = withNativeWind(config, {
   input: "./global.css",
   inlineRem: 16,

@@ -1,5 +1,7 @@
 /** The phones' bundles, made by the commands that a release build runs. */
+import { mkdtempSync, rmSync } from "node:fs";
 import { stat } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { runMetro } from "../support/expo";
 import { MOBILE, ROOT } from "../support/paths";
@@ -15,13 +17,23 @@ const HERMESC = join(
 );
 const HAS_HERMESC = process.platform === "darwin" || process.arch === "x64";
 
+let sharedFolder: string | undefined;
+
+/** Where the first bundle leaves its work for the second. It outlasts both steps. */
+function makeSharedFolder() {
+  const folder = mkdtempSync(join(tmpdir(), "ride-cargo-"));
+  process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
 /** Gives the bytecode's size in megabytes, or null where nothing can compile it. */
 const bundle = (platform: "ios" | "android", hermesFlags: string[]) =>
   inScratch(async (folder) => {
     const [script, bytecode] = [join(folder, "index.bundle"), join(folder, "index.hbc")];
     const files = ["--entry-file", join(MOBILE, "index.ts"), "--bundle-output", script];
     const release = ["--platform", platform, "--dev", "false", "--minify", "false"];
-    await runMetro(["export:embed", ...release, ...files]);
+    sharedFolder ??= makeSharedFolder();
+    await runMetro(["export:embed", ...release, ...files], { SHARE_TRANSFORMS_IN: sharedFolder });
     if (!HAS_HERMESC) return null;
     await run(HERMESC, ["-w", "-emit-binary", "-out", bytecode, script, ...hermesFlags]);
     return (await stat(bytecode)).size / 1e6;

@@ -21,13 +21,13 @@ export const NO_PHONE_SETTINGS = {
 const oneAtATime = pLimit(1);
 
 /** Runs an Expo command that makes a release bundle, with none of this shell's phone settings. */
-export const runMetro = (args: string[]) =>
+export const runMetro = (args: string[], env?: NodeJS.ProcessEnv) =>
   oneAtATime(() =>
     runNode([EXPO, ...args], {
       cwd: MOBILE,
       // Not to standard output, where `npm pack` prints its result.
       stdio: ["ignore", 2, 2],
-      env: { ...OFFLINE, ...NO_PHONE_SETTINGS, NODE_ENV: "production" },
+      env: { ...OFFLINE, ...NO_PHONE_SETTINGS, NODE_ENV: "production", ...env },
     }),
   );
 
