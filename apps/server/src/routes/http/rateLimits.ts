@@ -11,7 +11,9 @@ const MAX_COUNTERS = 20_000;
 const storeOn = (clock: Clock) =>
   class Store {
     private readonly windows = new LRUCache<string, { current: number; endsAt: number }>({
-      max: MAX_COUNTERS,
+      // With `max`, each route would take the memory for all of them at the start.
+      maxSize: MAX_COUNTERS,
+      sizeCalculation: () => 1,
     });
 
     incr(key: string, done: (error: null, result: { current: number; ttl: number }) => void) {
