@@ -56,12 +56,20 @@ const RELEASE = {
 
 let withoutKeys: Awaited<ReturnType<typeof generate>>;
 let native: typeof withoutKeys;
+let withoutIosKey: PromiseSettledResult<unknown>[];
 
+// All in one copy, where Expo draws the icons only once.
 beforeAll(() =>
   inCopy(async (copy) => {
     withoutKeys = await generate(copy, { NODE_ENV: "" });
     // Over the first projects, as when a refused release is put right.
     native = await generate(copy, RELEASE);
+    const settings = { ...RELEASE, GOOGLE_MAPS_IOS_KEY: " " };
+    withoutIosKey = await Promise.allSettled(
+      ["ios", "android"].map((platform) =>
+        expo(["prebuild", "--no-install", "--platform", platform], settings, copy),
+      ),
+    );
   }),
 );
 
@@ -142,14 +150,10 @@ describe("without its platform's map key", () => {
     expect(native.gradle + native.appDelegate).not.toContain("A release needs");
   });
 
-  test("a release isn't generated, while the other platform's is", () =>
-    inCopy(async (copy) => {
-      const settings = { ...RELEASE, GOOGLE_MAPS_IOS_KEY: " " };
-      const prebuild = (platform: string) =>
-        expo(["prebuild", "--no-install", "--platform", platform], settings, copy);
-      await expect(prebuild("ios")).rejects.toThrow("A release needs GOOGLE_MAPS_IOS_KEY");
-      await expect(prebuild("android")).resolves.toBeDefined();
-    }));
+  test("a release isn't generated, while the other platform's is", () => {
+    const message = expect.stringContaining("A release needs GOOGLE_MAPS_IOS_KEY");
+    expect(withoutIosKey).toMatchObject([{ reason: { message } }, { status: "fulfilled" }]);
+  });
 });
 
 test("without settings, the app is told that it has no address and no map key", async () => {

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { makeCustomer, makeJob, PASSWORD, registration } from "./support/makers";
 import { useStandIn } from "./support/useStandIn";
 
@@ -29,6 +29,7 @@ test("a database error is logged without the row that caused it", async () => {
   await sql`alter table users add column broken integer check (broken is not null or name = '')`.execute(
     server.db,
   );
+  onTestFinished(() => sql`alter table users drop column broken`.execute(server.db));
   const body = await registration(server);
   expect((await server.guest.send("register", { body })).status).toBe(500);
   const log = takeLog();

@@ -5,7 +5,7 @@ import { startStandIn } from "../support/standIn";
 export const PATIENCE = { timeout: 60_000 };
 
 export const eventually = <T>(check: () => Promise<T>) =>
-  vi.waitFor(check, { timeout: 50_000, interval: 20 });
+  vi.waitFor(check, { timeout: 50_000, interval: 100 });
 
 /** A simulation on the stand-in, which fails the test if any task meets the unexpected. */
 export async function simulate(options = {}) {

@@ -14,13 +14,16 @@ const PROGRAMS = [
   "../geo/support/child.ts",
 ];
 
+/** Hundreds of small modules, which would be a third of each program's start. */
+const INLINED = ["kysely", "zod", "fastify-type-provider-zod"];
+
 export default async function setup(project: TestProject) {
   // Inside the project, where the dependencies can be found.
   await mkdir(DIST, { recursive: true });
   const folder = await mkdtemp(join(DIST, ".tests-"));
   const programs = PROGRAMS.map((path) => join(import.meta.dirname, path));
-  await bundleServer(programs, folder);
-  project.onTestsRerun(() => bundleServer(programs, folder));
+  await bundleServer(programs, folder, INLINED);
+  project.onTestsRerun(() => bundleServer(programs, folder, INLINED));
   project.provide("bundles", folder);
   return () => rm(folder, { recursive: true });
 }

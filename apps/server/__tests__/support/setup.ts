@@ -1,6 +1,9 @@
-/** Two savings within a test's own process. A server that a test spawns has neither. */
-import { vi } from "vitest";
+/** Runs before each test file. A server that a test spawns has neither of the two savings. */
+import { afterAll, vi } from "vitest";
+import { cleanUpAfterFile } from "./afterFile";
 import { bundled } from "./bundled";
+
+afterAll(cleanUpAfterFile);
 
 // A thread or a process runs its worker's bundle, as in a release.
 vi.mock(import("../../src/services/workerFile"), () => ({

@@ -5,9 +5,8 @@ import { buildApp } from "../../src/app";
 import { createLog } from "../../src/services/log";
 import type { Mail } from "../../src/services/mail";
 import { readSettings } from "../../src/settings";
-import { openPostgres } from "../../src/storage/postgres";
 import { openSqlite } from "../../src/storage/sqlite";
-import { createPostgresDatabase } from "./database";
+import type { Db } from "../../src/storage/tables";
 import { straightGeo } from "./straightGeo";
 
 export interface StandInOptions {
@@ -15,17 +14,16 @@ export interface StandInOptions {
   env?: Record<string, string>;
   webDir?: string;
   demo?: boolean;
-  /** A PostgreSQL server to make the database on, in place of SQLite in memory. */
-  postgres?: string;
+  /** An empty one, which it leaves open, in place of its own in memory. */
+  db?: Db;
   onLog?: (line: string) => void;
 }
 
 export async function buildStandIn(options: StandInOptions = {}) {
-  const { env = {}, webDir, demo = false, postgres, onLog } = options;
+  const { env = {}, webDir, demo = false, onLog } = options;
   const logged: string[] = [];
   const log = createLog({ write: onLog ?? ((line) => logged.push(line)) });
-  const database = postgres ? await createPostgresDatabase(postgres) : null;
-  const db = await (database ? openPostgres(database.url, log) : openSqlite(":memory:"));
+  const db = options.db ?? (await openSqlite(":memory:"));
   const geo = straightGeo();
   const mails: Mail[] = [];
   const mailer = async (mail: Mail) => void mails.push(mail);
@@ -40,7 +38,6 @@ export async function buildStandIn(options: StandInOptions = {}) {
     app,
     context,
     db,
-    database,
     geo,
     clock,
     mails,
@@ -53,8 +50,8 @@ export async function buildStandIn(options: StandInOptions = {}) {
     async close() {
       app.server.closeAllConnections();
       await app.close();
-      await db.destroy();
-      await database?.drop();
+      await context.background.finished();
+      if (!options.db) await db.destroy();
     },
   };
 }

@@ -1,13 +1,14 @@
 import { afterEach, beforeEach, expect } from "vitest";
 import { createClient, type Client } from "../../demo/client";
-import { POSTGRES } from "./database";
 import { startStandIn, type StandIn, type StandInOptions } from "./standIn";
+import { useDatabase } from "./useDatabase";
 
 /** A fresh stand-in for each test, on the project's database. No test may make it log a fault. */
 export function useStandIn(options?: StandInOptions) {
   const server = {} as StandIn & { guest: Client };
+  const emptyDatabase = useDatabase();
   beforeEach(async () => {
-    const standIn = await startStandIn({ postgres: POSTGRES, ...options });
+    const standIn = await startStandIn({ ...options, db: await emptyDatabase() });
     Object.assign(server, standIn, { guest: createClient(standIn.url) });
   });
   afterEach(async () => {

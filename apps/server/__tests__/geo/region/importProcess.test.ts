@@ -1,13 +1,12 @@
 import { fork } from "node:child_process";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { once } from "node:events";
 import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { bundled } from "../../support/bundled";
 import { OLDTOWN } from "../support/maps";
 import { newSite } from "../support/site";
-
-vi.mock(import("node:child_process"), { spy: true });
 
 const atFirstMessage = (act) => ({
   onProgress: (message) => message.includes("Reading the region's roads") && act(),
@@ -24,7 +23,11 @@ test("the import ends with a killed server", async () => {
 
 test("an import that is killed stops the start, and leaves nothing", async () => {
   const site = newSite(OLDTOWN);
-  const kill = () => vi.mocked(fork).mock.results.at(-1).value.kill("SIGKILL");
+  let child;
+  const noteChild = ({ process }) => (child = process);
+  subscribe("child_process", noteChild);
+  onTestFinished(() => unsubscribe("child_process", noteChild));
+  const kill = () => child.kill("SIGKILL");
   await expect(site.open(atFirstMessage(kill))).rejects.toThrow(
     "The region's import stopped with SIGKILL. The machine may be out of memory.",
   );

@@ -3,22 +3,14 @@ import { once } from "node:events";
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { afterAll, vi } from "vitest";
 import { openGeo } from "../../../src/geo";
+import { afterFile } from "../../support/afterFile";
 import { bundled } from "../../support/bundled";
-
-// Most of these tests build a region or two, which takes a while on a busy machine.
-vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
-
-const cleanUps = [];
-afterAll(async () => {
-  for (const cleanUp of cleanUps.reverse()) await cleanUp();
-});
 
 /** An operator's folder, with spaces in its path: a region file and a data folder. */
 export function newSite(content?, fileName = "my region.osm.pbf") {
   const dir = mkdtempSync(join(tmpdir(), "geo site "));
-  cleanUps.push(() => rmSync(dir, { recursive: true, force: true }));
+  afterFile(() => rmSync(dir, { recursive: true, force: true }));
   const regionFile = join(dir, fileName);
   const dataDir = join(dir, "my data");
   const root = join(dataDir, "region");
@@ -41,7 +33,7 @@ export function newSite(content?, fileName = "my region.osm.pbf") {
       const geo = await openGeo({ regionFile, dataDir, trafficFactor: 1, onProgress, ...options });
       let closed;
       const close = () => (closed ??= geo.close());
-      cleanUps.push(close);
+      afterFile(close);
       return { ...geo, close, progress };
     },
 
