@@ -2,8 +2,10 @@ import { build } from "esbuild";
 import manifest from "../../package.json";
 import { ROOT } from "../support/paths";
 
-/** Core and what only it needs go into the bundle. Of the package's dependencies, only `inlined` do. */
-export async function bundleServer(programs: string[], outdir: string, inlined: string[] = []) {
+export const DEPENDENCIES = Object.keys(manifest.dependencies);
+
+/** Core and what only it needs go into the bundle; the package's dependencies stay outside. */
+export async function bundleServer(programs: string[], outdir: string, external = DEPENDENCIES) {
   await build({
     absWorkingDir: ROOT,
     // Side by side, as a thread's worker is looked for next to the code that starts it.
@@ -15,9 +17,7 @@ export async function bundleServer(programs: string[], outdir: string, inlined: 
     format: "esm",
     platform: "node",
     target: "node20",
-    external: [...Object.keys(manifest.dependencies), "@fastify/*"].filter(
-      (name) => !inlined.includes(name),
-    ),
+    external,
     logLevel: "warning",
   });
 }

@@ -2,6 +2,8 @@ import { once } from "node:events";
 import { request } from "node:http";
 import { DAY_MS, decodePath, HOUR_MS, MINUTE_MS, SECOND_MS } from "@ride-cargo/core";
 import { describe, expect, test, vi } from "vitest";
+import { identify } from "../src/actions/accounts/sessions";
+import { reportPresence } from "../src/actions/tracking/reportPresence";
 import { makeCustomer, makeJob, makeProvider } from "./support/makers";
 import { PLACES } from "./support/places";
 import { timeIn, useStandIn } from "./support/useStandIn";
@@ -50,6 +52,14 @@ describe("presence", () => {
     const provider = await makeProvider(server);
     await switchOff(provider, { recordedAt: timeIn(server, -HOUR_MS) });
     expect(await stored()).toMatchObject({ online: 1, lat: PLACES.harbour.lat });
+  });
+
+  test("going offline outranks a report of the same time that still waits for its commit", async () => {
+    const provider = await makeProvider(server);
+    const caller = await identify(server.context, provider.token);
+    const reports = [{ online: true, ...PLACES.market }, { online: false }];
+    await Promise.all(reports.map((report) => reportPresence(server.context, caller, report)));
+    expect(await stored()).toMatchObject(ERASED);
   });
 
   test("signing out erases the position", async () => {

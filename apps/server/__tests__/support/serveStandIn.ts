@@ -11,6 +11,7 @@ import { createServer } from "node:http";
 import { parseArgs } from "node:util";
 import { fastify } from "fastify";
 import { z } from "zod";
+import { startListThreads } from "../../src/actions/matching/openList";
 import { acceptJson } from "../../src/routes/http/bodies";
 import { runServer } from "../../src/commands/runServer";
 import { buildStandIn } from "./standIn";
@@ -25,7 +26,7 @@ const build = () =>
     onLog: (line) => process.stderr.write(line),
   });
 
-let standIn = await build();
+let [standIn] = await Promise.all([build(), startListThreads()]);
 
 const control = fastify({
   forceCloseConnections: true,

@@ -28,7 +28,7 @@ export const createContext = (parts: Parts) => ({
   etas: createEtas(parts.geo, parts.log),
   overwriteErasedData: createErasedDataOverwriter(parts.db),
   pollOpenList: createOpenList(parts.db),
-  writePresence: createPresenceWriter(parts.db, () => parts.clock.now()),
+  presenceWriter: createPresenceWriter(parts.db, () => parts.clock.now()),
 });
 
 export type Context = ReturnType<typeof createContext>;

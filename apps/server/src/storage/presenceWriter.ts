@@ -33,7 +33,7 @@ export function createPresenceWriter(db: Db, now: () => number) {
     restsUntil = ended + Math.min(REST_TIMES * (ended - began), LONGEST_REST_MS);
   }
 
-  return async (row: PresenceRow) => {
+  async function write(row: PresenceRow) {
     if (!gathering || gathering.rows.size >= MAX_BATCH) {
       const rows = new Map<string, PresenceRow>();
       gathering = { rows, committed: commit(rows) };
@@ -41,5 +41,12 @@ export function createPresenceWriter(db: Db, now: () => number) {
     const waiting = gathering.rows.get(row.providerId);
     if (!waiting || waiting.updatedAt <= row.updatedAt) gathering.rows.set(row.providerId, row);
     await gathering.committed;
-  };
+  }
+
+  /** Waits for the provider's report, if one is gathered. Its failure is its own caller's to hear. */
+  async function written(providerId: string) {
+    if (gathering?.rows.has(providerId)) await Promise.allSettled([gathering.committed]);
+  }
+
+  return { write, written };
 }

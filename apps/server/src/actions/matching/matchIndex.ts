@@ -69,10 +69,6 @@ export class MatchIndex<T extends Candidate> {
   private readonly tiers: Record<OpenOrderSort, Tier<T>[]> = { nearest: [], price: [] };
   private readonly sorts = Object.keys(this.tiers) as OpenOrderSort[];
 
-  get(id: string) {
-    return this.byId.get(id);
-  }
-
   values() {
     return [...this.byId.values()];
   }

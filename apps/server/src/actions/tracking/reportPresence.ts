@@ -19,10 +19,13 @@ export async function reportPresence(context: Context, caller: Caller, report: P
   // No later than the call began, so that a slow report can't undo a sign-out that overtook it.
   const { calledAt } = caller;
   const time = report.recordedAt ? Math.min(Date.parse(report.recordedAt), calledAt) : calledAt;
-  if (report.online) return context.writePresence(toPresenceRow(caller.id, true, report, time));
+  const { write, written } = context.presenceWriter;
+  if (report.online) return write(toPresenceRow(caller.id, true, report, time));
 
   const { lat, lng, heading } = report;
   const hasPosition = typeof lat === "number" && typeof lng === "number";
   const row = toPresenceRow(caller.id, false, hasPosition ? { lat, lng, heading } : null, time);
+  // Of two reports with one time, the one sent last must stand.
+  await written(caller.id);
   await context.db.transaction().execute((trx) => storeOffline(trx, row, context.clock.now()));
 }
