@@ -8,7 +8,7 @@ const libraryFiles = new Map();
  */
 exports.createTransformer = ({ platform }) => {
   const babel = babelJest.createTransformer({
-    caller: { name: "metro", bundler: "jest", platform },
+    caller: { name: "metro", bundler: "jest", platform, engine: "hermes" },
     overrides: [{ test: /node_modules/, sourceMaps: false, retainLines: true }],
   });
   return {

@@ -37,8 +37,9 @@ async function serve(args: string[], env: Record<string, string>) {
 }
 
 export async function startStandIn() {
-  const script = "apps/server/__tests__/support/serveStandIn.ts";
-  const server = await serve(["--import", "tsx", script, "--web", join(DIST, "web")], {
+  const build = ["--import", "tsx", "apps/server/__tests__/support/buildStandIn.ts"];
+  const program = execFileSync(process.execPath, build, { cwd: ROOT, encoding: "utf8" }).trim();
+  const server = await serve([program, "--web", join(DIST, "web")], {
     RATE_LIMITS: "off",
   });
 

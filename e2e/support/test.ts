@@ -37,6 +37,9 @@ async function saveSession(context: BrowserContext, freshSave: string, person: P
   return context.addInitScript(({ key, value }) => localStorage.setItem(key, value), entry);
 }
 
+/** Runs in the page. The map's canvas follows this ratio, and the layout doesn't. */
+const drawMapCoarsely = () => void Object.assign(window, { devicePixelRatio: 0.25 });
+
 interface Time {
   /** Moves the stand-in's clock and every phone's. Timers that fall due fire once. */
   pass(ms: number): Promise<void>;
@@ -93,8 +96,10 @@ export const test = base.extend<
       });
       await context.clock.install();
       // Software WebGL costs more than the rest of a test, so the map loads only where it is looked at.
-      if (!tags.includes("@map") && !process.env.E2E_SHOTS)
-        await context.route(/maplibre-gl-\w+\.js$/, () => {});
+      if (!process.env.E2E_SHOTS) {
+        if (tags.includes("@map")) await context.addInitScript(drawMapCoarsely);
+        else await context.route(/maplibre-gl-\w+\.js$/, () => {});
+      }
       // A phone's sounds are installed with the app, so airplane mode doesn't cut them off.
       await context.route(/\.wav$/, (route) =>
         route.fulfill({ path: join(DIST, "web", new URL(route.request().url()).pathname) }),

@@ -1,11 +1,11 @@
-import { build } from "esbuild";
+import { build, type BuildOptions } from "esbuild";
 import manifest from "../../package.json";
 import { ROOT } from "../support/paths";
 
 export const DEPENDENCIES = Object.keys(manifest.dependencies);
 
 /** Core and what only it needs go into the bundle; the package's dependencies stay outside. */
-export async function bundleServer(programs: string[], outdir: string, external = DEPENDENCIES) {
+export async function bundleServer(programs: string[], outdir: string, changes: BuildOptions = {}) {
   await build({
     absWorkingDir: ROOT,
     // Side by side, as a thread's worker is looked for next to the code that starts it.
@@ -17,7 +17,8 @@ export async function bundleServer(programs: string[], outdir: string, external 
     format: "esm",
     platform: "node",
     target: "node20",
-    external,
+    external: DEPENDENCIES,
     logLevel: "warning",
+    ...changes,
   });
 }

@@ -1,13 +1,10 @@
 const { spawn } = require("node:child_process");
 const { once } = require("node:events");
-const { join } = require("node:path");
 const { createInterface } = require("node:readline");
-
-const SCRIPT = join(__dirname, "../../../server/__tests__/support/serveStandIn.ts");
 
 /** The stand-in server in a process of its own, as Jest can't load Fastify. */
 exports.spawnStandIn = async (...flags) => {
-  const child = spawn(process.execPath, ["--import", "tsx", SCRIPT, ...flags], {
+  const child = spawn(process.execPath, [process.env.STAND_IN_PROGRAM, ...flags], {
     env: { ...process.env, PORT: "0", RATE_LIMITS: "off" },
   });
   let log = "";

@@ -18,7 +18,6 @@ test("the demo runs on real roads, apart from the operator's data, and leaves no
       CURRENCY: "JPY",
       PRICE_SCALE: "160",
       TMPDIR: folder,
-      TSX_DISABLE_CACHE: "1",
       DATA_DIR: join(folder, "operator"),
       // Either would stop a server that read it.
       DATABASE_URL: "the operator's",

@@ -1,4 +1,4 @@
-/** Runs before each test file. A server that a test spawns has neither of the two savings. */
+/** Runs before each test file. */
 import { afterAll, vi } from "vitest";
 import { cleanUpAfterFile } from "./afterFile";
 import { bundled } from "./bundled";
@@ -10,10 +10,4 @@ vi.mock(import("../../src/services/workerFile"), () => ({
   workerFile: (worker) => bundled(worker.pathname + ".ts"),
 }));
 
-// Real Argon2 at its lowest cost, since nearly every test registers several accounts.
-vi.mock(import("@node-rs/argon2"), async (importOriginal) => {
-  const library = await importOriginal();
-  const hash: typeof library.hash = (password, options) =>
-    library.hash(password, { memoryCost: 8, timeCost: 1, ...options });
-  return { ...library, hash };
-});
+vi.mock("@node-rs/argon2", () => import("./cheapArgon2"));
