@@ -91,6 +91,14 @@ describe("road times", () => {
     expect((await askFor(0)).fields.to).toContain("lat,lng");
   });
 
+  test("are refused when other searches keep them waiting", async () => {
+    let finish;
+    vi.spyOn(server.geo, "routeTimes").mockReturnValue(new Promise((done) => (finish = done)));
+    const reply = await ask(await makeProvider(server), [PLACES.market]);
+    finish([null]);
+    expect(reply).toMatchObject({ status: 429, code: "rate_limited" });
+  });
+
   test("are refused by a busy router, with different times to try again", async () => {
     vi.spyOn(server.geo, "routeTimes").mockResolvedValue("busy");
     const driver = await makeProvider(server);

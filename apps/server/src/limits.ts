@@ -41,6 +41,8 @@ export const RECEIVE_REQUEST_MS = 2 * MINUTE_MS;
 export const DATABASE_WAIT_MS = 5 * SECOND_MS;
 /** Then an order is sent without its ETA. */
 export const ETA_WAIT_MS = 500;
+/** Then they are refused, well before a phone would take the server for unreachable. */
+export const ROAD_TIMES_WAIT_MS = 3 * SECOND_MS;
 export const SMTP_WAIT_MS = 10 * SECOND_MS;
 export const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
 
