@@ -50,6 +50,14 @@ test("lists gzipped together each reach their own caller, from as far as the glo
   expect(await ask("gzip")).toEqual(plain);
 });
 
+test("the list gives a pin to the metre, and the order itself as it was placed", async () => {
+  const pickup = { label: "Pin", lat: 57.727123456789, lng: 11.900987654321 };
+  const { id } = await makeOrder(await makeCustomer(server), { pickup });
+  const provider = await makeProvider(server);
+  expect((await provider.list())[0].pickup).toEqual({ label: "Pin", lat: 57.72712, lng: 11.90099 });
+  expect((await provider.read(id)).pickup).toEqual(pickup);
+});
+
 test("an order is gzipped only when it is long", async () => {
   async function read(comment) {
     const customer = await makeCustomer(server);

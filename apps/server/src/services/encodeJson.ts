@@ -3,6 +3,9 @@ import { gzipSync } from "node:zlib";
 import { GZIP_FROM_BYTES } from "../limits";
 import { digest } from "./secrets";
 
+/** Half the work of the default, which would be most of a list's cost, for 9% more bytes. */
+const GZIP = { level: 3 };
+
 export interface Accepted {
   /** The client's If-None-Match. */
   knownTags: string;
@@ -21,10 +24,10 @@ export function encodeJson(
   writeOut: () => string | Uint8Array,
   { knownTags, gzip }: Accepted,
 ): EncodedJson {
-  const tag = `"${digest(version).slice(0, 22)}"`;
+  const tag = `"${digest(version).slice(0, 16)}"`;
   if (knownTags.includes(tag)) return { tag, body: null, isGzipped: false };
   const json = writeOut();
   const isGzipped = gzip && Buffer.byteLength(json) >= GZIP_FROM_BYTES;
   // Copied out of zlib's larger block, which would otherwise leave a thread whole.
-  return { tag, body: isGzipped ? new Uint8Array(gzipSync(json)) : json, isGzipped };
+  return { tag, body: isGzipped ? new Uint8Array(gzipSync(json, GZIP)) : json, isGzipped };
 }

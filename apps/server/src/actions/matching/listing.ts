@@ -1,4 +1,4 @@
-import { isRouted, type Candidate } from "@ride-cargo/core";
+import { isRouted, type Candidate, type Place } from "@ride-cargo/core";
 import { digest } from "../../services/secrets";
 import type { OrderRow } from "../../storage/tables";
 import { anonymousView } from "../orders/orderViews";
@@ -21,11 +21,19 @@ export type Changes = Map<string, Listing | null>;
 // Unlike Buffer.from, it gives bytes that don't keep a whole pooled block alive.
 const utf8 = new TextEncoder();
 
+/** A pin has ten more decimals, which don't compress and which every driver would be sent at every poll. */
+const toMetre = (place: Place) => ({
+  ...place,
+  lat: Number(place.lat.toFixed(5)),
+  lng: Number(place.lng.toFixed(5)),
+});
+
 function toListing(order: OrderRow): Listing | null {
   const view = anonymousView(order);
   if (order.status !== "open" || order.dueAt === null || !isRouted(view)) return null;
   const { id, kind, passengers, cargoWeightKg, pickup, offeredPrice } = view;
-  const jsonHead = `${JSON.stringify(view).slice(0, -1)},"pickupDistanceKm":`;
+  const listed = { ...view, pickup: toMetre(pickup), dropoff: toMetre(view.dropoff) };
+  const jsonHead = `${JSON.stringify(listed).slice(0, -1)},"pickupDistanceKm":`;
   return {
     id,
     kind,

@@ -3,6 +3,7 @@
  * copy in its memory. A poll brings the revision that it has just read from the database, and the
  * copy first catches up with it, so it is right whichever process made the change.
  */
+import { availableParallelism } from "node:os";
 import DataLoader from "dataloader";
 import pLimit from "p-limit";
 import type { EncodedJson } from "../../services/encodeJson";
@@ -14,10 +15,10 @@ import { toChanges } from "./listing";
 import type { Poll } from "./listings";
 import type { Task } from "./openListWorker";
 
-/** A list costs its thread about twice what its call costs the event loop. */
-const THREADS = 2;
+/** A list costs its thread two or three times what its call costs the event loop. */
+const THREADS = availableParallelism() > 3 ? 3 : 2;
 /** Handing a thread a task is a fair part of a call's cost, so polls share one. */
-const POLLS_A_TASK = 8;
+const POLLS_A_TASK = 4;
 
 const THREAD_OPTIONS = {
   name: "answerPolls",
@@ -70,14 +71,17 @@ function createCopy(db: Db, threadNumber: number) {
 }
 
 export function createOpenList(db: Db) {
-  const copies: ReturnType<typeof createCopy>[] = [];
-  let turn = 0;
+  const copies = Array.from({ length: THREADS }, (_, number) => ({
+    answer: createCopy(db, number),
+    waiting: 0,
+  }));
 
-  function answerInTurns(polls: Polls) {
-    turn = (turn + 1) % THREADS;
-    return (copies[turn] ??= createCopy(db, turn))(polls);
+  function askLeastBusy(polls: Polls) {
+    const copy = copies.reduce((least, next) => (next.waiting < least.waiting ? next : least));
+    copy.waiting += polls.length;
+    return copy.answer(polls).finally(() => (copy.waiting -= polls.length));
   }
 
-  const batches = new DataLoader(answerInTurns, { cache: false, maxBatchSize: POLLS_A_TASK });
+  const batches = new DataLoader(askLeastBusy, { cache: false, maxBatchSize: POLLS_A_TASK });
   return (poll: Polls[number]) => batches.load(poll);
 }

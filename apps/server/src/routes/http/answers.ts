@@ -13,8 +13,9 @@ async function sendWithEtag(reply: FastifyReply, json: VersionedJson<unknown>) {
   const { tag, body, isGzipped } = await json.encode({ knownTags, gzip });
   // Weak, because the bytes differ with compression.
   void reply.header("etag", `W/${tag}`);
+  // No cache may store it.
+  void reply.removeHeader("vary");
   if (body === null) return reply.code(304).send();
-  // No cache may store it, so it needs no Vary.
   if (isGzipped) void reply.header("content-encoding", "gzip");
   return reply.type("application/json; charset=utf-8").send(body);
 }
