@@ -7,10 +7,11 @@ import { useStandIn } from "./support/useStandIn";
 
 const server = useStandIn({ env: { RATE_LIMITS: "off" } });
 
-/** Enough calls at once to reach every thread. */
+/** Calls in a row, which the threads take in turns, and then many at once. */
 async function listsOf(driver) {
   const list = () => driver.call("openOrders", { query: PLACES.harbour });
-  const lists = await Promise.all(Array.from({ length: 20 }, list));
+  const lists = [await list(), await list(), await list()];
+  lists.push(...(await Promise.all(Array.from({ length: 20 }, list))));
   return [...new Set(lists.map((orders) => String(orders.map(({ id }) => id).sort())))];
 }
 

@@ -19,6 +19,7 @@ interface Batch {
 /** Reports that arrive together share a commit, and each waits for it. */
 export function createPresenceWriter(db: Db, now: () => number) {
   let gathering: Batch | null = null;
+  const uncommitted = new Set<Batch>();
   let restsUntil = 0;
 
   async function commit(rows: Batch["rows"]) {
@@ -36,16 +37,21 @@ export function createPresenceWriter(db: Db, now: () => number) {
   async function write(row: PresenceRow) {
     if (!gathering || gathering.rows.size >= MAX_BATCH) {
       const rows = new Map<string, PresenceRow>();
-      gathering = { rows, committed: commit(rows) };
+      const batch: Batch = {
+        rows,
+        committed: commit(rows).finally(() => uncommitted.delete(batch)),
+      };
+      uncommitted.add((gathering = batch));
     }
     const waiting = gathering.rows.get(row.providerId);
     if (!waiting || waiting.updatedAt <= row.updatedAt) gathering.rows.set(row.providerId, row);
     await gathering.committed;
   }
 
-  /** Waits for the provider's report, if one is gathered. Its failure is its own caller's to hear. */
+  /** Waits for the provider's reports so far. A failure is for their own callers to hear. */
   async function written(providerId: string) {
-    if (gathering?.rows.has(providerId)) await Promise.allSettled([gathering.committed]);
+    const theirs = [...uncommitted].filter(({ rows }) => rows.has(providerId));
+    await Promise.allSettled(theirs.map(({ committed }) => committed));
   }
 
   return { write, written };

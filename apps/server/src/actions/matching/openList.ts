@@ -77,6 +77,8 @@ export function createOpenList(db: Db) {
   }));
 
   function askLeastBusy(polls: Polls) {
+    // Equals take turns, or an idle copy would fall far behind.
+    copies.push(...copies.splice(0, 1));
     const copy = copies.reduce((least, next) => (next.waiting < least.waiting ? next : least));
     copy.waiting += polls.length;
     return copy.answer(polls).finally(() => (copy.waiting -= polls.length));
