@@ -15,15 +15,6 @@ export function straightLineKm(a: Point, b: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-/** In km from the earth's centre. Chords between these rank as distances do, and are never longer. */
-export type Cartesian = [x: number, y: number, z: number];
-
-export function toCartesian({ lat, lng }: Point): Cartesian {
-  const fromAxis = EARTH_RADIUS_KM * Math.cos(lat * RADIANS);
-  const aboveEquator = EARTH_RADIUS_KM * Math.sin(lat * RADIANS);
-  return [fromAxis * Math.cos(lng * RADIANS), fromAxis * Math.sin(lng * RADIANS), aboveEquator];
-}
-
 export const roundKm = (km: number) => Math.round(km * 100) / 100;
 
 export const isInside = ({ lat, lng }: Point, { south, west, north, east }: Bounds) =>

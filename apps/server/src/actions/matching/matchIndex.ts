@@ -6,59 +6,49 @@ import {
   ROUNDING_KM,
   straightLineKm,
   suits,
-  toCartesian,
   type Candidate,
   type Capacity,
-  type Cartesian,
   type Match,
   type OpenOrderSort,
   type OpenOrdersQuery,
   type Point,
   type Rank,
 } from "@ride-cargo/core";
-import FlatQueue from "flatqueue";
+import { around } from "geokdbush";
+import KDBush from "kdbush";
 
+const POINTS_IN_A_LEAF = 16;
+/** The tree wraps a longer distance round the globe. */
+const HALF_THE_GLOBE_KM = 20_000;
 /** Looked at beyond the cut, so that a few orders at one address seldom need a second search. */
 const SPARE = 4;
 
-/** Orders that only their distance ranks. Up to many thousands, a scan is quicker than a tree. */
+/** Orders that only their distance ranks. The tree is built when it is next searched. */
 class Tier<T extends Candidate> {
   readonly orders: T[] = [];
-  /** Each pickup's x, y and z, side by side so that a scan touches few of the orders. */
-  private readonly pickups: number[] = [];
+  private tree: KDBush | null = null;
 
   constructor(readonly rank: Rank) {}
 
   add(order: T) {
     this.orders.push(order);
-    this.pickups.push(...toCartesian(order.pickup));
+    this.tree = null;
   }
 
   remove(order: T) {
-    const place = this.orders.indexOf(order);
-    this.orders.splice(place, 1);
-    this.pickups.splice(3 * place, 3);
+    this.orders.splice(this.orders.indexOf(order), 1);
+    this.tree = null;
   }
 
-  /** Nearest first. Some may lie a little beyond `km`. */
-  nearest(from: Cartesian, count: number, km: number, isWanted: (order: T) => boolean) {
-    const { orders, pickups } = this;
-    const [x, y, z] = from;
-    const farthestFirst = new FlatQueue<T>();
-    let limit = km ** 2;
-    for (let place = 0; place < orders.length; place++) {
-      const squared =
-        (x - (pickups[3 * place] as number)) ** 2 +
-        (y - (pickups[3 * place + 1] as number)) ** 2 +
-        (z - (pickups[3 * place + 2] as number)) ** 2;
-      if (squared >= limit || !isWanted(orders[place] as T)) continue;
-      if (farthestFirst.length === count) farthestFirst.pop();
-      farthestFirst.push(orders[place] as T, -squared);
-      if (farthestFirst.length === count) limit = -(farthestFirst.peekValue() as number);
+  nearest({ lat, lng }: Point, count: number, km: number, isWanted: (order: T) => boolean) {
+    const { orders } = this;
+    if (!this.tree) {
+      this.tree = new KDBush(orders.length, POINTS_IN_A_LEAF);
+      for (const { pickup } of orders) this.tree.add(pickup.lng, pickup.lat);
+      this.tree.finish();
     }
-    const found: T[] = [];
-    while (farthestFirst.length > 0) found.push(farthestFirst.pop() as T);
-    return found.reverse();
+    const orderAt = (place: number) => orders[place] as T;
+    return around(this.tree, lng, lat, count, km, (place) => isWanted(orderAt(place))).map(orderAt);
   }
 }
 
@@ -99,13 +89,13 @@ export class MatchIndex<T extends Candidate> {
   ) {
     const isWanted = (order: T) => suits(order, vehicle, query);
     const reachKm = straightLineKm(query, position) + LIMITS.matchRadiusKm;
-    const searchKm = Math.min(query.radiusKm, reachKm) + ROUNDING_KM;
-    const from = toCartesian(query);
+    const farthestKm = Math.min(query.radiusKm, reachKm) + ROUNDING_KM;
+    const searchKm = farthestKm < HALF_THE_GLOBE_KM ? farthestKm : Infinity;
 
     /** Widens the search until nothing unseen could make the cut. */
     function bestOf(tier: Tier<T>, room: number) {
       for (let count = room + SPARE; ; count *= 4) {
-        const seen = tier.nearest(from, count, searchKm, isWanted);
+        const seen = tier.nearest(query, count, searchKm, isWanted);
         // Nearly all are on offer, so that is asked only of the few that the search has found.
         const best = matchOrders(seen.filter(isOffered), vehicle, position, query).slice(0, room);
         const [cut, farthest] = [best[room - 1], seen[count - 1]];
